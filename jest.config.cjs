@@ -1,6 +1,6 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/(build|dist|android|ios|content/home)/'];
-const esmOnlyPackages = 'unbash|stemmer|nanotar|@michaelhomer';
+const esmOnlyPackages = 'unbash|@noble|stemmer|nanotar|@michaelhomer';
 
 module.exports = {
   testTimeout: 60_000,

@@ -1,0 +1,9 @@
+/** One part of the content build: the default export of a file in steps/. Steps run in name order. */
+export type Step = {
+  /** Files and folders, beside scripts/content, whose changes make the step run again. */
+  inputs: string[];
+  /** Returns what to write to content/compiled, as JSON, by file name. */
+  build: () => Record<string, unknown> | Promise<Record<string, unknown>>;
+  /** A line for the build's output, printed whether or not the step ran. */
+  report?: () => string;
+};

@@ -1,0 +1,59 @@
+import fs from 'node:fs';
+
+import type { CommandDetail, CommandSummary, ComparisonCard } from '@/lib/dictionary/types';
+
+import type { CommandSource, ComparisonSource } from '../command-schema';
+import { commandSources, comparisonSources, type Source } from '../sources';
+import type { Step } from '../step';
+
+function checkedAgainst(name: string): string | undefined {
+  const file = `content/manuals/${name}.json`;
+  if (!fs.existsSync(file)) return undefined;
+  const manual = JSON.parse(fs.readFileSync(file, 'utf8')) as { package: string; version: string };
+  return `${manual.package} ${manual.version}`;
+}
+
+const toSummary = ({ name, category, summary, level, tier, aliases }: CommandSource): CommandSummary => ({
+  id: name,
+  name,
+  categoryId: category,
+  summary,
+  level,
+  tier,
+  aliases,
+});
+
+const toDetail = (source: CommandSource): CommandDetail => ({
+  syntax: source.syntax,
+  description: source.description,
+  flags: source.flags,
+  subcommands: source.subcommands,
+  examples: source.examples.map(({ code, explain, destructive }) => ({ code, explain, destructive })),
+  tips: source.tips,
+  relatedIds: source.related,
+  successorId: source.successor,
+  checkedAgainst: checkedAgainst(source.name),
+});
+
+const toCard = ({ slug, data: { title, commands } }: Source<ComparisonSource>): ComparisonCard => ({
+  id: slug,
+  title,
+  commandIds: commands.map((command) => command.name),
+  rows: [
+    { aspect: 'Purpose', values: commands.map((command) => command.purpose) },
+    { aspect: 'Key flags', values: commands.map((command) => command.keyFlags) },
+    { aspect: 'Pick it when', values: commands.map((command) => command.pickWhen) },
+  ],
+});
+
+export default {
+  inputs: ['content/commands', 'content/comparisons', 'content/manuals'],
+  build() {
+    const commands = commandSources().map((source) => source.data);
+    return {
+      'command-index.json': commands.map(toSummary),
+      'command-details.json': commands.map((command) => JSON.stringify(toDetail(command))),
+      'comparisons.json': comparisonSources().map(toCard),
+    };
+  },
+} satisfies Step;
