@@ -1,0 +1,50 @@
+name: df
+category: disks-hardware
+level: Beginner
+tier: 1
+summary: Show used and free space on each mounted filesystem
+keywords: [disk space, disk full, storage left, capacity, no space left on device, drive usage]
+syntax: df [OPTION]... [FILE]...
+description: >-
+  Reports the size, used space and remaining room of every mounted filesystem, or of the one that
+  holds a path. Run it first when a disk seems full, then use du to find what filled it.
+package: coreutils
+flags:
+  - flag: -h, --human-readable
+    meaning: Use units such as M and G, in powers of 1024
+  - flag: -H, --si
+    meaning: Use units in powers of 1000, as drive makers do
+  - flag: -k
+    meaning: Count in blocks of 1024 bytes
+  - flag: -T, --print-type
+    meaning: Add a column for the kind of filesystem
+  - flag: -i, --inodes
+    meaning: Count file slots in place of bytes
+  - flag: -t, --type
+    value: TYPE
+    meaning: Keep only filesystems of this kind
+  - flag: -x, --exclude-type
+    value: TYPE
+    meaning: Leave out filesystems of this kind
+  - flag: -P, --portability
+    meaning: Use the POSIX layout, which scripts can rely on
+  - flag: --total
+    meaning: Add a last row that sums everything
+examples:
+  - code: df -h
+    explain: Show the free space on all filesystems in readable units
+  - code: df -h .
+    explain: Show in readable units the free space of the filesystem holding the current folder
+  - code: df -hT
+    explain: Show free space in readable units along with each filesystem's type
+  - code: df -i
+    explain: Show how many inodes each filesystem has left
+  - code: df -h -x tmpfs
+    explain: Show free space in readable units, leaving out tmpfs filesystems
+  - code: df -h --total
+    explain: Show free space in readable units with a grand total
+tips:
+  - 'If writes fail for lack of space while gigabytes remain, try -i: millions of tiny files can use
+    up the inodes.'
+related: [du, lsblk, ncdu, findmnt]
+twins: [findmnt]

@@ -1,0 +1,56 @@
+name: du
+category: disks-hardware
+level: Beginner
+tier: 1
+summary: Measure how much disk space files and folders take up
+keywords: [folder size, directory size, biggest folders, what is using space, disk usage, how large]
+syntax: du [OPTION]... [FILE]...
+description: >-
+  Walks through folders and adds up the space that their contents occupy. Use it to learn how big a
+  folder is or to track down what is filling a disk.
+package: coreutils
+flags:
+  - flag: -h, --human-readable
+    meaning: Use units such as K, M and G
+  - flag: -s, --summarize
+    meaning: Print one total for each argument
+  - flag: -a, --all
+    meaning: List files as well as folders
+  - flag: -c, --total
+    meaning: Finish with a grand sum
+  - flag: -d, --max-depth
+    value: LEVELS
+    meaning: List folders only this far down
+  - flag: -b, --bytes
+    meaning: Give exact content lengths in single bytes
+  - flag: -k
+    meaning: Count in kibibytes
+  - flag: -m
+    meaning: Count in mebibytes
+  - flag: --apparent-size
+    meaning: Measure content length, not the blocks occupied
+  - flag: --exclude
+    value: PATTERN
+    meaning: Skip names that match
+  - flag: -x, --one-file-system
+    meaning: Stay out of other mounted filesystems
+examples:
+  - code: du -sh project
+    explain: Show the total size of the folder project in readable units
+  - code: du -h -d 1
+    explain: Show readable sizes of the folders 1 level below the current one
+    also:
+      - du -h -d 1 .
+  - code: du -ah project
+    explain: Show the readable size of every file and folder in project
+  - code: du -sh * | sort -h
+    explain: Show the readable total size of each item here, sorted smallest first
+  - code: du -shc logs photos
+    explain: Show readable totals for logs and photos, then their grand total
+  - code: du -sh --exclude='*.o' project
+    explain: Show the readable total size of project, skipping names that match *.o
+tips:
+  - When df reports far more in use than you can find, a process is probably holding a deleted file
+    open; lsof +L1 names it.
+related: [df, ls, sort, ncdu]
+twins: [ncdu]

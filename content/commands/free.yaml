@@ -1,0 +1,48 @@
+name: free
+category: processes-monitoring
+level: Beginner
+tier: 1
+summary: Show how much memory and swap is used and available
+keywords: [ram, memory usage, out of memory, how much ram, swap usage, cache]
+syntax: free [OPTION]...
+description: >-
+  Summarises RAM and swap in two rows. It is the quickest way to learn whether a machine is short of
+  memory.
+package: procps
+flags:
+  - flag: -h, --human
+    meaning: Pick readable units such as Mi and Gi
+  - flag: -m, --mebi
+    meaning: Count in mebibytes
+  - flag: -g, --gibi
+    meaning: Count in gibibytes
+  - flag: -b, --bytes
+    meaning: Count in single bytes
+  - flag: -t, --total
+    meaning: Add a row that sums RAM and swap
+  - flag: -w, --wide
+    meaning: Give buffers and cache separate columns
+  - flag: -s, --seconds
+    value: DELAY
+    meaning: Repeat with this pause
+  - flag: -c, --count
+    value: NUMBER
+    meaning: Stop after this many reports
+examples:
+  - code: free -h
+    explain: Show RAM and swap use in readable units
+  - code: free -m
+    explain: Show RAM and swap use in mebibytes
+  - code: free -ht
+    explain: Show memory use in readable units with a row of totals
+  - code: free -s 2
+    explain: Report memory use every 2 seconds
+  - code: free -s 1 -c 5
+    explain: Report memory use 5 times, 1 second apart
+  - code: free -w
+    explain: Show memory use with buffers and cache in separate columns
+tips:
+  - Read the available column. Linux fills spare RAM with cache and hands it back on demand, so
+    little unused memory is normal.
+related: [top, swapon, vmstat, smem, lsmem]
+twins: [vmstat, smem, lsmem]

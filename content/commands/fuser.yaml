@@ -1,0 +1,35 @@
+name: fuser
+category: processes-monitoring
+level: Intermediate
+tier: 2
+summary: Identify or kill the processes using a file, mount or port
+keywords: [target is busy, free a port, file in use, who is using, locked file]
+syntax: fuser [OPTION]... FILE|PORT/PROTOCOL...
+description: >-
+  Starts from one resource and prints the IDs of the processes using it, and can signal them in the
+  same step.
+package: psmisc
+flags:
+  - flag: -v, --verbose
+    meaning: Show a table with owners and program names
+  - flag: -m, --mount
+    meaning: Cover the whole filesystem that holds the file
+  - flag: -k, --kill
+    meaning: Send KILL to the processes found
+  - flag: -i, --interactive
+    meaning: Ask before signalling each one
+examples:
+  - code: fuser app.log
+    explain: Print just the IDs of the processes using app.log
+    also:
+      - lsof -t app.log
+  - code: sudo fuser -vm /mnt
+    explain: Show a table of the processes using the filesystem mounted at /mnt
+  - code: sudo fuser -k 8080/tcp
+    explain: Kill whatever is using the port 8080/tcp
+    destructive: true
+tips:
+  - If nothing is mounted at the path, -m means the filesystem around it, often the root one. With
+    -k that ends nearly everything.
+related: [kill, umount, lsof]
+twins: [lsof]

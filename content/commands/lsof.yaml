@@ -1,0 +1,68 @@
+name: lsof
+category: processes-monitoring
+level: Intermediate
+tier: 1
+summary: List open files and sockets with the processes holding them
+keywords:
+  [
+    who is using port,
+    file in use,
+    device busy,
+    address already in use,
+    file descriptors,
+    listening
+  ]
+syntax: lsof [OPTION]... [FILE]...
+description: >-
+  Links processes to the files, folders and network sockets that they have open. It answers what is
+  using a port, why a drive will not unmount and where deleted space went.
+package: lsof
+flags:
+  - flag: -i
+    value: '[ADDRESS]'
+    meaning: Select network sockets, optionally by port, host or protocol
+  - flag: -p
+    value: PID
+    meaning: Select what this process has open
+  - flag: -u
+    value: USER
+    meaning: Select what this user has open
+  - flag: -c
+    value: NAME
+    meaning: Select programs whose name starts with this
+  - flag: +D
+    value: DIR
+    meaning: Select anything open beneath this folder
+  - flag: -t
+    meaning: Print only process IDs
+  - flag: -n
+    meaning: Show addresses without looking up host names
+  - flag: -P
+    meaning: Show port numbers, not service names
+  - flag: -a
+    meaning: Require all the selections to hold together
+  - flag: +L1
+    meaning: Select files that are deleted but still open
+examples:
+  - code: sudo lsof -i :8080
+    explain: Show which process has port 8080 open
+    also:
+      - sudo lsof -i:8080
+      - sudo fuser -v 8080/tcp
+  - code: lsof app.log
+    explain: Show which processes have app.log open
+    also:
+      - fuser -v app.log
+  - code: lsof -p 1234
+    explain: List the files that process 1234 has open
+  - code: lsof -u learner
+    explain: List the files that the user learner has open
+  - code: lsof +D project
+    explain: List the open files anywhere beneath the folder project
+  - code: sudo lsof +L1
+    explain: Find deleted files that are still held open
+tips:
+  - "Selections add up by default: -u bob -i lists bob's files plus everyone's sockets. Add -a to
+    get only bob's sockets."
+related: [ps, umount, fuser, ss, netstat]
+twins: [fuser, ss, netstat]

@@ -1,0 +1,31 @@
+name: nice
+category: processes-monitoring
+level: Intermediate
+tier: 1
+summary: Start a command with a lower or higher CPU priority
+keywords: [niceness, background work, gentle, scheduling, low priority, slow down]
+syntax: nice [-n ADJUSTMENT] COMMAND [ARG]...
+description: >-
+  Launches a command with its niceness shifted. The scale runs from -20, greediest, to 19, most
+  willing to give way, so a heavy job can run without making everything else sluggish.
+package: coreutils
+flags:
+  - flag: -n, --adjustment
+    value: NUMBER
+    meaning: Add this to the current value, in place of the default 10
+examples:
+  - code: nice ./backup.sh
+    explain: Start ./backup.sh with the default drop in CPU priority
+    also:
+      - nice -n 10 ./backup.sh
+  - code: nice -n 19 gzip access.log
+    explain: Start gzip access.log at the lowest CPU priority, 19
+    also:
+      - nice -19 gzip access.log
+  - code: sudo nice -n -5 ./backup.sh
+    explain: Start ./backup.sh with its CPU priority adjusted by -5
+tips:
+  - Niceness matters only when programs compete. On an idle machine a job at 19 still gets a whole
+    core.
+related: [ionice, top, cpulimit, renice, chrt]
+twins: [renice, chrt]

@@ -1,0 +1,65 @@
+name: ps
+category: processes-monitoring
+level: Beginner
+tier: 1
+summary: List a snapshot of the running processes
+keywords: [running programs, tasks, process list, pid, what is running, task manager, process id]
+syntax: ps [OPTION]...
+description: >-
+  Prints one line for each process at the moment you ask: its ID, owner, resource use and command.
+  Alone it shows only your current terminal; add options to see the whole machine or to find the ID
+  that kill needs.
+package: procps
+flags:
+  - flag: -e, -A
+    meaning: Select every process on the machine
+  - flag: -f
+    meaning: Use the full layout, with owner, parent, start time and arguments
+  - flag: -l
+    meaning: Use the long layout, with state, priority and nice value
+  - flag: -u, --user
+    value: USER
+    meaning: Select the processes of this user
+  - flag: -p, --pid
+    value: PIDS
+    meaning: Select these process IDs, separated by commas
+  - flag: -C
+    value: NAME
+    meaning: Select processes by program name
+  - flag: --ppid
+    value: PID
+    meaning: Select the children of this process
+  - flag: -o, --format
+    value: COLUMNS
+    meaning: Choose the columns, such as pid,user,stat,comm
+  - flag: --sort
+    value: KEY
+    meaning: Order by a column; a leading minus puts the largest first
+  - flag: --forest
+    meaning: Draw children under their parents
+  - flag: --no-headers
+    meaning: Leave out the row of column titles
+examples:
+  - code: ps
+    explain: List the processes of your current terminal
+  - code: ps aux
+    explain: List every process in BSD style, with its owner and CPU and memory use
+  - code: ps -ef
+    explain: List every process in the full layout, with parent IDs
+  - code: ps -u learner
+    explain: List the processes of the user learner
+    also:
+      - ps -U learner
+  - code: ps -p 1 -o pid,comm
+    explain: Show only the pid and comm columns for process 1
+  - code: ps aux --sort=-%mem | head -n 5
+    explain: Show the first 5 lines of the BSD-style list of all processes, highest memory use first
+    also:
+      - ps aux --sort=-rss | head -n 5
+  - code: ps -e --forest
+    explain: Show every process, with children drawn under their parents
+tips:
+  - Write aux without a dash. Those letters are BSD options, and with a dash the u means "select by
+    user" instead.
+related: [top, pgrep, kill, pstree, htop]
+twins: [top, htop, pstree]
