@@ -1,0 +1,60 @@
+name: curl
+category: networking
+level: Novice
+tier: 1
+summary: Send a request to a URL and print the response
+keywords: [http request, api, download, post json, rest, headers, fetch web page, upload, status code]
+syntax: curl [OPTION]... URL...
+description: >-
+  Talks to web servers and many other kinds, and writes the reply to the terminal unless told to
+  save it. It gives you control of the method, headers and body, which makes it the everyday tool
+  for trying an API or finding out why a site misbehaves.
+package: curl
+flags:
+- {flag: '-o, --output', value: FILE, meaning: Save the body under this name}
+- {flag: '-O, --remote-name', meaning: Save the body under the file name in the URL}
+- {flag: '-L, --location', meaning: Follow redirects}
+- {flag: '-I, --head', meaning: Ask for the response headers only}
+- {flag: '-i, --include', meaning: Print the response headers above the body}
+- {flag: '-X, --request', value: METHOD, meaning: Use this HTTP method}
+- {flag: '-H, --header', value: HEADER, meaning: Add a request header}
+- {flag: '-d, --data', value: DATA, meaning: Send this as the body of a POST}
+- {flag: --json, value: DATA, meaning: POST this body with JSON content headers}
+- {flag: '-F, --form', value: NAME=VALUE, meaning: Send a multipart form field; @ attaches a file}
+- {flag: '-u, --user', value: 'USER:PASSWORD', meaning: Authenticate with these credentials}
+- {flag: '-s, --silent', meaning: Hide the progress meter and error messages}
+- {flag: '-S, --show-error', meaning: Still report errors when otherwise silent}
+- {flag: '-f, --fail', meaning: Exit with an error on an HTTP status of 400 or more}
+- {flag: '-k, --insecure', meaning: Skip checking the server's certificate}
+- {flag: '-C, --continue-at', value: OFFSET, meaning: Resume from this byte; a dash works it out}
+- {flag: '-w, --write-out', value: FORMAT, meaning: 'Print chosen facts, such as the status code, afterwards'}
+- {flag: '-v, --verbose', meaning: Show the connection and both sets of headers}
+examples:
+- code: curl https://example.com
+  explain: Print the page at https://example.com
+  also:
+  - wget -qO- https://example.com
+- code: curl -o page.html https://example.com
+  explain: Download https://example.com and save it as page.html
+  also:
+  - wget -O page.html https://example.com
+  - curl https://example.com > page.html
+- code: curl -LO https://example.com/app.tar.gz
+  explain: Download https://example.com/app.tar.gz under its own name, following redirects
+  also:
+  - wget https://example.com/app.tar.gz
+- code: curl -I https://example.com
+  explain: Show only the response headers of https://example.com
+- code: curl --json @users.json https://example.com/api
+  explain: POST the file users.json as JSON to https://example.com/api
+  also:
+  - 'curl -H ''Content-Type: application/json'' -d @users.json https://example.com/api'
+  - 'curl -X POST -H ''Content-Type: application/json'' -d @users.json https://example.com/api'
+- code: curl -X DELETE https://example.com/api/7
+  explain: Send a DELETE request to https://example.com/api/7
+- code: curl -F file=@data.csv https://example.com/upload
+  explain: Upload data.csv as the form field named file to https://example.com/upload
+tips:
+- A 404 page counts as success by default. In scripts use -fsSL, so that errors fail loudly and redirects are followed.
+related: [wget, http, jq, openssl]
+twins: [wget, http]

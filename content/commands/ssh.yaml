@@ -1,0 +1,52 @@
+name: ssh
+category: networking
+level: Novice
+tier: 1
+summary: Log in to a remote machine over an encrypted connection
+keywords: [remote login, connect to server, secure shell, tunnel, port forwarding, bastion, run command remotely, socks proxy]
+syntax: ssh [OPTION]... [USER@]HOST [COMMAND]
+description: >-
+  Opens a shell on another computer, or runs one command there, with everything encrypted on the
+  way. It is the usual way to look after a server, and it can also carry other programs' connections
+  through a tunnel.
+package: openssh-client
+flags:
+- {flag: -p, value: PORT, meaning: Connect to this port instead of 22}
+- {flag: -i, value: FILE, meaning: Sign in with this private key}
+- {flag: -l, value: USER, meaning: Name the remote account}
+- {flag: -L, value: 'PORT:HOST:PORT', meaning: Forward a local port to an address that the server can reach}
+- {flag: -R, value: 'PORT:HOST:PORT', meaning: Open a port on the server that leads back to your side}
+- {flag: -D, value: PORT, meaning: Offer a SOCKS proxy on this local port}
+- {flag: -J, value: HOST, meaning: Hop through this jump host first}
+- {flag: -N, meaning: 'Run no remote command, only keep the tunnels open'}
+- {flag: -t, meaning: Allocate a terminal even when a command is given}
+- {flag: -A, meaning: Let the remote side use your key agent}
+- {flag: -X, meaning: Show remote graphical programs on your display}
+- {flag: -o, value: OPTION, meaning: Set a configuration option for this connection}
+- {flag: -v, meaning: Report each step of connecting and authenticating}
+examples:
+- code: ssh alice@server.example.com
+  explain: Log in to server.example.com as alice
+  also:
+  - ssh -l alice server.example.com
+- code: ssh -p 2222 alice@server.example.com
+  explain: Log in to server.example.com as alice on port 2222
+  also:
+  - ssh -p 2222 -l alice server.example.com
+- code: ssh -i ~/.ssh/work_key alice@server.example.com
+  explain: Log in to server.example.com as alice with the private key ~/.ssh/work_key
+  also:
+  - ssh -i ~/.ssh/work_key -l alice server.example.com
+- code: ssh alice@server.example.com uptime
+  explain: Run uptime on server.example.com as alice, without opening a shell
+  also:
+  - ssh -l alice server.example.com uptime
+- code: ssh -N -L 8080:localhost:80 alice@server.example.com
+  explain: As alice on server.example.com, forward local port 8080 to the server's localhost port 80, running no remote command
+- code: ssh -J alice@example.com bob@192.0.2.10
+  explain: Log in to 192.0.2.10 as bob, jumping through example.com as alice
+tips:
+- If a session freezes, press Enter, then ~ and a full stop, to close it from your side.
+- A Host block in ~/.ssh/config saves the user, port and key under a short name that scp and rsync understand too.
+related: [scp, sftp, ssh-keygen, ssh-copy-id, mosh]
+twins: [mosh, autossh]

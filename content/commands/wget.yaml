@@ -1,0 +1,48 @@
+name: wget
+category: networking
+level: Beginner
+tier: 1
+summary: Download files from the web, or mirror a whole site
+keywords: [download, fetch url, save page, resume, offline copy, recursive, internet]
+syntax: wget [OPTION]... URL...
+description: >-
+  Fetches each address and saves it as a file, following redirects and retrying when the connection
+  drops. It needs no attention once started, so it suits large downloads, lists of links and offline
+  copies of a site.
+package: wget
+flags:
+- {flag: '-O, --output-document', value: FILE, meaning: Save under this name; a dash means standard output}
+- {flag: '-P, --directory-prefix', value: DIR, meaning: Save into this directory}
+- {flag: '-c, --continue', meaning: Resume a partly downloaded file}
+- {flag: '-i, --input-file', value: FILE, meaning: Read the addresses from this file}
+- {flag: '-q, --quiet', meaning: Print no messages}
+- {flag: '-r, --recursive', meaning: Follow links and fetch those pages too}
+- {flag: '-m, --mirror', meaning: 'Copy a site to any depth, fetching only what changed'}
+- {flag: '-k, --convert-links', meaning: Rewrite links so that saved pages work offline}
+- {flag: '-np, --no-parent', meaning: Never climb above the starting directory}
+- {flag: --limit-rate, value: RATE, meaning: 'Cap the speed, in bytes a second'}
+- {flag: --spider, meaning: Check that the address exists without saving it}
+examples:
+- code: wget https://example.com/app.tar.gz
+  explain: Download https://example.com/app.tar.gz into the current directory
+  also:
+  - curl -O https://example.com/app.tar.gz
+  - curl -LO https://example.com/app.tar.gz
+- code: wget -O page.html https://example.com
+  explain: Download https://example.com and save it as page.html
+  also:
+  - curl -o page.html https://example.com
+- code: wget -c https://example.com/debian.iso
+  explain: Resume the interrupted download of https://example.com/debian.iso
+  also:
+  - curl -C - -O https://example.com/debian.iso
+- code: wget -P downloads https://example.com/report.pdf
+  explain: Download https://example.com/report.pdf into the directory downloads
+- code: wget -i urls.txt
+  explain: Download every address listed in urls.txt
+- code: wget -m -k https://example.com
+  explain: Mirror the site https://example.com, rewriting its links for offline reading
+tips:
+- Quote any address that holds & or ?, or the shell will cut it short and run the download in the background.
+related: [curl, aria2c, axel]
+twins: [curl, aria2c, axel]
