@@ -1,0 +1,53 @@
+name: awk
+category: text-processing
+level: Intermediate
+tier: 1
+summary: Pick, filter and total the columns of text with a small program
+aliases: [gawk, mawk]
+keywords: [print column, fields, sum a column, average, report, rows where, whitespace separated]
+syntax: awk [OPTION]... 'PATTERN { ACTION }' [FILE]...
+description: >-
+  Splits each line into fields called $1, $2 and so on, then runs your action on the lines that fit
+  your condition. NR is the line number, NF the number of fields, and an END block runs after the
+  last line.
+package: gawk
+flags:
+- {flag: '-F, --field-separator', value: SEP, meaning: Split fields at this character or pattern}
+- {flag: '-v, --assign', value: NAME=VALUE, meaning: Set a variable before the program starts}
+- {flag: '-f, --file', value: FILE, meaning: Read the program from a file}
+- {flag: '-e, --source', value: PROGRAM, meaning: Add program text alongside a program file (GNU)}
+examples:
+- code: awk '{print $1}' access.log
+  explain: Print the first field of each line of access.log
+  also:
+  - cut -d ' ' -f 1 access.log
+  - awk '{ print $1 }' access.log
+- code: awk -F, '{print $2}' data.csv
+  explain: Print the second comma-separated field of data.csv
+  also:
+  - cut -d, -f2 data.csv
+  - awk -F, '{ print $2 }' data.csv
+- code: awk '$9 == 404' access.log
+  explain: Show the lines of access.log whose field 9 equals 404
+  also:
+  - awk '$9==404' access.log
+  - awk '$9 == 404 {print}' access.log
+- code: awk '{sum += $1} END {print sum}' numbers.txt
+  explain: Add up the first field of numbers.txt in a variable called sum and print the total
+  also:
+  - awk '{sum+=$1} END {print sum}' numbers.txt
+- code: awk '{print $NF}' app.log
+  explain: Print the last field of each line of app.log
+  also:
+  - awk '{ print $NF }' app.log
+- code: awk -v min=50 '$1 > min' numbers.txt
+  explain: Show the lines of numbers.txt whose first field exceeds a variable min, set to 50
+  also:
+  - awk -v min=50 '$1>min' numbers.txt
+- code: awk '!seen[$0]++' names.txt
+  explain: Print names.txt without repeats, in its original order, using an array called seen
+tips:
+- Keep the program in single quotes. In double quotes the shell replaces $1 before the program sees it.
+- Debian's default is the smaller mawk, which has -F, -v and -f but not the long options.
+related: [cut, sed, grep, mlr]
+twins: [cut, mlr, perl, sed]

@@ -1,0 +1,39 @@
+name: bash
+category: bash-shell
+level: Novice
+tier: 1
+summary: Start the standard GNU shell, or run a script with it
+keywords: [run script, interpreter, bourne again, debug script, subshell, command line]
+syntax: bash [OPTION]... [SCRIPT [ARGUMENT]...]
+description: >-
+  The program that reads your commands on most Linux systems. Give it a file to run that script,
+  even one that is not executable, or nothing to open a fresh shell inside the current one.
+package: bash
+flags:
+- {flag: -c, value: COMMANDS, meaning: Run this string instead of a file}
+- {flag: -x, meaning: Print each command as it is about to run}
+- {flag: -n, meaning: Check the syntax and run nothing}
+- {flag: -e, meaning: Stop at the first command that fails}
+- {flag: -u, meaning: Treat an unset variable as an error}
+- {flag: '-v, --verbose', meaning: Echo each line as it is read}
+- {flag: -s, meaning: 'Read commands from standard input, even when arguments follow'}
+- {flag: '-l, --login', meaning: 'Read the profile files, as at sign-in'}
+- {flag: --norc, meaning: Skip the personal start-up file}
+- {flag: --version, meaning: Print the release number}
+examples:
+- code: bash hello.sh
+  explain: Run the script hello.sh with the GNU shell
+- code: bash -c 'echo $HOME'
+  explain: Run the string echo $HOME in a new GNU shell
+- code: bash -x hello.sh
+  explain: Run hello.sh with the GNU shell, tracing each command
+- code: bash -n backup.sh
+  explain: Have the GNU shell check the syntax of backup.sh without running it
+- code: bash -e hello.sh
+  explain: Run hello.sh with the GNU shell, stopping at the first failure
+- code: bash --version
+  explain: Show which release of the GNU shell is installed
+tips:
+- A script gets a shell of its own, so its cd and variables vanish when it ends. Use source to keep them.
+related: [sh, zsh, source, set, shellcheck]
+twins: [sh, zsh, dash, fish, source]

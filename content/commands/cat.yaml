@@ -1,0 +1,43 @@
+name: cat
+category: basic-linux
+level: Beginner
+tier: 1
+summary: Print whole files, one after another
+keywords: [show file contents, display, read, view, concatenate, combine files, merge, dump]
+syntax: cat [OPTION]... [FILE]...
+description: >-
+  Copies each file to the screen from start to finish. Use it to read something short, to glue
+  several files into one, or to reveal tabs and line endings that an editor hides.
+package: coreutils
+flags:
+- {flag: '-n, --number', meaning: Number every line}
+- {flag: '-b, --number-nonblank', meaning: Number only the lines that are not empty}
+- {flag: '-s, --squeeze-blank', meaning: Shrink each run of empty lines to one}
+- {flag: '-E, --show-ends', meaning: Mark the end of each line with $}
+- {flag: '-T, --show-tabs', meaning: Draw tabs as ^I}
+- {flag: '-v, --show-nonprinting', meaning: 'Reveal control characters, except tabs and newlines'}
+- {flag: '-A, --show-all', meaning: 'Reveal tabs, line ends and control characters together'}
+- {flag: -e, meaning: 'Reveal control characters and line ends, but leave tabs alone'}
+examples:
+- code: cat notes.txt
+  explain: Print the whole of notes.txt
+- code: cat -n todo.txt
+  explain: Print todo.txt with every line numbered
+  also:
+  - nl -ba todo.txt
+- code: cat logs/mon.log logs/tue.log > both.log
+  explain: Combine logs/mon.log and logs/tue.log, in that order, into both.log
+  destructive: true
+- code: cat todo.txt >> notes.txt
+  explain: Append the contents of todo.txt to the end of notes.txt
+- code: cat -A scores.tsv
+  explain: Print scores.tsv with tabs, line ends and control characters made visible
+  also:
+  - cat -vET scores.tsv
+- code: cat -s notes.txt
+  explain: Print notes.txt with each run of empty lines reduced to one
+tips:
+- With no file name it waits for you to type. Ctrl+D ends the input and Ctrl+C abandons it.
+- Never redirect into one of the inputs with >. The shell empties that file before it is read.
+related: [less, head, tail, tac, bat]
+twins: [bat, less, more]

@@ -1,0 +1,39 @@
+name: chgrp
+category: filesystem-permissions
+level: Novice
+tier: 1
+summary: Change the group that files belong to
+keywords: [group ownership, share with team, assign group, shared folder, gid]
+syntax: chgrp [OPTION]... GROUP FILE...
+description: >-
+  Assigns files to another group, whose members then get the group permissions. You need no root
+  rights if you own the file and belong to that group.
+package: coreutils
+flags:
+- {flag: '-R, --recursive', meaning: Apply to a directory and everything in it}
+- {flag: '-v, --verbose', meaning: Report on every file}
+- {flag: '-c, --changes', meaning: Report only the files that were really altered}
+- {flag: '-h, --no-dereference', meaning: 'Alter a symbolic link itself, not its target'}
+- {flag: '-f, --silent, --quiet', meaning: Hide most error messages}
+- {flag: --reference, value: FILE, meaning: Copy the group of another file}
+- {flag: --dereference, meaning: 'Alter a symbolic link''s target, which is the default'}
+- {flag: --preserve-root, meaning: Refuse to recurse from /}
+examples:
+- code: chgrp developers notes.txt
+  explain: Assign notes.txt to the group developers
+  also:
+  - chown :developers notes.txt
+- code: chgrp -R developers project
+  explain: Assign project and all it holds to the group developers
+  also:
+  - chown -R :developers project
+- code: sudo chgrp www-data site/index.html
+  explain: As root, assign site/index.html to the group www-data
+  also:
+  - sudo chown :www-data site/index.html
+- code: chgrp --reference=notes.txt todo.txt
+  explain: Give todo.txt the same group as notes.txt
+tips:
+- Follow it with chmod g+s on a shared directory, and new files there will inherit the group.
+related: [chown, chmod, groups]
+twins: [chown]

@@ -1,0 +1,54 @@
+name: chmod
+category: filesystem-permissions
+level: Beginner
+tier: 1
+summary: Change who may read, write or run a file
+keywords: [permissions, make executable, mode, '755', read only, permission denied, access rights]
+syntax: chmod [OPTION]... MODE FILE...
+description: >-
+  Sets the rights of a file's owner (u), its group (g) and others (o). Adjust them with letters, as
+  in u+x, or set all three with digits, adding 4 for read, 2 for write and 1 for execute. On a
+  directory, execute means permission to enter.
+package: coreutils
+flags:
+- {flag: '-R, --recursive', meaning: Apply to a directory and everything in it}
+- {flag: '-v, --verbose', meaning: Report on every file}
+- {flag: '-c, --changes', meaning: Report only the files that were really altered}
+- {flag: '-f, --silent, --quiet', meaning: Hide most error messages}
+- {flag: --reference, value: FILE, meaning: Copy the mode of another file}
+- {flag: --preserve-root, meaning: Refuse to recurse from /}
+examples:
+- code: chmod +x hello.sh
+  explain: Make hello.sh executable
+  also:
+  - chmod a+x hello.sh
+  - chmod u+x hello.sh
+  - chmod 755 hello.sh
+- code: chmod 600 config.ini
+  explain: Let the owner read and write config.ini, and give nobody else any access
+  also:
+  - chmod u=rw,go= config.ini
+  - chmod 0600 config.ini
+- code: chmod 644 notes.txt
+  explain: Let the owner read and write notes.txt, and everyone else only read it
+  also:
+  - chmod u=rw,go=r notes.txt
+  - chmod 0644 notes.txt
+- code: chmod 755 backup.sh
+  explain: Give the owner all rights to backup.sh, and everyone else read and execute
+  also:
+  - chmod u=rwx,go=rx backup.sh
+  - chmod 0755 backup.sh
+- code: chmod a-w data.csv
+  explain: Take write permission on data.csv away from everyone
+  also:
+  - chmod ugo-w data.csv
+- code: chmod -R g+w project
+  explain: Add group write permission to project and everything in it
+- code: chmod --reference=backup.sh hello.sh
+  explain: Give hello.sh the same mode as backup.sh
+tips:
+- 'A recursive 644 locks you out of the directories. Use u=rwX,go=rX: capital X applies only to directories and to files that are already executable.'
+- 777 lets every account change the file. The real fix is usually the right owner or group.
+related: [chown, umask, stat, setfacl, ls]
+twins: [setfacl]

@@ -1,0 +1,49 @@
+name: cp
+category: basic-linux
+level: Beginner
+tier: 1
+summary: Copy files or directories
+keywords: [duplicate, clone, make a copy, folder, replicate, copy paste]
+syntax: cp [OPTION]... SOURCE... DEST
+description: >-
+  Makes a second, independent copy under a new name or inside another directory. With several
+  sources the last argument must be a directory. A file already at the destination is replaced
+  without a question.
+package: coreutils
+flags:
+- {flag: '-r, -R, --recursive', meaning: Take directories along with everything inside them}
+- {flag: '-a, --archive', meaning: 'Duplicate a whole tree faithfully, with links, owners, modes and times'}
+- {flag: -p, meaning: 'Keep the mode, owner and timestamps of each file'}
+- {flag: '-i, --interactive', meaning: Ask before overwriting}
+- {flag: '-n, --no-clobber', meaning: Silently skip files that already exist at the destination}
+- {flag: '-u, --update', meaning: Act only where the source is newer or the destination is missing}
+- {flag: '-v, --verbose', meaning: Name each file as it is handled}
+- {flag: '-f, --force', meaning: 'Remove a destination that cannot be opened, then try again'}
+- {flag: '-t, --target-directory', value: DIR, meaning: 'Name the destination directory first, before the sources'}
+examples:
+- code: cp notes.txt notes.bak
+  explain: Make a copy of notes.txt called notes.bak
+- code: cp notes.txt todo.txt docs
+  explain: Copy notes.txt and todo.txt into the docs directory
+  also:
+  - cp notes.txt todo.txt docs/
+  - cp -t docs notes.txt todo.txt
+- code: cp -r site site-copy
+  explain: Copy the site directory and all it holds to site-copy
+  also:
+  - cp -a site site-copy
+  - cp -r site/ site-copy
+- code: cp -a project project-old
+  explain: Copy the project tree to project-old, keeping links, owners, modes and times
+- code: cp -n todo.txt docs
+  explain: Copy todo.txt into docs, skipping it silently should it be there already
+  also:
+  - cp -n todo.txt docs/
+- code: cp -p config.ini config.orig
+  explain: Copy config.ini to config.orig, keeping its mode, owner and timestamps
+  also:
+  - cp -a config.ini config.orig
+tips:
+- A * leaves hidden files behind. To copy all of a directory's contents, write the source as site/. with -a.
+related: [mv, rsync, ln, install, scp]
+twins: [rsync, install, scp]

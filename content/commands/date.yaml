@@ -1,0 +1,49 @@
+name: date
+category: basic-linux
+level: Beginner
+tier: 1
+summary: Print or format the current day and time
+keywords: [clock, today, now, timestamp, epoch, unix time, yesterday, what time is it]
+syntax: date [OPTION]... [+FORMAT]
+description: >-
+  Shows the present moment, or any other that you describe, in the layout you choose. In a format,
+  %Y %m %d are year, month and day, %H %M %S are the time, %F is short for %Y-%m-%d, and %s is
+  seconds since 1970.
+package: coreutils
+flags:
+- {flag: '-d, --date', value: STRING, meaning: Show the moment described instead of now}
+- {flag: '-u, --utc, --universal', meaning: Work in UTC rather than the local zone}
+- {flag: '-I, --iso-8601', value: '[PRECISION]', meaning: Use the ISO 8601 layout}
+- {flag: '-R, --rfc-email', meaning: Use the layout of email headers}
+- {flag: '-r, --reference', value: FILE, meaning: Show when this file was last modified}
+- {flag: '-s, --set', value: STRING, meaning: 'Change the system clock, which needs root'}
+- {flag: '-f, --file', value: FILE, meaning: Convert each line of this file in turn}
+- {flag: --rfc-3339, value: PRECISION, meaning: 'Use the RFC 3339 layout, with a space before the time'}
+examples:
+- code: date
+  explain: Show the current day and time
+- code: date +%F
+  explain: Print today as YYYY-MM-DD
+  also:
+  - date +%Y-%m-%d
+  - date -I
+- code: date +%s
+  explain: Print the current Unix timestamp in seconds
+- code: date -d yesterday +%F
+  explain: Print yesterday as YYYY-MM-DD
+  also:
+  - date -d yesterday +%Y-%m-%d
+  - date -d '1 day ago' +%F
+  - date -I -d yesterday
+- code: date -u -d @1700000000
+  explain: Show the Unix timestamp 1700000000 as a readable time in UTC
+- code: date +%H:%M
+  explain: Print the current 24-hour time as HH:MM
+  also:
+  - date +%R
+- code: date -r notes.txt
+  explain: Show when notes.txt was last modified
+tips:
+- Small %m is the month and capital %M the minute. Names stamped with %F sort in time order.
+related: [cal, timedatectl, touch, hwclock]
+twins: [timedatectl, hwclock]

@@ -1,0 +1,25 @@
+name: dirname
+category: basic-linux
+level: Novice
+tier: 1
+summary: Print the directory part of a path
+keywords: [parent folder, containing directory, strip filename, script location, folder from path]
+syntax: dirname [OPTION] NAME...
+description: >-
+  Removes the last part of a path and prints what is left, or a dot if there was no slash. Scripts
+  use it to reach files that sit beside another file.
+package: coreutils
+flags:
+- {flag: '-z, --zero', meaning: End each result with NUL}
+examples:
+- code: dirname project/src/main.c
+  explain: Print the directory part of project/src/main.c
+- code: dirname docs/report.txt logs/mon.log
+  explain: Print the directory parts of docs/report.txt and logs/mon.log
+- code: dirname "$PWD"
+  explain: Print the path of the current directory's parent
+  also:
+  - dirname "$(pwd)"
+tips:
+- Starting a script with cd "$(dirname "$0")" lets it find its own files wherever it is run from.
+related: [basename, realpath, cd]

@@ -1,0 +1,45 @@
+name: echo
+category: basic-linux
+level: Beginner
+tier: 1
+summary: Print a line of text
+keywords: [say, display message, write to file, append text, show variable, output string]
+syntax: echo [-neE] [TEXT]...
+description: >-
+  Writes its arguments with spaces between them and a line break at the end. Use it to show a
+  message, look at a variable, or put a line into a file with > or >>.
+package: bash
+flags:
+- {flag: -n, meaning: Leave off the final line break}
+- {flag: -e, meaning: Turn backslash codes such as \n and \t into real characters}
+- {flag: -E, meaning: 'Print backslashes as they are, which is the default'}
+examples:
+- code: echo Hello world
+  explain: Print the words Hello world
+  also:
+  - echo 'Hello world'
+- code: echo "$HOME"
+  explain: Print the value of the HOME variable
+  also:
+  - printenv HOME
+- code: echo 'Buy milk' >> todo.txt
+  explain: Add the line Buy milk to the end of todo.txt
+  also:
+  - echo Buy milk >> todo.txt
+- code: echo ready > status.txt
+  explain: Write the word ready to status.txt, replacing anything in it
+  destructive: true
+- code: echo -n hello
+  explain: Print hello with no line break after it
+  also:
+  - printf hello
+- code: echo -e 'one\ntwo'
+  explain: Print one and two on separate lines, using a backslash code
+  also:
+  - printf 'one\ntwo\n'
+- code: echo $?
+  explain: Print the exit status of the last command
+tips:
+- Double quotes let $variables expand; single quotes print them literally.
+related: [printf, cat, tee]
+twins: [printf]

@@ -1,0 +1,36 @@
+name: file
+category: basic-linux
+level: Novice
+tier: 1
+summary: Identify a format by looking at the contents
+keywords: [file type, what kind of file, mime type, detect encoding, binary or text, magic]
+syntax: file [OPTION]... FILE...
+description: >-
+  Reads the opening bytes and tells you what they are: text, an image, an archive, a program. The
+  name and extension play no part, so it sees through a wrong or missing one.
+package: file
+flags:
+- {flag: '-b, --brief', meaning: Leave the name out of the answer}
+- {flag: '-i, --mime', meaning: Answer with the MIME type and character set}
+- {flag: --mime-type, meaning: Answer with the MIME type alone}
+- {flag: --mime-encoding, meaning: Answer with the character set alone}
+- {flag: '-L, --dereference', meaning: Examine what a symbolic link points to}
+- {flag: '-h, --no-dereference', meaning: Report a symbolic link as a link}
+- {flag: '-z, --uncompress', meaning: Look inside compressed data}
+- {flag: '-f, --files-from', value: LIST, meaning: Take the names to examine from a list}
+examples:
+- code: file photos/logo.png
+  explain: Identify the format of photos/logo.png from its contents
+- code: file project/src/*
+  explain: Identify the format of everything in project/src
+- code: file -b backup.sh
+  explain: Identify the format of backup.sh without repeating its name
+- code: file --mime-type site/index.html
+  explain: Show just the MIME type of site/index.html, after its name
+- code: file -L latest.log
+  explain: Identify the format of whatever the link latest.log points to
+- code: file -i notes.txt
+  explain: Show the MIME type and character set of notes.txt
+tips:
+- '"With CRLF line terminators" in the answer means Windows line endings, a common reason why a script will not start.'
+related: [stat, xxd, strings, iconv]

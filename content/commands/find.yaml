@@ -1,0 +1,75 @@
+name: find
+category: basic-linux
+level: Novice
+tier: 1
+summary: Search a directory tree for files by name, size, age or kind
+keywords: [look for files, where is my file, large files, recently modified, old files, by extension, empty files, recursive]
+syntax: find [PATH]... [TEST]... [ACTION]
+description: >-
+  Walks through every directory under a starting point and tries your tests on each entry. Tests
+  written side by side must all pass. Matches are printed, unless you give an action such as
+  deleting them or running a command.
+package: findutils
+flags:
+- {flag: -name, value: PATTERN, meaning: Match the name against a wildcard pattern}
+- {flag: -iname, value: PATTERN, meaning: 'Match the name, ignoring case'}
+- {flag: -path, value: PATTERN, meaning: Match the whole path against a wildcard pattern}
+- {flag: -type, value: KIND, meaning: 'Match one kind: f for files, d for directories, l for links'}
+- {flag: -size, value: SIZE, meaning: 'Match by size: +10M is bigger, -10k is smaller'}
+- {flag: -mtime, value: DAYS, meaning: 'Match by days since the last change: -7 is within, +7 is beyond'}
+- {flag: -mmin, value: MINUTES, meaning: Match by minutes since the last change}
+- {flag: -newer, value: FILE, meaning: Match what was modified later than this file}
+- {flag: -user, value: NAME, meaning: Match what this account owns}
+- {flag: -perm, value: MODE, meaning: Match by permission bits}
+- {flag: -empty, meaning: Match files and directories with nothing in them}
+- {flag: -maxdepth, value: LEVELS, meaning: Go no deeper than this}
+- {flag: -mindepth, value: LEVELS, meaning: Ignore entries shallower than this}
+- {flag: -not, meaning: Invert the next test}
+- {flag: '-o, -or', meaning: Accept either of two tests}
+- {flag: -prune, meaning: Do not enter the matched directory}
+- {flag: -exec, value: COMMAND, meaning: 'Run a command on matches, with {} for the path and \; or + to end it'}
+- {flag: -delete, meaning: Remove each match}
+- {flag: -print, meaning: Write each path on its own line}
+- {flag: -print0, meaning: 'End each path with NUL, for xargs -0'}
+examples:
+- code: find . -name '*.log'
+  explain: List everything under the current directory whose name ends in .log
+  also:
+  - find -name '*.log'
+- code: find project -type d
+  explain: List project and all the directories below it
+  also:
+  - find project/ -type d
+- code: find . -type f -size +1k
+  explain: List regular files larger than 1k under the current directory
+  also:
+  - find . -size +1k -type f
+  - find -type f -size +1k
+- code: find . -type f -mtime -7
+  explain: List regular files under the current directory modified in the last 7 days
+  also:
+  - find . -mtime -7 -type f
+  - find -type f -mtime -7
+- code: find . -iname 'readme*'
+  explain: List names starting with readme, in any case, under the current directory
+  also:
+  - find -iname 'readme*'
+- code: find . -empty
+  explain: List the empty files and directories under the current directory
+  also:
+  - find -empty
+- code: find project -name '*.c' -exec wc -l {} +
+  explain: Run wc -l once on all the .c files under project
+  also:
+  - find project -name '*.c' | xargs wc -l
+- code: find project -name '*.tmp' -delete
+  explain: Delete everything under project whose name ends in .tmp
+  also:
+  - find project -name '*.tmp' -exec rm {} +
+  - find project -name '*.tmp' -exec rm {} \;
+  destructive: true
+tips:
+- Quote the pattern, or the shell expands it first against the current directory.
+- 'Order matters: -delete placed before the tests removes everything. Run the line without it first.'
+related: [fd, locate, xargs, grep, tree]
+twins: [fd, locate]

@@ -1,0 +1,74 @@
+name: grep
+category: text-processing
+level: Beginner
+tier: 1
+summary: Print the lines that match a pattern
+keywords: [search text in files, find word, contains, filter lines, regex, look for string, occurrences]
+syntax: grep [OPTION]... PATTERN [FILE]...
+description: >-
+  Reads files or piped text and keeps the lines in which a pattern occurs. The pattern is a regular
+  expression: ^ anchors it to the start of the line, $ to the end, and a dot stands for any
+  character.
+package: grep
+flags:
+- {flag: '-i, --ignore-case', meaning: Treat capitals and small letters alike}
+- {flag: '-v, --invert-match', meaning: Keep the lines that do not match}
+- {flag: '-r, --recursive', meaning: Search every file under a directory}
+- {flag: '-n, --line-number', meaning: Put the line number before each result}
+- {flag: '-c, --count', meaning: Print how many lines match}
+- {flag: '-l, --files-with-matches', meaning: Print only the names of files with a match}
+- {flag: '-L, --files-without-match', meaning: Print only the names of files with no match}
+- {flag: '-w, --word-regexp', meaning: Match whole words only}
+- {flag: '-x, --line-regexp', meaning: Match whole lines only}
+- {flag: '-o, --only-matching', meaning: 'Print just the matched part, one on each line'}
+- {flag: '-E, --extended-regexp', meaning: 'Let + ? | and brackets work without backslashes'}
+- {flag: '-F, --fixed-strings', meaning: Take the pattern as plain text}
+- {flag: '-e, --regexp', value: PATTERN, meaning: Give a pattern; repeat it for several}
+- {flag: '-f, --file', value: FILE, meaning: Take the patterns from a file}
+- {flag: '-A, --after-context', value: NUM, meaning: Add this many lines following each match}
+- {flag: '-B, --before-context', value: NUM, meaning: Add this many lines preceding each match}
+- {flag: '-C, --context', value: NUM, meaning: Add this many lines on both sides of each match}
+- {flag: '-m, --max-count', value: NUM, meaning: Stop reading a file after this many matching lines}
+- {flag: '-h, --no-filename', meaning: Leave file names out of the results}
+- {flag: '-q, --quiet, --silent', meaning: Print nothing and answer by exit status}
+- {flag: --include, value: GLOB, meaning: Search only files whose names fit this wildcard}
+examples:
+- code: grep ERROR app.log
+  explain: Show the lines of app.log that contain ERROR
+  also:
+  - cat app.log | grep ERROR
+- code: grep -i linux notes.txt
+  explain: Show the lines of notes.txt that contain linux in any case
+  also:
+  - cat notes.txt | grep -i linux
+- code: grep -rn TODO project
+  explain: Search all files under project for TODO, with line numbers
+  also:
+  - grep -Rn TODO project
+  - grep -rn TODO project/
+- code: grep -v INFO app.log
+  explain: Show the lines of app.log that do not contain INFO
+  also:
+  - cat app.log | grep -v INFO
+- code: grep -c ERROR app.log
+  explain: Count the lines of app.log that contain ERROR
+  also:
+  - grep ERROR app.log | wc -l
+- code: grep -E 'WARN|ERROR' app.log
+  explain: Show the lines of app.log that contain WARN or ERROR
+  also:
+  - grep -e WARN -e ERROR app.log
+  - grep 'WARN\|ERROR' app.log
+  - egrep 'WARN|ERROR' app.log
+  - grep -E 'ERROR|WARN' app.log
+- code: grep -l backup *.txt
+  explain: Name the .txt files here that contain backup
+- code: grep -C 2 ERROR app.log
+  explain: Show each ERROR line of app.log with 2 lines before and after it
+  also:
+  - grep -A 2 -B 2 ERROR app.log
+tips:
+- Put the pattern in single quotes, so that the shell leaves its $, * and | alone.
+- Exit status 1 only means that nothing matched. A real error is 2.
+related: [rg, sed, awk, find, zgrep]
+twins: [egrep, fgrep, rg, awk, sed, zgrep]

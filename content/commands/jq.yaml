@@ -1,0 +1,45 @@
+name: jq
+category: text-processing
+level: Intermediate
+tier: 2
+summary: Query and reshape JSON
+keywords: [pretty print json, parse api response, extract field, filter array, format]
+syntax: jq [OPTION]... FILTER [FILE]...
+description: >-
+  Passes JSON through a filter and prints the result neatly. A dot is the whole input, .name picks a
+  key, .[] walks an array, and a bar inside the filter chains one step to the next.
+package: jq
+flags:
+- {flag: '-r, --raw-output', meaning: Print strings without their quotes}
+- {flag: '-c, --compact-output', meaning: Put each result on one line}
+- {flag: '-s, --slurp', meaning: Gather all the inputs into one array}
+- {flag: '-n, --null-input', meaning: Read nothing and build the result from scratch}
+- {flag: '-S, --sort-keys', meaning: Write each object's keys in order}
+- {flag: '-e, --exit-status', meaning: Fail when the last result is false or null}
+- {flag: --arg, value: NAME VALUE, meaning: Hand a string to the filter as a variable}
+examples:
+- code: jq . users.json
+  explain: Pretty-print users.json
+  also:
+  - cat users.json | jq .
+  - jq < users.json
+- code: jq '.[0]' users.json
+  explain: Show the first element of the array in users.json
+  also:
+  - jq first users.json
+- code: jq -r '.[].name' users.json
+  explain: Print the name of every element of users.json, without quotes
+  also:
+  - jq -r '.[] | .name' users.json
+- code: jq '.[] | select(.age > 30)' users.json
+  explain: Show the elements of users.json whose age is over 30
+- code: jq length users.json
+  explain: Count the elements of the array in users.json
+  also:
+  - jq '. | length' users.json
+- code: jq -c '.[]' users.json
+  explain: Print each element of users.json compactly on its own line
+tips:
+- It cannot edit in place. Write to a new file and move that over the old one.
+related: [yq, curl, mlr, xmllint]
+twins: [yq, mlr]

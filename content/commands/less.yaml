@@ -1,0 +1,39 @@
+name: less
+category: basic-linux
+level: Beginner
+tier: 1
+summary: Scroll and search through a file one screen at a time
+keywords: [pager, view long file, read, browse, page through output, scroll back]
+syntax: less [OPTION]... [FILE]...
+description: >-
+  Opens text for reading without any risk of changing it. Space and b move a page down and up, /
+  searches, n repeats the search, g and G jump to the start and end, and q quits.
+package: less
+flags:
+- {flag: '-N, --LINE-NUMBERS', meaning: Number the lines}
+- {flag: '-S, --chop-long-lines', meaning: Keep long lines on one row instead of wrapping}
+- {flag: '-i, --ignore-case', meaning: 'Search without regard to case, unless the pattern has capitals'}
+- {flag: '-R, --RAW-CONTROL-CHARS', meaning: Let colour codes through}
+- {flag: '-F, --quit-if-one-screen', meaning: Exit at once when everything fits on the screen}
+- {flag: '-X, --no-init', meaning: Leave the text on the screen after quitting}
+- {flag: '-p, --pattern', value: PATTERN, meaning: Open at the first match}
+- {flag: '-s, --squeeze-blank-lines', meaning: Show each run of empty lines as one}
+examples:
+- code: less access.log
+  explain: Open access.log in a pager that scrolls both ways
+- code: less -N app.log
+  explain: Page through app.log with line numbers
+- code: less -S poem.txt
+  explain: Page through poem.txt without wrapping its long lines
+- code: less -p ERROR app.log
+  explain: Page through app.log starting at the first match of ERROR
+  also:
+  - less +/ERROR app.log
+- code: less -i notes.txt
+  explain: Page through notes.txt with searches that ignore case
+- code: ls -l /etc | less
+  explain: Page through a long-format listing of /etc
+tips:
+- Manual pages open in this pager, so the same keys work there.
+related: [more, cat, tail, man, bat]
+twins: [more, bat, cat]

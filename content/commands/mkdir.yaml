@@ -1,0 +1,36 @@
+name: mkdir
+category: basic-linux
+level: Beginner
+tier: 1
+summary: Create directories
+keywords: [make folder, new folder, nested directories, parent directories, path]
+syntax: mkdir [OPTION]... DIRECTORY...
+description: >-
+  Makes a new, empty directory for each name. It fails when the name is taken or the parent is
+  missing, unless you ask it to build the whole path.
+package: coreutils
+flags:
+- {flag: '-p, --parents', meaning: 'Build missing parents too, and accept one that already exists'}
+- {flag: '-m, --mode', value: MODE, meaning: 'Set the permissions at creation, ignoring the umask'}
+- {flag: '-v, --verbose', meaning: Announce each directory made}
+examples:
+- code: mkdir music
+  explain: Create a directory called music
+  also:
+  - mkdir -p music
+- code: mkdir drafts final
+  explain: Create two directories, drafts and final
+- code: mkdir -p archive/2026/march
+  explain: Create archive/2026/march along with any missing parents
+- code: mkdir -m 700 private
+  explain: Create a directory called private with mode 700
+- code: mkdir -p app/{src,tests}
+  explain: Create app/src and app/tests in one go, along with their missing parent
+  also:
+  - mkdir -p app/src app/tests
+- code: mkdir -v reports
+  explain: Create a directory called reports and print a message saying so
+tips:
+- Use -p in scripts even for a single level, so that a second run does not fail.
+related: [rmdir, cd, touch, mktemp]
+twins: [install]

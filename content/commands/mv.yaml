@@ -1,0 +1,47 @@
+name: mv
+category: basic-linux
+level: Beginner
+tier: 1
+summary: Move or rename files and directories
+keywords: [relocate, change name, cut and paste, folder, put somewhere else]
+syntax: mv [OPTION]... SOURCE... DEST
+description: >-
+  Gives a file a new name, a new place or both. When the last argument is an existing directory the
+  sources go inside it; otherwise the source takes that name. Directories move whole, with no extra
+  flag.
+package: coreutils
+flags:
+- {flag: '-i, --interactive', meaning: Ask before overwriting}
+- {flag: '-n, --no-clobber', meaning: Leave a file where it is when the destination exists}
+- {flag: '-f, --force', meaning: Overwrite without ever asking}
+- {flag: '-u, --update', meaning: Act only where the source is newer or the destination is missing}
+- {flag: '-v, --verbose', meaning: Report each old and new name}
+- {flag: -b, meaning: Keep an overwritten file under its name plus ~}
+- {flag: '-t, --target-directory', value: DIR, meaning: 'Name the destination directory first, before the sources'}
+- {flag: '-T, --no-target-directory', meaning: 'Take the destination as the new name, never as a place to go into'}
+examples:
+- code: mv todo.txt tasks.txt
+  explain: Rename todo.txt to tasks.txt
+- code: mv notes.txt docs
+  explain: Move notes.txt into the docs directory
+  also:
+  - mv notes.txt docs/
+  - mv notes.txt docs/notes.txt
+  - mv -t docs notes.txt
+- code: mv photos/*.jpg downloads
+  explain: Move every .jpg file in photos into downloads
+  also:
+  - mv photos/*.jpg downloads/
+  - mv -t downloads photos/*.jpg
+- code: mv site website
+  explain: Rename the site directory to website
+  also:
+  - mv site/ website
+- code: mv -n new.txt old.txt
+  explain: Rename new.txt to old.txt, doing nothing if old.txt already exists
+- code: mv -b new.txt old.txt
+  explain: Rename new.txt to old.txt, keeping the replaced file as a backup
+tips:
+- End a destination directory with a slash. If you mistype its name you get an error instead of a renamed file.
+related: [cp, rm, rename, ln]
+twins: [rename]

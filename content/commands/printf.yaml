@@ -1,0 +1,33 @@
+name: printf
+category: scripting
+level: Novice
+tier: 1
+summary: Print values laid out by a format string
+keywords: [formatted output, pad with zeros, decimal places, align text, no newline, decimal to hex]
+syntax: printf [-v VAR] FORMAT [ARGUMENT]...
+description: >-
+  Fills the placeholders of a format with your values: %s for text, %d for whole numbers, %f for
+  decimals and %x for hexadecimal. It adds no line break unless you write \n, and it behaves alike
+  in every shell.
+package: bash
+flags:
+- {flag: -v, value: VAR, meaning: Store the result in a variable instead of showing it}
+examples:
+- code: printf 'Hello, %s\n' Ada
+  explain: Print Ada through the format Hello, %s followed by a line break
+- code: printf '%s\n' red green blue
+  explain: Print red, green and blue on separate lines
+- code: printf '%.2f\n' 3.14159
+  explain: Print 3.14159 rounded to 2 decimal places, with a line break
+- code: printf '%05d\n' 42
+  explain: Print 42 padded with zeros to 5 digits, with a line break
+- code: printf '%x\n' 255
+  explain: Print 255 in lower-case hexadecimal, with a line break
+- code: printf -v code '%03d' 7
+  explain: Store 7, padded with zeros to 3 digits, in the variable code
+  also:
+  - code=$(printf '%03d' 7)
+tips:
+- The format is reused until the values run out. Keep variables out of it, since a % inside one would be read as a placeholder.
+related: [echo, awk, seq, numfmt]
+twins: [echo]

@@ -1,0 +1,50 @@
+name: rm
+category: basic-linux
+level: Beginner
+tier: 1
+summary: Delete files, or directories with their contents
+keywords: [remove, erase, get rid of, folder, wipe, non-empty directory]
+syntax: rm [OPTION]... FILE...
+description: >-
+  Removes files for good: there is no wastebasket and no undo. Directories are refused unless you
+  ask for recursion. What counts is write permission on the directory that holds the file, not on
+  the file.
+package: coreutils
+flags:
+- {flag: '-r, -R, --recursive', meaning: Delete directories and everything inside them}
+- {flag: '-f, --force', meaning: 'Never ask, and say nothing about missing files'}
+- {flag: -i, meaning: Ask about every single file}
+- {flag: -I, meaning: 'Ask just once, before a recursive delete or more than three files'}
+- {flag: '-d, --dir', meaning: 'Accept directories too, provided they are empty'}
+- {flag: '-v, --verbose', meaning: Name each file as it goes}
+- {flag: --one-file-system, meaning: Stay out of other filesystems mounted inside the tree}
+- {flag: --preserve-root, meaning: 'Refuse to recurse from /, which is the default'}
+examples:
+- code: rm empty.txt
+  explain: Delete the file empty.txt
+  also:
+  - unlink empty.txt
+  destructive: true
+- code: rm -r project/build
+  explain: Delete the project/build directory and all it holds
+  also:
+  - rm -rf project/build
+  - rm -r project/build/
+  destructive: true
+- code: rm -i old.txt
+  explain: Delete old.txt, asking for confirmation first
+  destructive: true
+- code: rm logs/*.log
+  explain: Delete every file in logs whose name ends in .log
+  destructive: true
+- code: rm -f missing.txt
+  explain: Delete missing.txt, with no complaint if it does not exist
+  destructive: true
+- code: rm 'my file.txt'
+  explain: Delete the file named "my file.txt", space included
+  destructive: true
+tips:
+- Try a pattern with ls first. A stray space, as in * .log, matches everything in the directory.
+- For a name that begins with a dash, put ./ in front of it or -- before it.
+related: [rmdir, trash-put, shred, find, unlink]
+twins: [unlink, rmdir, shred, trash-put]

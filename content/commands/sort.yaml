@@ -1,0 +1,52 @@
+name: sort
+category: text-processing
+level: Beginner
+tier: 1
+summary: Put lines in alphabetical or numerical order
+keywords: [arrange, rank, ascending, descending, order by column, alphabetise, largest first]
+syntax: sort [OPTION]... [FILE]...
+description: >-
+  Reads all its input and prints the lines in order. It compares them as text unless told otherwise,
+  so 10 comes before 9 until you ask for numbers. A key lets you order by one column.
+package: coreutils
+flags:
+- {flag: '-n, --numeric-sort', meaning: Compare by numerical value}
+- {flag: '-r, --reverse', meaning: Go from highest to lowest}
+- {flag: '-u, --unique', meaning: Keep one of each set of equal lines}
+- {flag: '-k, --key', value: 'START[,END]', meaning: Compare on these fields}
+- {flag: '-t, --field-separator', value: CHAR, meaning: Split fields at this character}
+- {flag: '-h, --human-numeric-sort', meaning: Compare sizes such as 2K and 1G}
+- {flag: '-f, --ignore-case', meaning: Treat capitals and small letters alike}
+- {flag: '-V, --version-sort', meaning: 'Compare as release numbers, so 1.9 precedes 1.10'}
+- {flag: '-o, --output', value: FILE, meaning: 'Write to this file, which may be the input'}
+- {flag: '-c, --check', meaning: Only report whether the input is already in order}
+- {flag: '-s, --stable', meaning: Leave lines that tie in their original order}
+examples:
+- code: sort names.txt
+  explain: Print names.txt in alphabetical order
+  also:
+  - cat names.txt | sort
+- code: sort -n numbers.txt
+  explain: Print numbers.txt from the smallest number to the largest
+- code: sort -rn numbers.txt
+  explain: Print numbers.txt from the largest number to the smallest
+  also:
+  - sort -n numbers.txt | tac
+- code: sort -u names.txt
+  explain: Print names.txt in alphabetical order with duplicates removed
+  also:
+  - sort names.txt | uniq
+- code: sort -t, -k5,5n data.csv
+  explain: Order data.csv numerically by its comma-separated field 5
+  also:
+  - sort -t, -k5 -n data.csv
+  - sort -t, -k5n data.csv
+  - sort -t, -k5,5 -n data.csv
+- code: du -sh * | sort -h
+  explain: Show a human-readable disk usage total for each item here, smallest first
+- code: sort -o names.txt names.txt
+  explain: Put names.txt in alphabetical order, saving over the same file
+  destructive: true
+tips:
+- -k2 means from field 2 to the end of the line. Write -k2,2 for that field alone.
+related: [uniq, shuf, comm, head, tac]

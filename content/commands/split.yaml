@@ -1,0 +1,37 @@
+name: split
+category: text-processing
+level: Intermediate
+tier: 1
+summary: Cut a file into pieces of equal size or line count
+keywords: [divide, chunks, break up large file, parts, batches]
+syntax: split [OPTION]... [FILE [PREFIX]]
+description: >-
+  Writes a file out as a series of smaller ones, 1,000 lines each by default, named xaa, xab and so
+  on. Use it to get under an upload limit or to process a huge list in batches.
+package: coreutils
+flags:
+- {flag: '-l, --lines', value: NUM, meaning: Put this many lines in each piece}
+- {flag: '-b, --bytes', value: SIZE, meaning: Put this many bytes in each piece}
+- {flag: '-n, --number', value: CHUNKS, meaning: Make this many pieces}
+- {flag: '-C, --line-bytes', value: SIZE, meaning: Fill each piece with whole lines up to this size}
+- {flag: -d, meaning: End the names with digits instead of letters}
+- {flag: '-a, --suffix-length', value: NUM, meaning: Use this many characters for the counter}
+- {flag: --additional-suffix, value: SUFFIX, meaning: Give every piece this extension}
+- {flag: --verbose, meaning: Announce each piece}
+examples:
+- code: split -l 10 access.log
+  explain: Cut access.log into pieces of 10 lines
+- code: split -b 1K access.log part-
+  explain: Cut access.log into 1K pieces whose names start with part-
+- code: split -n 3 poem.txt
+  explain: Cut poem.txt into 3 pieces of equal size
+- code: split -d -l 5 names.txt names-
+  explain: Cut names.txt into 5-line pieces named names- plus digits
+- code: split -l 5 --additional-suffix=.csv data.csv
+  explain: Cut data.csv into 5-line pieces whose names end in .csv
+- code: split -C 500 app.log
+  explain: Cut app.log into pieces of at most 500 bytes without breaking a line
+tips:
+- The names sort in order, so cat part-* > whole puts the pieces back together.
+related: [csplit, cat, head]
+twins: [csplit]

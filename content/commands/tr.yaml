@@ -1,0 +1,48 @@
+name: tr
+category: text-processing
+level: Novice
+tier: 1
+summary: Swap, squeeze or delete individual characters
+keywords: [translate, uppercase, lowercase, convert case, strip characters, replace newlines, remove spaces]
+syntax: tr [OPTION]... SET1 [SET2]
+description: >-
+  Changes each character of the first set into its partner in the second. It works on single
+  characters rather than words, and takes no file names, so feed it with < or a pipe.
+package: coreutils
+flags:
+- {flag: '-d, --delete', meaning: Drop the characters of the first set}
+- {flag: '-s, --squeeze-repeats', meaning: Shrink each run of a listed character to one}
+- {flag: '-c, -C, --complement', meaning: Act on every character that is not in the first set}
+- {flag: '-t, --truncate-set1', meaning: Shorten the first set to the length of the second}
+examples:
+- code: tr a-z A-Z < notes.txt
+  explain: Print notes.txt in upper case
+  also:
+  - tr '[:lower:]' '[:upper:]' < notes.txt
+  - cat notes.txt | tr a-z A-Z
+  - cat notes.txt | tr '[:lower:]' '[:upper:]'
+- code: tr , '\t' < data.csv
+  explain: Print data.csv with commas turned into tabs
+  also:
+  - cat data.csv | tr , '\t'
+- code: tr -d 0-9 < app.log
+  explain: Print app.log with all digits removed
+  also:
+  - tr -d '[:digit:]' < app.log
+  - cat app.log | tr -d 0-9
+- code: tr -s ' ' < poem.txt
+  explain: Print poem.txt with each run of spaces reduced to one
+  also:
+  - cat poem.txt | tr -s ' '
+- code: tr '\n' ' ' < fruits.txt
+  explain: Print fruits.txt with its line breaks turned into spaces
+  also:
+  - cat fruits.txt | tr '\n' ' '
+- code: tr -cd '0-9\n' < config.ini
+  explain: Print config.ini with everything but digits and line breaks removed
+  also:
+  - tr -cd '[:digit:]\n' < config.ini
+tips:
+- 'tr cat dog does not replace a word: it turns every c into d, a into o and t into g.'
+related: [sed, cut, dos2unix, expand]
+twins: [sed]

@@ -1,0 +1,43 @@
+name: wc
+category: text-processing
+level: Beginner
+tier: 1
+summary: Count lines, words and bytes
+keywords: [word count, how many lines, number of characters, length, count files, total]
+syntax: wc [OPTION]... [FILE]...
+description: >-
+  Prints three figures for each file: lines, words and bytes, with a total when there are several.
+  At the end of a pipeline it answers the question "how many?".
+package: coreutils
+flags:
+- {flag: '-l, --lines', meaning: Count line breaks}
+- {flag: '-w, --words', meaning: Count words}
+- {flag: '-c, --bytes', meaning: Count bytes}
+- {flag: '-m, --chars', meaning: 'Count characters, which may take several bytes each'}
+- {flag: '-L, --max-line-length', meaning: Give the width of the longest line}
+examples:
+- code: wc notes.txt
+  explain: Show the line, word and byte counts of notes.txt
+- code: wc -l access.log
+  explain: Count the lines of access.log
+  also:
+  - wc -l < access.log
+  - cat access.log | wc -l
+- code: wc -w poem.txt
+  explain: Count the words of poem.txt
+  also:
+  - wc -w < poem.txt
+  - cat poem.txt | wc -w
+- code: wc -c data.csv
+  explain: Count the bytes of data.csv
+  also:
+  - wc -c < data.csv
+- code: wc -L poem.txt
+  explain: Show the length of the longest line of poem.txt
+- code: ls photos | wc -l
+  explain: Count the entries in the photos directory
+  also:
+  - ls -1 photos | wc -l
+tips:
+- It really counts line breaks, so a last line that lacks one is missed.
+related: [grep, nl, uniq, du]

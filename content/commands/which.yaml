@@ -1,0 +1,31 @@
+name: which
+category: basic-linux
+level: Beginner
+tier: 1
+summary: Show the path of the program that a command name runs
+keywords: [where is a program, executable location, is it installed, binary, PATH lookup]
+syntax: which [-a] NAME...
+description: >-
+  Goes through the directories in PATH in order and prints the first program with that name. Use it
+  to see whether something is installed, or what copy wins when there are several.
+package: debianutils
+flags:
+- {flag: -a, meaning: 'Print every match in PATH, not just the first'}
+examples:
+- code: which grep
+  explain: Show the path of the grep program
+  also:
+  - command -v grep
+  - type -P grep
+- code: which -a sh
+  explain: Show every program called sh in your PATH
+  also:
+  - type -aP sh
+- code: which jq || echo missing
+  explain: Print the path of jq, or the word missing when it is not installed
+  also:
+  - command -v jq || echo missing
+tips:
+- It knows nothing of aliases, functions or builtins. Ask type when a command behaves unexpectedly.
+related: [type, command, whereis]
+twins: [type, command, whereis]

@@ -1,0 +1,22 @@
+name: 'yes'
+category: scripting
+level: Novice
+tier: 1
+summary: Repeat a line of text endlessly
+keywords: [auto confirm, answer prompts, say y, repeat string, filler]
+syntax: yes [TEXT]...
+description: >-
+  Prints y, or the text you give, until something stops it. Piped into a program, it answers every
+  question the same way; piped into head, it makes filler of any length.
+package: coreutils
+examples:
+- code: yes | head -n 3
+  explain: Print the letter y on 3 lines by cutting short an endless stream
+- code: yes hello | head -n 5
+  explain: Print hello on 5 lines by cutting short an endless stream
+- code: yes | rm -i logs/*.log
+  explain: Answer y to every question from rm -i on logs/*.log
+  destructive: true
+tips:
+- Run alone it floods the screen until Ctrl+C. In a pipe it ends as soon as the reader does.
+related: [seq, head, expect]

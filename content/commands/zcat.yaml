@@ -1,0 +1,31 @@
+name: zcat
+category: archives-backup
+level: Novice
+tier: 1
+summary: Print a .gz file's contents without unpacking it on disk
+keywords: [read compressed log, view gz, rotated logs, stream, display gzipped]
+syntax: zcat [OPTION]... [FILE]...
+description: >-
+  Expands compressed files straight to the screen or a pipe and leaves them as they are. It is the
+  way to feed old, rotated logs to other tools.
+package: gzip
+flags:
+- {flag: '-f, --force', meaning: Pass files that are not compressed through unchanged}
+- {flag: '-q, --quiet', meaning: Hide warnings}
+- {flag: '-t, --test', meaning: Check for damage and print no contents}
+examples:
+- code: zcat logs/old.log.gz
+  explain: Print the contents of logs/old.log.gz
+  also:
+  - gunzip -c logs/old.log.gz
+  - gzip -dc logs/old.log.gz
+- code: zcat logs/old.log.gz | wc -l
+  explain: Count the lines inside logs/old.log.gz
+  also:
+  - gunzip -c logs/old.log.gz | wc -l
+- code: zcat -f logs/*
+  explain: Print every file in logs, whether compressed or not
+tips:
+- With -f one command covers the current log and all its compressed predecessors.
+related: [zgrep, zless, gunzip, cat]
+twins: [gunzip, gzip, zless]
