@@ -1,0 +1,6 @@
+#ifndef UTIL_H
+#define UTIL_H
+
+void greet(const char *name);
+
+#endif

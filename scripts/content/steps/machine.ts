@@ -1,0 +1,122 @@
+// Compiles content/home and content/system into the image of a fresh sandbox machine.
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { gzipSync } from 'fflate';
+
+import { fromByteArray, toByteArray } from '@/lib/sandbox/bytes';
+import { groups, LEARNER, users } from '@/lib/sandbox/fs/accounts';
+import type { ImageSeed, MachineImage } from '@/lib/sandbox/fs/fresh-disk';
+import { DEVICES } from '@/lib/sandbox/fs/inode';
+import { archiveEnd, packMember } from '@/lib/sandbox/programs/system/archive/tar-format';
+
+import type { Step } from '../step';
+
+const ARCHIVE_TIME = Date.UTC(2026, 2, 1, 12);
+const USUAL_AGE_DAYS = 3;
+
+/** Ages differ, so that `ls -t` and `find -mtime` have something to tell apart. The longest prefix wins. */
+const AGE_DAYS: Record<string, number> = {
+  'access.log': 0.05,
+  'app.log': 0.02,
+  'todo.txt': 0.3,
+  'notes.txt': 1.2,
+  'new.txt': 2.1,
+  'old.txt': 40,
+  '.': 90,
+  backups: 20,
+  docs: 6,
+  'logs/mon.log': 5.5,
+  'logs/tue.log': 4.5,
+  'logs/wed.log': 3.5,
+  'logs/old.log.gz': 45,
+  photos: 200,
+  project: 9,
+  'project/build': 8,
+  site: 25,
+};
+
+const file = (name: string, content: string, more?: Partial<ImageSeed>): ImageSeed => ({
+  path: name,
+  type: 'file',
+  content,
+  ...more,
+});
+const directory = (name: string, more?: Partial<ImageSeed>): ImageSeed => ({ path: name, type: 'dir', ...more });
+const link = (name: string, target: string): ImageSeed => ({ path: name, type: 'symlink', target });
+const hex = (digits: string) => Buffer.from(digits.replace(/ /g, ''), 'hex').toString('latin1');
+const lines = (rows: (string | number)[][]) => rows.map((row) => `${row.join(':')}\n`).join('');
+const gzip = (bytes: string, filename?: string) =>
+  fromByteArray(gzipSync(toByteArray(bytes), { mtime: ARCHIVE_TIME, filename }));
+
+function readTree(root: string): ImageSeed[] {
+  return (fs.readdirSync(root, { recursive: true }) as string[]).sort().map((name) => {
+    const [source, portable] = [path.join(root, name), name.replaceAll(path.sep, '/')];
+    return fs.statSync(source).isDirectory() ? directory(portable) : file(portable, fs.readFileSync(source, 'latin1'));
+  });
+}
+
+function tar(seeds: ImageSeed[]): string {
+  const { uid, gid, name: owner } = LEARNER;
+  const shared = { uid, gid, owner, group: owner, mtime: ARCHIVE_TIME, target: '' };
+  const members = seeds.map(({ path: name, content }) =>
+    content === undefined
+      ? packMember({ ...shared, name: `${name}/`, type: 'directory', mode: 0o755, content: '' })
+      : packMember({ ...shared, name, type: 'file', mode: 0o644, content }),
+  );
+  return members.join('') + archiveEnd(members.join('').length);
+}
+
+// The pictures and the object file are real headers and padding: enough for file, od and du.
+const jpegHeader = (heightAndWidth: string) =>
+  hex(`ffd8 ffe0 0010 4a46494600 0101 01 0048 0048 0000 ffc0 0011 08 ${heightAndWidth} 03 012200 021101 031101`);
+const PNG_HEADER = hex('89504e470d0a1a0a 0000000d 49484452 00000100 00000100 08 06 000000 5c72a866');
+const OBJECT_HEADER = hex('7f454c46 020101 000000000000000000 0100 3e00 01000000');
+
+function home(): ImageSeed[] {
+  const sources = readTree('content/home').map((seed) => {
+    if (seed.path === 'logs/old.log') return file('logs/old.log.gz', gzip(seed.content ?? '', 'old.log'));
+    return seed.path === 'backup.sh' ? { ...seed, mode: 0o755 } : seed;
+  });
+  const made = [
+    ...['backups', 'downloads', 'photos', 'project/build'].map((name) => directory(name)),
+    link('latest.log', 'app.log'),
+    file('backups/site.tar.gz', gzip(tar(sources.filter((seed) => seed.path.startsWith('site'))))),
+    file('photos/beach.jpg', jpegHeader('04b0 0640'), { paddedSize: 1_284_310 }),
+    file('photos/city.jpg', jpegHeader('0258 0320'), { paddedSize: 186_942 }),
+    file('photos/logo.png', PNG_HEADER, { paddedSize: 14_230 }),
+    file('project/build/main.o', OBJECT_HEADER, { paddedSize: 1_528 }),
+    file('project/build/cache.tmp', 'main.c compiled\n'),
+  ];
+  const prefixes = Object.keys(AGE_DAYS).sort((left, right) => right.length - left.length);
+  const ageOf = (name: string) => AGE_DAYS[prefixes.find((prefix) => name.startsWith(prefix)) ?? ''];
+  return [...sources, ...made].map((seed) => ({ ...seed, ageDays: ageOf(seed.path) ?? USUAL_AGE_DAYS }));
+}
+
+function system(): ImageSeed[] {
+  const passwd = users.map((user) => [user.name, 'x', user.uid, user.gid, user.title, user.home, user.shell]);
+  const shadow = users.map((user) => [user.name, '!', 20_500, 0, 99_999, 7, '', '', '']);
+  const seeds: ImageSeed[] = [
+    ...readTree('content/system').map((seed) =>
+      seed.path.startsWith('var/log/') ? { ...seed, mode: 0o640, group: 'adm', ageDays: 0.1 } : seed,
+    ),
+    ...'dev home mnt opt srv usr usr/bin usr/local usr/local/bin usr/share'.split(' ').map((name) => directory(name)),
+    ...DEVICES.map((device): ImageSeed => ({ path: `dev/${device}`, type: 'device', device })),
+    ...['tmp', 'var/tmp'].map((name) => directory(name, { mode: 0o1777 })),
+    directory('root', { mode: 0o700 }),
+    directory('var/www', { owner: 'www-data' }),
+    ...['alice', 'bob'].map((owner) => directory(`home/${owner}`, { owner, mode: 0o750 })),
+    link('bin', 'usr/bin'),
+    file('etc/passwd', lines(passwd)),
+    file('etc/group', lines(groups.map(({ name, gid, members }) => [name, 'x', gid, members.join(',')]))),
+    file('etc/shadow', lines(shadow), { mode: 0o640, group: 'shadow' }),
+  ];
+  return seeds.map((seed) => ({ owner: 'root', ageDays: 90, ...seed }));
+}
+
+const step: Step = {
+  inputs: ['content/home', 'content/system', 'lib/sandbox/fs/accounts.ts'],
+  build: () => ({ 'machine.json': { system: system(), home: home() } satisfies MachineImage }),
+};
+
+export default step;
