@@ -1,0 +1,57 @@
+name: dd
+category: disks-hardware
+level: Intermediate
+tier: 1
+summary: Copy raw bytes between files and devices, block by block
+keywords: [write iso to usb, disk image, clone drive, bootable stick, zero fill, flash sd card]
+syntax: dd [if=FILE] [of=FILE] [OPERAND]...
+description: >-
+  Copies data with no regard for filesystems, which lets it write installer images, clone drives and
+  cut exact byte ranges. It overwrites its target without asking.
+package: coreutils
+flags:
+  - flag: if=
+    value: FILE
+    meaning: Read from here, not standard input
+  - flag: of=
+    value: FILE
+    meaning: Write to here, not standard output
+  - flag: bs=
+    value: BYTES
+    meaning: Move this much at a time
+  - flag: count=
+    value: N
+    meaning: Stop after this many input blocks
+  - flag: skip=
+    value: N
+    meaning: Pass over this many blocks of the input
+  - flag: seek=
+    value: N
+    meaning: Begin this many blocks into the output
+  - flag: status=
+    value: LEVEL
+    meaning: 'Choose the reporting: progress, noxfer or none'
+  - flag: conv=
+    value: LIST
+    meaning: Apply conversions such as fsync, notrunc or ucase
+  - flag: oflag=
+    value: LIST
+    meaning: Set how output is written, such as direct or sync
+examples:
+  - code: sudo dd if=debian.iso of=/dev/sdb bs=4M status=progress
+    explain: Write debian.iso to /dev/sdb in 4M blocks, showing progress
+    destructive: true
+  - code: dd if=/dev/zero of=blank.img bs=1M count=10
+    explain: Fill blank.img with 10 blocks of 1M from /dev/zero
+  - code: sudo dd if=/dev/sdb of=disk.img bs=4M
+    explain: Copy the whole of /dev/sdb into disk.img in 4M blocks
+  - code: sudo dd if=/dev/sda of=mbr.bin bs=512 count=1
+    explain: Save 1 block of 512 bytes from /dev/sda to mbr.bin
+  - code: dd if=notes.txt bs=1 skip=10 count=20
+    explain: Print 20 blocks of 1 byte from notes.txt after skipping 10
+  - code: dd if=notes.txt conv=ucase
+    explain: Copy notes.txt to the screen with the ucase conversion
+tips:
+  - Run lsblk just before, and read of= twice. One wrong letter there overwrites a different disk.
+related: [lsblk, sync, cp, ddrescue]
+twins: [ddrescue]

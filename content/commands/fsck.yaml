@@ -1,0 +1,54 @@
+name: fsck
+category: disks-hardware
+level: Intermediate
+tier: 1
+summary: Check and repair a filesystem of any type
+keywords: [corrupted disk, fix errors, chkdsk, power cut, disk check, unclean]
+syntax: fsck [OPTION]... [DEVICE]... [FS-OPTIONS]
+description: >-
+  Detects the kind of filesystem and runs the matching checker. Use it after a crash or when the
+  kernel reports corruption.
+package: util-linux
+flags:
+  - flag: -A
+    meaning: Work through the filesystems in /etc/fstab
+  - flag: -R
+    meaning: Skip the root filesystem when doing them all
+  - flag: -M
+    meaning: Skip anything that is mounted
+  - flag: -N
+    meaning: Show which checker would run and stop there
+  - flag: -t
+    value: TYPE
+    meaning: Name the kind of filesystem
+  - flag: -C
+    meaning: Draw a progress bar where the checker can
+  - flag: -y
+    meaning: Agree to every repair
+  - flag: -n
+    meaning: Report problems but decline every repair
+examples:
+  - code: sudo fsck /dev/sdb1
+    explain: Check the filesystem on /dev/sdb1, whatever its type
+  - code: sudo fsck -y /dev/sdb1
+    explain: Check /dev/sdb1 and answer yes to every repair
+    also:
+      - sudo e2fsck -y /dev/sdb1
+    destructive: true
+  - code: sudo fsck -n /dev/sdb1
+    explain: Report errors on /dev/sdb1, answering no to every repair
+    also:
+      - sudo e2fsck -n /dev/sdb1
+  - code: sudo fsck -A -M
+    explain: Check all filesystems in /etc/fstab except mounted ones
+  - code: sudo fsck -N /dev/sdb1
+    explain: Show which checker would be run for /dev/sdb1
+  - code: sudo fsck -C /dev/sdb1
+    explain: Check /dev/sdb1 with a progress bar
+tips:
+  - Unmount first. Repairing a filesystem that is in use can do more damage than it mends.
+related: [umount, smartctl, e2fsck, xfs_repair, badblocks]
+twins: [e2fsck, xfs_repair, badblocks]
+unlisted:
+  -y: Passed on to the checker of the filesystem
+  -n: Passed on to the checker of the filesystem

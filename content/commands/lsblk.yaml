@@ -1,0 +1,49 @@
+name: lsblk
+category: disks-hardware
+level: Beginner
+tier: 1
+summary: List disks and their partitions as a tree
+keywords: [drives, block devices, find usb stick, storage, disk names, ssd or hdd]
+syntax: lsblk [OPTION]... [DEVICE]...
+description: >-
+  Shows each drive with its partitions, sizes and mount points. It needs no special rights and
+  changes nothing, so run it before any command that takes a device name.
+package: util-linux
+flags:
+  - flag: -f, --fs
+    meaning: Show filesystem types, labels and UUIDs
+  - flag: -o, --output
+    value: COLUMNS
+    meaning: Choose the columns
+  - flag: -d, --nodeps
+    meaning: Show whole drives without their partitions
+  - flag: -p, --paths
+    meaning: Write names in full, starting with /dev
+  - flag: -b, --bytes
+    meaning: Give sizes as exact numbers
+  - flag: -l, --list
+    meaning: Print flat rows with no tree lines
+  - flag: -n, --noheadings
+    meaning: Leave out the column titles
+  - flag: -J, --json
+    meaning: Print machine-readable output
+  - flag: -e, --exclude
+    value: MAJORS
+    meaning: Hide devices with these major numbers
+examples:
+  - code: lsblk
+    explain: Show all disks and partitions as a tree
+  - code: lsblk -f
+    explain: Show the disk tree with filesystem types and UUIDs
+  - code: lsblk -d -o NAME,SIZE,MODEL
+    explain: List whole drives only, with the columns NAME,SIZE,MODEL
+  - code: lsblk /dev/sdb
+    explain: Show the partition tree of /dev/sdb alone
+  - code: lsblk -p
+    explain: Show the disk tree with full device paths
+  - code: lsblk -e 7
+    explain: Show the disk tree without loop devices, major number 7
+tips:
+  - Letters such as sdb can change between boots. Confirm the drive by its size and model each time.
+related: [df, mount, blkid, fdisk, findmnt]
+twins: [blkid, fdisk, findmnt]

@@ -1,0 +1,67 @@
+name: mount
+category: disks-hardware
+level: Novice
+tier: 1
+summary: Attach a filesystem to a folder
+keywords:
+  [
+    usb drive,
+    attach disk,
+    open iso,
+    access partition,
+    external drive,
+    fstab,
+    remount,
+    network share
+  ]
+syntax: mount [-t TYPE] [-o OPTIONS] DEVICE DIRECTORY
+description: >-
+  Makes the files on a partition, disk image or network share appear under a folder. Linux has no
+  drive letters: everything joins the one tree this way. With no arguments it lists what is
+  attached.
+package: mount
+flags:
+  - flag: -t, --types
+    value: TYPE
+    meaning: Name the kind of filesystem, such as ext4 or nfs
+  - flag: -o, --options
+    value: LIST
+    meaning: Pass comma-separated settings, such as ro, loop or remount
+  - flag: -a, --all
+    meaning: Attach everything in /etc/fstab that is not marked noauto
+  - flag: -r, --read-only
+    meaning: Forbid writing
+  - flag: -B, --bind
+    meaning: Make an existing folder appear in a second place
+  - flag: -L, --label
+    value: LABEL
+    meaning: Find the partition by its label
+  - flag: -U, --uuid
+    value: UUID
+    meaning: Find the partition by its unique ID
+  - flag: -m, --mkdir
+    meaning: Create the target folder if it is missing
+  - flag: -v, --verbose
+    meaning: Report what is done
+examples:
+  - code: sudo mount /dev/sdb1 /mnt
+    explain: Attach the partition /dev/sdb1 at /mnt
+  - code: sudo mount -o loop debian.iso /mnt
+    explain: Attach the image debian.iso at /mnt through a loop device
+    also:
+      - sudo mount debian.iso /mnt
+  - code: sudo mount -a
+    explain: Attach every filesystem listed in /etc/fstab
+  - code: sudo mount -o remount,rw /
+    explain: Make the already attached filesystem / writable again
+    also:
+      - sudo mount -o rw,remount /
+  - code: sudo mount --bind site /srv/www
+    explain: Make the folder site also appear at /srv/www
+    also:
+      - sudo mount -o bind site /srv/www
+  - code: sudo mount -t nfs server.example.com:/data /mnt
+    explain: Attach the nfs share server.example.com:/data at /mnt
+tips:
+  - Files already in the target folder are hidden, not lost; they come back when you unmount.
+related: [umount, lsblk, findmnt, blkid, losetup]

@@ -1,0 +1,49 @@
+name: umount
+category: disks-hardware
+level: Novice
+tier: 1
+summary: Detach a mounted filesystem
+keywords: [unmount, safely remove, disconnect drive, usb, target is busy]
+syntax: umount [OPTION]... DIRECTORY|DEVICE...
+description: >-
+  Writes out any pending data and takes a filesystem out of the folder tree. Do it before you
+  unplug, check or format a drive.
+package: mount
+flags:
+  - flag: -l, --lazy
+    meaning: Detach now and finish once nothing uses it
+  - flag: -f, --force
+    meaning: Give up on an unreachable network share
+  - flag: -R, --recursive
+    meaning: Detach everything mounted beneath it too
+  - flag: -a, --all
+    meaning: Detach all filesystems apart from the kernel's own
+  - flag: -t, --types
+    value: TYPES
+    meaning: Act only on these kinds of filesystem
+  - flag: -A, --all-targets
+    meaning: Detach every place where the device is mounted
+  - flag: -r, --read-only
+    meaning: Fall back to forbidding writes if detaching fails
+  - flag: -v, --verbose
+    meaning: Report what is done
+examples:
+  - code: sudo umount /mnt
+    explain: Detach the filesystem mounted at /mnt
+  - code: sudo umount /dev/sdb1
+    explain: Detach the partition /dev/sdb1
+  - code: sudo umount -l /mnt
+    explain: Detach /mnt lazily although it is busy
+  - code: sudo umount -f /mnt/share
+    explain: Force the unreachable share at /mnt/share to detach
+    destructive: true
+  - code: sudo umount -R /mnt
+    explain: Detach /mnt and every mount beneath it
+  - code: sudo umount -a -t nfs
+    explain: Detach all filesystems of type nfs
+    destructive: true
+tips:
+  - '"Target is busy" is often your own shell standing in the folder. Leave it with cd, or ask fuser
+    -vm who else is there.'
+related: [mount, fuser, sync, eject]
+twins: [eject]
