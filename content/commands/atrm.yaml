@@ -1,0 +1,29 @@
+name: atrm
+category: system-administration
+level: Novice
+tier: 2
+summary: Cancel a queued one-off job
+keywords: [remove scheduled job, delete from queue, unschedule, cancel task]
+syntax: atrm JOB...
+description: >-
+  Deletes waiting jobs by the numbers that atq shows.
+package: at
+examples:
+  - code: atrm 3
+    explain: Cancel queued job 3
+    also:
+      - at -r 3
+      - at -d 3
+    destructive: true
+  - code: atrm 4 5
+    explain: Cancel queued jobs 4 and 5
+    also:
+      - at -r 4 5
+    destructive: true
+  - code: atrm $(atq | cut -f1)
+    explain: Cancel every job number that atq piped into cut -f1 gives
+    destructive: true
+tips:
+  - It cannot stop a job that has already started; that takes kill.
+related: [atq, crontab, at]
+twins: [at]

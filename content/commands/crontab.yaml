@@ -1,0 +1,46 @@
+name: crontab
+category: system-administration
+level: Novice
+tier: 1
+summary: Schedule commands to run repeatedly at set times
+aliases: [cron]
+keywords: [scheduled task, every day, recurring job, automate, nightly, timer, cron job]
+syntax: crontab [-u USER] -e | -l | -r | FILE
+description: >-
+  Manages your table of recurring jobs. Each line has five time fields (minute, hour, day of month,
+  month, day of week) and a command, so "30 2 * * *" means 02:30 every day.
+package: cron
+flags:
+  - flag: -e
+    meaning: Open the table in an editor
+  - flag: -l
+    meaning: Print the table
+  - flag: -r
+    meaning: Delete the whole table
+  - flag: -i
+    meaning: Ask before deleting
+  - flag: -u
+    value: USER
+    meaning: Work on this account's table
+  - flag: -n
+    meaning: Check a file's syntax without installing it
+examples:
+  - code: crontab -e
+    explain: Edit your table of recurring jobs
+  - code: crontab -l
+    explain: List your recurring jobs
+  - code: sudo crontab -u alice -l
+    explain: List the recurring jobs of alice
+  - code: crontab -l > jobs.txt
+    explain: Save your recurring jobs to jobs.txt
+  - code: crontab jobs.txt
+    explain: Replace your recurring jobs with those in jobs.txt
+    destructive: true
+  - code: crontab -r
+    explain: Delete all your recurring jobs
+    destructive: true
+tips:
+  - Jobs get a very short PATH and none of your shell set-up, so use full paths. A percent sign must
+    be escaped with a backslash.
+related: [systemctl, run-parts, at, anacron]
+twins: [at, anacron]

@@ -1,0 +1,36 @@
+name: dmesg
+category: system-administration
+level: Novice
+tier: 2
+summary: Print the kernel's recent messages
+keywords: [kernel log, boot messages, hardware errors, usb plugged in, driver problem, oom]
+syntax: dmesg [OPTION]...
+description: >-
+  Shows what the kernel has reported about devices, drivers, disks and memory. Look here when
+  hardware misbehaves or a process was killed without explanation.
+package: util-linux
+flags:
+  - flag: -T, --ctime
+    meaning: Show clock times in place of seconds since boot
+  - flag: -w, --follow
+    meaning: Keep printing new messages
+  - flag: -l, --level
+    value: LIST
+    meaning: Keep only these severities
+  - flag: -H, --human
+    meaning: Use a pager, colour and relative times
+  - flag: -C, --clear
+    meaning: Empty the buffer
+examples:
+  - code: sudo dmesg -T
+    explain: Print the kernel messages with clock times
+  - code: sudo dmesg -w
+    explain: Follow kernel messages as they arrive
+    also:
+      - sudo journalctl -kf
+  - code: sudo dmesg -l err,warn
+    explain: Print only kernel messages at the levels err,warn
+tips:
+  - The buffer starts empty at each boot. For the messages before a crash, try journalctl -k -b -1.
+related: [lsusb, lspci, journalctl]
+twins: [journalctl]

@@ -1,0 +1,35 @@
+name: getent
+category: system-administration
+level: Intermediate
+tier: 1
+summary: Look up users, groups or hosts the way the system does
+keywords: [does user exist, list all users, group members, nss, ldap, resolve name]
+syntax: getent [OPTION]... DATABASE [KEY]...
+description: >-
+  Queries the system's name databases through every configured source, so it finds network accounts
+  that searching /etc/passwd would miss.
+package: libc-bin
+flags:
+  - flag: -s, --service
+    value: SOURCE
+    meaning: Ask only this source, such as files or dns
+  - flag: -i, --no-idn
+    meaning: Leave international host names unconverted
+  - flag: -V, --version
+    meaning: Print the release number
+examples:
+  - code: getent passwd alice
+    explain: Look up alice in the passwd database
+  - code: getent passwd
+    explain: List every account in the passwd database, network ones included
+  - code: getent group developers
+    explain: Look up developers in the group database
+  - code: getent hosts example.com
+    explain: Resolve example.com through the hosts database
+  - code: getent services ssh
+    explain: Look up the port of ssh in the services database
+  - code: getent -s files hosts localhost
+    explain: Look up localhost in the hosts database using only the files source
+tips:
+  - Unlike dig, it honours /etc/hosts, so it shows the address that your programs will really get.
+related: [id, groups, dig, host]

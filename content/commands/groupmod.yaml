@@ -1,0 +1,29 @@
+name: groupmod
+category: system-administration
+level: Intermediate
+tier: 2
+summary: Rename a group or change its numeric ID
+keywords: [rename group, change gid, modify group, renumber]
+syntax: groupmod [OPTION]... GROUP
+description: >-
+  Alters an existing group while keeping its members.
+package: passwd
+flags:
+  - flag: -n, --new-name
+    value: NAME
+    meaning: Say what it is called from now on
+  - flag: -g, --gid
+    value: GID
+    meaning: Give it this number
+  - flag: -o, --non-unique
+    meaning: Allow a number that is already taken
+examples:
+  - code: sudo groupmod -n engineers developers
+    explain: Rename the group developers to engineers
+  - code: sudo groupmod -g 2000 developers
+    explain: Change the ID of the group developers to 2000
+  - code: sudo groupmod -o -g 1000 developers
+    explain: Give the group developers the ID 1000 although it is taken
+tips:
+  - Renaming is harmless to files. Renumbering leaves them with the old ID until you chgrp them.
+related: [groupadd, gpasswd, chgrp]

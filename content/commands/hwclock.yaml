@@ -1,0 +1,34 @@
+name: hwclock
+category: system-administration
+level: Advanced
+tier: 2
+summary: Read or set the battery-backed hardware clock
+keywords: [rtc, bios time, cmos, dual boot wrong time, real time clock]
+syntax: hwclock [FUNCTION] [OPTION]...
+description: >-
+  Works with the clock that keeps time while the machine is off, and copies between it and the
+  system clock.
+package: util-linux-extra
+flags:
+  - flag: -r, --show
+    meaning: Print its time
+  - flag: -w, --systohc
+    meaning: Set it from the system time
+  - flag: -s, --hctosys
+    meaning: Set the system time from it
+  - flag: -u, --utc
+    meaning: Treat it as keeping universal time
+examples:
+  - code: sudo hwclock --show
+    explain: Print the time of the hardware clock
+    also:
+      - sudo hwclock
+  - code: sudo hwclock --systohc
+    explain: Copy the system time to the hardware clock
+  - code: sudo hwclock --hctosys
+    explain: Set the system time from the hardware clock
+tips:
+  - If the time is hours out after using Windows, the two systems disagree on whether this clock
+    holds local time or UTC.
+related: [date, chronyc, rtcwake, timedatectl]
+twins: [timedatectl]

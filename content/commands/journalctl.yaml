@@ -1,0 +1,72 @@
+name: journalctl
+category: system-administration
+level: Novice
+tier: 1
+summary: Read and filter the systemd logs
+keywords: [service logs, system log, errors since boot, follow log, why did it fail, syslog]
+syntax: journalctl [OPTION]... [MATCH]...
+description: >-
+  Searches the journal, where messages from the kernel and every service are collected. Filter by
+  unit, time, boot or severity to find why something failed.
+package: systemd
+flags:
+  - flag: -u, --unit
+    value: UNIT
+    meaning: Keep messages from this service
+  - flag: -f, --follow
+    meaning: Keep printing new messages as they arrive
+  - flag: -n, --lines
+    value: COUNT
+    meaning: Show only this many of the latest
+  - flag: -b, --boot
+    value: '[OFFSET]'
+    meaning: 'Keep one start-up: the current, or -1 for the one before'
+  - flag: -p, --priority
+    value: LEVEL
+    meaning: Keep this severity and worse
+  - flag: -S, --since
+    value: TIME
+    meaning: Start from this moment
+  - flag: -U, --until
+    value: TIME
+    meaning: Stop at this moment
+  - flag: -k, --dmesg
+    meaning: Keep kernel messages
+  - flag: -g, --grep
+    value: PATTERN
+    meaning: Keep messages that match
+  - flag: -e, --pager-end
+    meaning: Open at the newest message
+  - flag: -x, --catalog
+    meaning: Add explanations where they exist
+  - flag: -r, --reverse
+    meaning: Put the newest first
+  - flag: --disk-usage
+    meaning: Show how much space the logs take
+  - flag: --vacuum-time
+    value: AGE
+    meaning: Delete archived logs older than this
+examples:
+  - code: journalctl -u nginx
+    explain: Show the logs of the service nginx
+    also:
+      - journalctl -u nginx.service
+  - code: journalctl -f
+    explain: Follow the whole system journal live
+  - code: journalctl -u ssh -n 50
+    explain: Show the latest 50 log lines of the service ssh
+    also:
+      - journalctl -u ssh.service -n 50
+  - code: journalctl -p err -b
+    explain: Show messages of priority err or worse from the current boot
+    also:
+      - journalctl -p 3 -b
+  - code: journalctl --since '1 hour ago'
+    explain: Show the journal from 1 hour ago onwards
+  - code: sudo journalctl --vacuum-time=2weeks
+    explain: Delete archived journal files older than 2weeks
+    destructive: true
+tips:
+  - If you see only your own messages, use sudo or join the adm or systemd-journal group.
+related: [systemctl, logger, tail, dmesg]
+twins: [dmesg]

@@ -1,0 +1,34 @@
+name: last
+category: system-administration
+level: Novice
+tier: 2
+summary: Show the history of logins and reboots
+keywords: [who logged in, login history, past sessions, wtmp, reboot history]
+syntax: last [OPTION]... [USER]...
+description: >-
+  Lists past sessions, newest first, with where they came from and how long they lasted.
+package: util-linux
+flags:
+  - flag: -n, --limit
+    value: COUNT
+    meaning: Show only this many
+  - flag: -F, --fulltimes
+    meaning: Print complete dates and times
+  - flag: -s, --since
+    value: TIME
+    meaning: Start from this moment
+  - flag: -x, --system
+    meaning: Include shutdowns and run level changes
+examples:
+  - code: last -n 10
+    explain: Show the 10 most recent login sessions
+    also:
+      - last -10
+  - code: last alice
+    explain: Show the login history of alice
+  - code: last reboot
+    explain: Show the history of reboots
+tips:
+  - A session ending in "crash" means that the machine next booted without having shut down cleanly.
+related: [who, w, lastb, lastlog]
+twins: [lastlog]

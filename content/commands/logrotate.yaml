@@ -1,0 +1,33 @@
+name: logrotate
+category: system-administration
+level: Intermediate
+tier: 2
+summary: Archive, compress and expire growing log files
+keywords: [rotate logs, logs too big, retention, old logs, log cleanup]
+syntax: logrotate [OPTION]... CONFIG...
+description: >-
+  Follows rules that say when to set a log aside, how many old copies to keep and whether to
+  compress them. The system runs it daily; you run it to test a rule.
+package: logrotate
+flags:
+  - flag: -d, --debug
+    meaning: Explain what would happen and change nothing
+  - flag: -f, --force
+    meaning: Act even if no log is due
+  - flag: -v, --verbose
+    meaning: Report each step
+  - flag: -s, --state
+    value: FILE
+    meaning: Keep the record of past runs here
+examples:
+  - code: sudo logrotate -d /etc/logrotate.conf
+    explain: Rehearse the log rules in /etc/logrotate.conf without changing anything
+  - code: sudo logrotate -f /etc/logrotate.d/nginx
+    explain: Force the logs in /etc/logrotate.d/nginx to be cycled now
+    destructive: true
+  - code: logrotate -s state.txt rotate.conf
+    explain: Apply the log rules in rotate.conf with the state file state.txt
+tips:
+  - A program keeps writing to the renamed file until told to reopen it, so a rule needs postrotate
+    or copytruncate.
+related: [logger, journalctl, gzip]

@@ -1,0 +1,22 @@
+name: lsmod
+category: system-administration
+level: Intermediate
+tier: 1
+summary: List the kernel modules that are loaded
+keywords: [loaded drivers, kernel modules, is driver loaded, used by]
+syntax: lsmod
+description: >-
+  Shows each module in the running kernel with its size and the modules that depend on it.
+package: kmod
+examples:
+  - code: lsmod
+    explain: List all loaded kernel modules
+    also:
+      - cat /proc/modules
+  - code: lsmod | grep kvm
+    explain: Filter the loaded kernel modules for kvm
+  - code: lsmod | wc -l
+    explain: Count the lines in the list of loaded kernel modules
+tips:
+  - Drivers built into the kernel never appear here, so absence does not prove that one is missing.
+related: [modprobe, modinfo, rmmod, lspci]

@@ -1,0 +1,61 @@
+name: shutdown
+category: system-administration
+level: Beginner
+tier: 1
+summary: Power off or restart at a chosen time, warning users
+keywords: [turn off computer, schedule reboot, power down, timer, switch off]
+syntax: shutdown [OPTION]... [TIME] [MESSAGE]
+description: >-
+  Brings the machine down in an orderly way: now, after some minutes or at a clock time. Logged-in
+  users are told, and a pending request can be cancelled.
+package: systemd-sysv
+flags:
+  - flag: -r, --reboot
+    meaning: Start up again afterwards
+  - flag: -P, --poweroff
+    meaning: Cut the power, which is the default
+  - flag: -h
+    meaning: Use the traditional spelling for turning off
+  - flag: -H, --halt
+    meaning: Stop the system but leave the power on
+  - flag: -c
+    meaning: Cancel a pending request
+  - flag: -k
+    meaning: Send the warning without going down
+  - flag: --no-wall
+    meaning: Send no warning to users
+  - flag: --show
+    meaning: Display a pending request
+examples:
+  - code: sudo shutdown now
+    explain: Turn the machine off now
+    also:
+      - sudo shutdown -h now
+      - sudo poweroff
+      - sudo systemctl poweroff
+    destructive: true
+  - code: sudo shutdown -r now
+    explain: Restart the machine now
+    also:
+      - sudo reboot
+      - sudo systemctl reboot
+    destructive: true
+  - code: sudo shutdown +30
+    explain: Turn the machine off in 30 minutes
+    also:
+      - sudo shutdown -h +30
+    destructive: true
+  - code: sudo shutdown -r 02:00
+    explain: Schedule a restart for 02:00
+    destructive: true
+  - code: sudo shutdown +10 'Disk swap'
+    explain: Turn off in 10 minutes, telling users Disk swap
+    also:
+      - sudo shutdown -h +10 'Disk swap'
+    destructive: true
+  - code: sudo shutdown -c
+    explain: Cancel a scheduled power-off
+tips:
+  - With no time given it waits one minute, not zero.
+related: [wall, systemctl, reboot, poweroff, halt]
+twins: [reboot, poweroff, halt]

@@ -1,0 +1,36 @@
+name: sysctl
+category: system-administration
+level: Advanced
+tier: 2
+summary: Read and change kernel settings while it runs
+keywords: [kernel parameters, ip forwarding, swappiness, tuning, proc sys]
+syntax: sysctl [OPTION]... [NAME[=VALUE]]...
+description: >-
+  Gives access to the tunable values under /proc/sys, which govern networking, memory and security.
+package: procps
+flags:
+  - flag: -a, --all
+    meaning: List every setting
+  - flag: -w, --write
+    meaning: Treat the arguments as assignments
+  - flag: -n, --values
+    meaning: Leave the names out of the output
+  - flag: -p, --load
+    value: '[FILE]'
+    meaning: Apply one file, by default /etc/sysctl.conf
+  - flag: --system
+    meaning: Apply all the configuration folders
+examples:
+  - code: sysctl vm.swappiness
+    explain: Show the kernel setting vm.swappiness
+  - code: sudo sysctl -w net.ipv4.ip_forward=1
+    explain: Set the kernel setting net.ipv4.ip_forward to 1
+    also:
+      - sudo sysctl net.ipv4.ip_forward=1
+  - code: sudo sysctl -a
+    explain: List every kernel setting
+  - code: sudo sysctl --system
+    explain: Apply kernel settings from all configuration folders
+tips:
+  - Changes are lost at reboot unless you put them in a .conf file under /etc/sysctl.d.
+related: [modprobe, ulimit, dmesg]

@@ -1,0 +1,31 @@
+name: wall
+category: system-administration
+level: Novice
+tier: 2
+summary: Broadcast a message to every logged-in terminal
+keywords: [announce, warn users, notify everyone, maintenance notice]
+syntax: wall [OPTION]... [MESSAGE|FILE]
+description: >-
+  Writes a notice on all open terminals, typically just before maintenance.
+package: bsdutils
+flags:
+  - flag: -n, --nobanner
+    meaning: Leave out the sender heading, for root only
+  - flag: -g, --group
+    value: GROUP
+    meaning: Reach only these members
+  - flag: -t, --timeout
+    value: SECONDS
+    meaning: Give up on a stuck terminal after this long
+examples:
+  - code: sudo wall 'Rebooting at noon'
+    explain: Broadcast the message Rebooting at noon
+  - code: sudo wall -g developers 'Deploy done'
+    explain: Broadcast Deploy done to the group developers
+  - code: sudo wall -n 'Back soon'
+    explain: Broadcast Back soon without the banner
+tips:
+  - The text lands on top of whatever people are editing but changes no file; Ctrl+L redraws the
+    screen.
+related: [who, shutdown, write]
+twins: [write]
