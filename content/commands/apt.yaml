@@ -1,0 +1,111 @@
+name: apt
+category: package-management
+level: Beginner
+tier: 1
+summary: Install, upgrade and remove software on Debian and Ubuntu
+keywords:
+  [
+    install program,
+    update system,
+    uninstall,
+    package manager,
+    software,
+    upgrade packages,
+    search packages
+  ]
+syntax: apt [OPTION]... SUBCOMMAND [PACKAGE]...
+description: >-
+  The everyday package manager of Debian and its relatives. It downloads software from signed
+  repositories along with everything that it depends on, and keeps it up to date.
+package: apt
+flags:
+  - flag: -y, --yes, --assume-yes
+    meaning: Agree without being asked
+  - flag: -s, --simulate, --dry-run
+    meaning: Show what would happen and change nothing
+  - flag: -d, --download-only
+    meaning: Fetch the files without installing them
+  - flag: -q, --quiet
+    meaning: Leave out progress displays
+  - flag: -t, --target-release
+    value: RELEASE
+    meaning: Prefer versions from this suite, such as backports
+  - flag: -f, --fix-broken
+    meaning: Repair unmet dependencies
+  - flag: --no-install-recommends
+    meaning: Skip optional extras
+  - flag: --purge
+    meaning: Delete the configuration of whatever is removed
+subcommands:
+  - name: update
+    meaning: Refresh the list of available packages
+  - name: upgrade
+    meaning: Install newer versions without removing anything
+  - name: full-upgrade
+    meaning: Install newer versions, removing packages if necessary
+  - name: install
+    meaning: Add packages
+    flags:
+      - flag: --only-upgrade
+        meaning: Act only on packages that are already present
+  - name: reinstall
+    meaning: Put a package's files in place again
+  - name: remove
+    meaning: Uninstall packages but keep their configuration
+  - name: purge
+    meaning: Uninstall packages and their configuration
+  - name: autoremove
+    meaning: Uninstall dependencies that nothing needs any more
+  - name: search
+    meaning: Find packages by name or description
+  - name: show
+    meaning: Describe a package
+  - name: list
+    meaning: Print package names and versions
+    flags:
+      - flag: --installed
+        meaning: Keep those present on this machine
+      - flag: --upgradable, --upgradeable
+        meaning: Keep those with a newer version waiting
+  - name: clean
+    meaning: Delete downloaded package files
+examples:
+  - code: sudo apt update
+    explain: Refresh Debian's list of available packages
+    also:
+      - sudo apt-get update
+  - code: sudo apt upgrade
+    explain: Upgrade the installed Debian packages
+    also:
+      - sudo apt-get upgrade
+  - code: sudo apt install htop
+    explain: Install the Debian package htop
+    also:
+      - sudo apt-get install htop
+  - code: sudo apt remove htop
+    explain: Uninstall the Debian package htop, keeping its configuration
+    also:
+      - sudo apt-get remove htop
+    destructive: true
+  - code: apt search editor
+    explain: Search the Debian repositories for editor
+    also:
+      - apt-cache search editor
+  - code: apt list --installed
+    explain: List the installed Debian packages
+    also:
+      - dpkg -l
+  - code: sudo apt autoremove
+    explain: Uninstall Debian dependencies that are no longer needed
+    also:
+      - sudo apt-get autoremove
+    destructive: true
+  - code: sudo apt install ./app.deb
+    explain: Install the local file ./app.deb along with its dependencies
+    also:
+      - sudo apt-get install ./app.deb
+tips:
+  - The update subcommand installs nothing. It only refreshes the catalogue, and upgrade does the
+    work.
+related: [apt-cache, apt-mark, apt-get, dpkg, aptitude]
+twins: [apt-get, dpkg, aptitude]

@@ -1,0 +1,43 @@
+name: cargo
+category: package-management
+level: Intermediate
+tier: 2
+summary: Build Rust projects and fetch their crates
+keywords: [rust, crates.io, compile rust, new project, dependencies]
+syntax: cargo SUBCOMMAND [OPTION]...
+description: >-
+  Rust's build tool and package manager in one: it creates projects, downloads dependencies,
+  compiles and tests.
+package: cargo
+subcommands:
+  - name: new
+    meaning: Start a project
+  - name: build, b
+    meaning: Compile the project
+    flags:
+      - flag: -r, --release
+        meaning: Optimise the result
+  - name: run, r
+    meaning: Compile and start it
+  - name: check, c
+    meaning: Find errors without producing a program
+  - name: test, t
+    meaning: Run the tests
+  - name: add
+    meaning: Bring in a dependency
+  - name: install
+    meaning: Compile a published tool into ~/.cargo/bin
+examples:
+  - code: cargo new hello
+    explain: Create a Rust project named hello
+  - code: cargo build --release
+    explain: Compile the Rust project with release optimisation
+  - code: cargo test
+    explain: Run the tests of the Rust project
+  - code: cargo install ripgrep
+    explain: Build and install the Rust tool ripgrep
+tips:
+  - The default build is unoptimised and can be many times slower, so never judge speed without
+    --release.
+related: [go, make, rustc]
+twins: [rustc]

@@ -1,0 +1,61 @@
+name: dpkg
+category: package-management
+level: Novice
+tier: 1
+summary: Install a .deb file or inspect installed Debian packages
+keywords: [deb file, which package owns file, list installed, package contents, interrupted install]
+syntax: dpkg ACTION [PACKAGE|FILE]...
+description: >-
+  The low-level tool beneath apt. It unpacks and records packages but never downloads, so it cannot
+  fetch missing dependencies.
+package: dpkg
+flags:
+  - flag: -i, --install
+    meaning: Unpack and set up a package file
+  - flag: -r, --remove
+    meaning: Uninstall but keep the configuration
+  - flag: -P, --purge
+    meaning: Uninstall along with the configuration
+  - flag: -l, --list
+    meaning: Tabulate packages with their state and version
+  - flag: -L, --listfiles
+    meaning: Show the paths that a package installed
+  - flag: -S, --search
+    meaning: Find the package that owns a path
+  - flag: -s, --status
+    meaning: Show the record of an installed package
+  - flag: -c, --contents
+    meaning: Show the paths inside a package file
+  - flag: --configure
+    meaning: Finish setting up unpacked packages
+  - flag: -a, --pending
+    meaning: Apply the action to everything left unfinished
+  - flag: --print-architecture
+    meaning: Show the machine type, such as amd64
+examples:
+  - code: sudo dpkg -i app.deb
+    explain: Install the file app.deb without fetching dependencies
+  - code: dpkg -l
+    explain: Tabulate all installed Debian packages
+    also:
+      - dpkg-query -l
+      - apt list --installed
+  - code: dpkg -L curl
+    explain: List the files installed by the package curl
+    also:
+      - dpkg-query -L curl
+  - code: dpkg -S /usr/bin/ssh
+    explain: Find which installed Debian package owns /usr/bin/ssh
+    also:
+      - dpkg-query -S /usr/bin/ssh
+  - code: sudo dpkg --configure -a
+    explain: Finish configuring all packages after an interrupted install
+  - code: sudo dpkg -P htop
+    explain: Purge the package htop with its configuration
+    also:
+      - sudo apt purge htop
+    destructive: true
+tips:
+  - In the list, ii means installed and rc means removed with its configuration still on disk.
+related: [rpm, apt, apt-get, dpkg-query, dpkg-deb]
+twins: [apt, apt-get, dpkg-query, dpkg-deb]
