@@ -1,0 +1,38 @@
+name: g++
+category: development-git
+level: Novice
+tier: 2
+summary: Compile C++ source with the GNU compiler
+aliases: [c++]
+keywords: [cpp compiler, build c++ program, standard library, link]
+syntax: g++ [OPTION]... FILE...
+description: >-
+  Drives the same compiler as gcc but treats the input as C++ and links its standard library.
+package: g++-12
+flags:
+  - flag: -o
+    value: FILE
+    meaning: Name the result
+  - flag: -c
+    meaning: Stop at object files, without linking
+  - flag: -Wall
+    meaning: Turn on the common warnings
+  - flag: -g
+    meaning: Include information for debuggers
+  - flag: -O2
+    meaning: Optimise for speed
+examples:
+  - code: g++ main.cpp -o app
+    explain: Compile main.cpp into the program app
+    also:
+      - clang++ main.cpp -o app
+  - code: g++ -Wall -O2 main.cpp -o app
+    explain: Compile main.cpp into app with common warnings at optimisation level 2
+  - code: g++ -c util.cpp
+    explain: Compile util.cpp to an object file without linking
+    also:
+      - gcc -c util.cpp
+tips:
+  - 'A flood of undefined references to std:: usually means that you linked with gcc by mistake.'
+related: [make, cmake, gdb, gcc, clang]
+twins: [gcc, clang]

@@ -1,0 +1,37 @@
+name: ldd
+category: development-git
+level: Intermediate
+tier: 1
+summary: List the shared libraries that a program needs
+keywords: [dependencies of binary, missing library, dynamic linking, so files, not found]
+syntax: ldd [OPTION]... FILE...
+description: >-
+  Shows each library that a program loads and the file that would supply it. A line saying "not
+  found" explains why it will not start.
+package: libc-bin
+flags:
+  - flag: -v, --verbose
+    meaning: Add symbol version details
+  - flag: -u, --unused
+    meaning: List direct dependencies that are never called
+  - flag: -r, --function-relocs
+    meaning: Report missing functions and data
+  - flag: -d, --data-relocs
+    meaning: Report missing data only
+  - flag: --version
+    meaning: Print the release of the C library
+examples:
+  - code: ldd /bin/ls
+    explain: List the shared libraries of /bin/ls
+  - code: ldd ./app | grep 'not found'
+    explain: Filter the shared libraries of ./app for not found
+  - code: ldd -u ./app
+    explain: List the unused direct libraries of ./app
+  - code: ldd -r libutil.so
+    explain: Report the missing functions and data of libutil.so
+  - code: ldd --version
+    explain: Print the version of the GNU C library
+tips:
+  - It may run code from the file, so inspect an untrusted program with readelf -d instead.
+related: [ldconfig, file, nm, readelf, objdump]
+twins: [readelf, objdump]

@@ -1,0 +1,42 @@
+name: make
+category: development-git
+level: Novice
+tier: 2
+summary: Rebuild whatever is out of date according to a Makefile
+keywords: [build project, compile from source, targets, makefile, install from source]
+syntax: make [OPTION]... [TARGET]... [NAME=VALUE]...
+description: >-
+  Reads rules that say how files are made from others and runs only the steps whose inputs have
+  changed. Many projects also use it as a menu of tasks.
+package: make
+flags:
+  - flag: -j, --jobs
+    value: '[COUNT]'
+    meaning: Run several steps at once
+  - flag: -C, --directory
+    value: DIR
+    meaning: Go to this folder first
+  - flag: -f, --file
+    value: FILE
+    meaning: Read the rules from this file
+  - flag: -n, --dry-run
+    meaning: Print the commands without running them
+  - flag: -B, --always-make
+    meaning: Treat everything as out of date
+  - flag: -k, --keep-going
+    meaning: Carry on with other targets after an error
+examples:
+  - code: make
+    explain: Build the first target of the Makefile here
+  - code: make -j4
+    explain: Build from the Makefile with 4 jobs at once
+    also:
+      - make -j 4
+  - code: make -C project clean
+    explain: Run the Makefile target clean in the folder project
+  - code: make -n install
+    explain: Print what the Makefile target install would do
+tips:
+  - '"Missing separator" nearly always means that a recipe line starts with spaces and not a tab.'
+related: [gcc, autoconf, cmake, ninja, meson]
+twins: [cmake, ninja, meson]
