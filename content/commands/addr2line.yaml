@@ -3,7 +3,7 @@ category: development-git
 level: Expert
 tier: 3
 summary: Translate a code address into a source file and line
-keywords: [symbolise, crash address, stack trace, backtrace decode]
+keywords: [symbolise, crash address, stack trace, backtrace decode, where it crashed]
 syntax: addr2line [OPTION]... ADDRESS...
 description: >-
   Uses a program's debugging data to tell you where an address from a crash report lies in the

@@ -3,7 +3,7 @@ category: package-management
 level: Advanced
 tier: 3
 summary: Convert a package between the RPM and deb formats
-keywords: [rpm to deb, deb to rpm, convert package, foreign package]
+keywords: [rpm to deb, deb to rpm, convert package, foreign package, repackage]
 syntax: alien [OPTION]... FILE...
 description: >-
   Repackages software made for another family of distributions, as a last resort when no native

@@ -3,7 +3,7 @@ category: package-management
 level: Intermediate
 tier: 2
 summary: Find which Debian package provides a file, installed or not
-keywords: [command not found, missing header, which package contains, provides]
+keywords: [command not found, missing header, which package contains, provides, what to install]
 syntax: apt-file [OPTION]... SUBCOMMAND PATTERN
 description: >-
   Searches the file lists of every package in your repositories, to learn what to install for a

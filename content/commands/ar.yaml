@@ -3,7 +3,7 @@ category: development-git
 level: Advanced
 tier: 3
 summary: Bundle object files into a static library
-keywords: [static library, .a file, archive objects, unpack deb]
+keywords: [static library, .a file, archive objects, unpack deb, create lib]
 syntax: ar OPERATION[MODIFIERS] ARCHIVE [MEMBER]...
 description: >-
   Makes and opens the plain archives used for .a libraries and as the outer layer of .deb files. The

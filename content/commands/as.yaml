@@ -3,7 +3,7 @@ category: development-git
 level: Expert
 tier: 3
 summary: Assemble assembly source into an object file
-keywords: [assembler, gas, machine code, asm]
+keywords: [assembler, gas, machine code, asm, low level code]
 syntax: as [OPTION]... FILE
 description: >-
   The GNU assembler, which the compiler runs behind the scenes and which you can use for

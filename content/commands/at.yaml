@@ -2,7 +2,7 @@ name: at
 category: system-administration
 level: Novice
 tier: 2
-summary: Run a command once at a later time
+summary: Schedule a command to run once, later
 keywords: [schedule once, one-off job, delay, tomorrow, reminder]
 syntax: at [OPTION]... TIME
 description: >-
@@ -21,7 +21,7 @@ flags:
     meaning: Send mail when done even if there was no output
 examples:
   - code: echo ./backup.sh | at 23:00
-    explain: Queue ./backup.sh, piped from echo, to run once at 23:00
+    explain: Queue ./backup.sh, piped from echo, for a single run when the time is 23:00
   - code: at -f backup.sh now + 1 hour
     explain: Run the commands in backup.sh once, now + 1 hour
   - code: at -c 3

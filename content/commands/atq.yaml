@@ -3,7 +3,7 @@ category: system-administration
 level: Novice
 tier: 2
 summary: List the one-off jobs waiting to run
-keywords: [pending jobs, queue, scheduled once, job numbers]
+keywords: [pending jobs, queue, scheduled once, job numbers, upcoming tasks]
 syntax: atq [-q QUEUE]
 description: >-
   Shows the number, due time and owner of each job queued with at or batch.

@@ -3,7 +3,7 @@ category: system-administration
 level: Novice
 tier: 2
 summary: Cancel a queued one-off job
-keywords: [remove scheduled job, delete from queue, unschedule, cancel task]
+keywords: [remove scheduled job, delete from queue, unschedule, cancel task, abort pending job]
 syntax: atrm JOB...
 description: >-
   Deletes waiting jobs by the numbers that atq shows.

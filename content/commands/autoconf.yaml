@@ -3,7 +3,7 @@ category: development-git
 level: Expert
 tier: 3
 summary: Generate a configure script from configure.ac
-keywords: [autotools, configure script, m4, portability]
+keywords: [autotools, configure script, m4, portability, feature detection]
 syntax: autoconf [OPTION]... [TEMPLATE]
 description: >-
   Expands a list of feature checks into the portable shell script that users run as ./configure.

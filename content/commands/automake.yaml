@@ -3,7 +3,7 @@ category: development-git
 level: Expert
 tier: 3
 summary: Generate Makefile.in templates from Makefile.am
-keywords: [autotools, makefile generator, gnu build system, missing install-sh]
+keywords: [autotools, makefile generator, gnu build system, missing install-sh, makefile template]
 syntax: automake [OPTION]...
 description: >-
   Turns a short list of programs and sources into full makefile templates with the standard install,

@@ -3,7 +3,7 @@ category: system-administration
 level: Intermediate
 tier: 3
 summary: Queue a command to run when the load is low
-keywords: [when idle, quiet time, deferred job, load average]
+keywords: [when idle, quiet time, deferred job, load average, run when not busy]
 syntax: batch
 description: >-
   Reads commands from standard input and holds them until the machine is not busy, starting them one

@@ -4,7 +4,7 @@ level: Expert
 tier: 3
 summary: Generate a parser from a grammar file
 aliases: [yacc]
-keywords: [parser generator, grammar, lalr, compiler construction]
+keywords: [parser generator, grammar, lalr, compiler construction, syntax analyser]
 syntax: bison [OPTION]... FILE
 description: >-
   Turns the grammar of a language into C code that recognises it, usually fed with tokens by flex.

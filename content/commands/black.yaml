@@ -3,7 +3,7 @@ category: development-git
 level: Novice
 tier: 3
 summary: Reformat Python source in one fixed style
-keywords: [python formatter, pep 8, tidy code, style check]
+keywords: [python formatter, pep 8, tidy code, style check, beautify]
 syntax: black [OPTION]... PATH...
 description: >-
   Rewrites the layout of Python files in place and confirms that their meaning has not changed.

@@ -4,7 +4,7 @@ level: Intermediate
 tier: 3
 summary: Install the exact Ruby libraries that a Gemfile lists
 aliases: [bundler]
-keywords: [gemfile, rails dependencies, lock file, ruby project]
+keywords: [gemfile, rails dependencies, lock file, ruby project, ruby versions]
 syntax: bundle SUBCOMMAND [ARG]...
 description: >-
   Resolves a Ruby project's dependencies, locks their versions and runs commands against just those.

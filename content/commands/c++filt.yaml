@@ -3,7 +3,7 @@ category: development-git
 level: Expert
 tier: 3
 summary: Turn mangled C++ symbol names back into readable ones
-keywords: [demangle, linker error, symbol name, decode]
+keywords: [demangle, linker error, symbol name, decode, unreadable function name]
 syntax: c++filt [OPTION]... [SYMBOL]...
 description: >-
   Decodes names such as _Z3addii into add(int, int), from its arguments or from any text piped

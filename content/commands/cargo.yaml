@@ -26,7 +26,7 @@ subcommands:
   - name: add
     meaning: Bring in a dependency
   - name: install
-    meaning: Compile a published tool into ~/.cargo/bin
+    meaning: Compile a published tool and add it to your commands
 examples:
   - code: cargo new hello
     explain: Create a Rust project named hello

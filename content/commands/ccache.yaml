@@ -3,7 +3,7 @@ category: development-git
 level: Advanced
 tier: 3
 summary: Speed up recompiling by reusing earlier results
-keywords: [compiler cache, faster builds, rebuild, hit rate]
+keywords: [compiler cache, faster builds, rebuild, hit rate, slow compile]
 syntax: ccache COMPILER [ARG]... | OPTION
 description: >-
   Sits in front of a C or C++ compiler and returns a stored object file when the same input is

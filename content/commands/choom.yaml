@@ -3,7 +3,7 @@ category: processes-monitoring
 level: Expert
 tier: 3
 summary: Adjust how likely a process is to be killed when RAM runs out
-keywords: [oom killer, out of memory, protect process, oom score]
+keywords: [oom killer, out of memory, protect process, oom score, memory pressure victim]
 syntax: choom -p PID [-n VALUE] | -n VALUE COMMAND
 description: >-
   Shows or shifts the score by which the kernel picks a victim when memory is exhausted.

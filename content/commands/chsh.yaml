@@ -3,7 +3,7 @@ category: system-administration
 level: Novice
 tier: 2
 summary: Change your login shell
-keywords: [default shell, switch to zsh, use fish, set bash]
+keywords: [default shell, switch to zsh, use fish, set bash, preferred shell]
 syntax: chsh [-s SHELL] [LOGIN]
 description: >-
   Sets which shell starts when you log in. Ordinary users may choose only from /etc/shells.

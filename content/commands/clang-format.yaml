@@ -3,7 +3,7 @@ category: development-git
 level: Intermediate
 tier: 3
 summary: Lay out C and C++ source in a consistent style
-keywords: [code formatter, indent, beautify, style check]
+keywords: [code formatter, indent, beautify, style check, tidy c code]
 syntax: clang-format [OPTION]... [FILE]...
 description: >-
   Rewrites spacing and line breaks to follow a named style or the project's .clang-format file.

@@ -3,7 +3,7 @@ category: development-git
 level: Advanced
 tier: 3
 summary: Find likely bugs and dated idioms in C and C++ source
-keywords: [linter, static analysis, modernise, code quality]
+keywords: [linter, static analysis, modernise, code quality, find bugs]
 syntax: clang-tidy [OPTION]... FILE... [-- COMPILER-OPTIONS]
 description: >-
   Analyses code with a real compiler front end and can apply many of its own suggestions.

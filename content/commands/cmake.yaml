@@ -3,7 +3,14 @@ category: development-git
 level: Intermediate
 tier: 2
 summary: Configure and build a project from CMakeLists.txt
-keywords: [c++ build system, generate makefiles, out of source build, cross platform]
+keywords:
+  [
+    c++ build system,
+    generate makefiles,
+    out of source build,
+    cross platform,
+    compile from source
+  ]
 syntax: cmake -S SOURCE -B BUILD [OPTION]... | --build BUILD
 description: >-
   Finds compilers and libraries, writes build files for make or ninja, and can then run the build.

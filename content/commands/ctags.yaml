@@ -3,7 +3,7 @@ category: development-git
 level: Intermediate
 tier: 3
 summary: Index definitions so that an editor can jump to them
-keywords: [go to definition, tags file, code navigation, vim]
+keywords: [go to definition, tags file, code navigation, vim, symbol index]
 syntax: ctags [OPTION]... [FILE]...
 description: >-
   Scans source code in many languages and writes a file named tags that lists where each function

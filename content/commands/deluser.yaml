@@ -3,7 +3,7 @@ category: system-administration
 level: Novice
 tier: 3
 summary: Remove a user, or one group membership, the Debian way
-keywords: [delete account, remove from group, revoke sudo, leaver]
+keywords: [delete account, remove from group, revoke sudo, leaver, erase login]
 syntax: deluser [OPTION]... USER [GROUP]
 description: >-
   Deletes an account, optionally archiving its files first. With a group as the second argument it

@@ -3,7 +3,7 @@ category: system-administration
 level: Expert
 tier: 3
 summary: Rebuild the index of kernel module dependencies
-keywords: [modules.dep, module not found, new driver, module map]
+keywords: [modules.dep, module not found, new driver, module map, register driver]
 syntax: depmod [OPTION]... [VERSION]
 description: >-
   Scans a kernel's modules and writes the index that modprobe searches.

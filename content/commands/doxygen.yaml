@@ -3,7 +3,7 @@ category: development-git
 level: Advanced
 tier: 3
 summary: Generate reference documentation from source comments
-keywords: [api docs, c++ documentation, html reference, doc comments]
+keywords: [api docs, c++ documentation, html reference, doc comments, document code]
 syntax: doxygen [OPTION] [CONFIG]
 description: >-
   Reads specially marked comments in C, C++ and other languages and builds cross-linked pages from

@@ -3,7 +3,7 @@ category: package-management
 level: Advanced
 tier: 3
 summary: Build, unpack or examine a .deb archive
-keywords: [extract deb, create package, look inside, control file]
+keywords: [extract deb, create package, look inside, control file, inspect package file]
 syntax: dpkg-deb ACTION ARCHIVE|DIRECTORY [TARGET]
 description: >-
   Works on package files themselves without installing them or running their scripts.

@@ -24,10 +24,10 @@ examples:
     explain: Print just the name and installed version of bash
   - code: dpkg-query -W -f '${Version}' curl
     explain: Show the installed package curl in the format ${Version}
-  - code: dpkg-query -S /etc/hosts
-    explain: Ask the installed-package database who owns /etc/hosts
+  - code: dpkg-query -S /bin/ls
+    explain: Ask the installed-package database who owns /bin/ls
     also:
-      - dpkg -S /etc/hosts
+      - dpkg -S /bin/ls
 tips:
   - Put the format in single quotes, or the shell will expand the fields as its own empty variables.
 related: [apt-file, dpkg, apt-cache]

@@ -3,7 +3,7 @@ category: disks-hardware
 level: Expert
 tier: 3
 summary: Print the superblock and block groups of an ext filesystem
-keywords: [filesystem details, backup superblock, block size, ext4 features]
+keywords: [filesystem details, backup superblock, block size, ext4 features, creation date]
 syntax: dumpe2fs [OPTION]... DEVICE
 description: >-
   Shows the internal layout of an ext filesystem, including where its spare superblocks are.

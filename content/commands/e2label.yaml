@@ -3,7 +3,7 @@ category: disks-hardware
 level: Intermediate
 tier: 3
 summary: Show or change the label of an ext filesystem
-keywords: [rename drive, volume name, disk label, ext4 name]
+keywords: [rename drive, volume name, disk label, ext4 name, name a partition]
 syntax: e2label DEVICE [LABEL]
 description: >-
   Reads or sets the short name by which an ext filesystem appears in file managers and under

@@ -30,8 +30,8 @@ examples:
     explain: Run a storage benchmark named seq with the read pattern over 1G
   - code: fio --name=rand --rw=randread --bs=4k --size=1G --direct=1
     explain: Run a benchmark named rand with 4k randread requests over 1G, bypassing the cache
-  - code: fio database.fio
-    explain: Run the storage benchmark described in database.fio
+  - code: fio jobs.ini
+    explain: Run the storage benchmark described in jobs.ini
 tips:
   - Aim it at a file. A write test on a device name destroys what the device holds.
 related: [iostat, dd, hdparm]

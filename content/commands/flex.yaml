@@ -4,7 +4,7 @@ level: Expert
 tier: 3
 summary: Generate a tokeniser from regular-expression rules
 aliases: [lex]
-keywords: [lexer, scanner generator, tokens, compiler construction]
+keywords: [lexer, scanner generator, tokens, compiler construction, lexical analyser]
 syntax: flex [OPTION]... FILE
 description: >-
   Turns patterns and actions into a fast C function that splits text into tokens, written to

@@ -4,7 +4,7 @@ level: Novice
 tier: 2
 summary: Compile C++ source with the GNU compiler
 aliases: [c++]
-keywords: [cpp compiler, build c++ program, standard library, link]
+keywords: [cpp compiler, build c++ program, standard library, link, cplusplus]
 syntax: g++ [OPTION]... FILE...
 description: >-
   Drives the same compiler as gcc but treats the input as C++ and links its standard library.

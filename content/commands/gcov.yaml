@@ -3,7 +3,7 @@ category: development-git
 level: Expert
 tier: 3
 summary: Show which lines of C code your tests executed
-keywords: [code coverage, untested lines, branch coverage, test report]
+keywords: [code coverage, untested lines, branch coverage, test report, lines executed]
 syntax: gcov [OPTION]... SOURCE...
 description: >-
   After a program built with --coverage has run, writes a copy of each source file with a count

@@ -3,7 +3,7 @@ category: package-management
 level: Novice
 tier: 3
 summary: Install and list Ruby libraries
-keywords: [rubygems, ruby packages, install rails, library]
+keywords: [rubygems, ruby packages, install rails, library, ruby dependency]
 syntax: gem SUBCOMMAND [OPTION]... [NAME]...
 description: >-
   Ruby's package manager, for single libraries and tools. Inside a project, bundle drives it for you.

@@ -3,7 +3,7 @@ category: development-git
 level: Advanced
 tier: 3
 summary: Keep big files outside a repository's history
-keywords: [large file storage, binary assets, pointers, file too large]
+keywords: [large file storage, binary assets, pointers, file too large, version videos and datasets]
 syntax: git-lfs SUBCOMMAND [ARG]...
 description: >-
   Stores large files on a separate server and commits small pointers in their place, so that clones

@@ -206,8 +206,8 @@ subcommands:
       - flag: --global
         meaning: Apply to all your repositories
 examples:
-  - code: git clone https://example.com/app.git
-    explain: Copy the repository at https://example.com/app.git
+  - code: git clone https://example.com/team/app
+    explain: Copy the repository at https://example.com/team/app
   - code: git status
     explain: Show which files in the repository are changed or staged
   - code: git add notes.txt

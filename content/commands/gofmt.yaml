@@ -3,7 +3,7 @@ category: development-git
 level: Intermediate
 tier: 3
 summary: Lay out Go source in the one standard style
-keywords: [golang formatter, indent, tidy code, style check]
+keywords: [golang formatter, indent, tidy code, style check, beautify]
 syntax: gofmt [OPTION]... [PATH]...
 description: >-
   Formats Go code the way that all Go projects expect. It has no style settings to argue over.

@@ -3,7 +3,7 @@ category: system-administration
 level: Intermediate
 tier: 3
 summary: Add or remove the members of a group
-keywords: [group membership, remove user from group, group admin, add member]
+keywords: [group membership, remove user from group, group admin, add member, kick out of group]
 syntax: gpasswd [OPTION] GROUP
 description: >-
   Manages membership from the group's side, with no risk to the other groups that a user is in.

@@ -3,7 +3,7 @@ category: development-git
 level: Expert
 tier: 3
 summary: Report time per function from a gmon.out profile
-keywords: [profiler, call graph, flat profile, slow function]
+keywords: [profiler, call graph, flat profile, slow function, performance hotspots]
 syntax: gprof [OPTION]... PROGRAM [PROFILE]
 description: >-
   Reads the data written by a program compiled with -pg and shows where its time went and who called

@@ -3,7 +3,7 @@ category: system-administration
 level: Novice
 tier: 2
 summary: Delete a group
-keywords: [remove group, drop team, gid, clean up]
+keywords: [remove group, drop team, gid, clean up, erase team]
 syntax: groupdel [OPTION]... GROUP
 description: >-
   Removes a group from the system. Its members keep their accounts.

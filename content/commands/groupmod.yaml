@@ -3,7 +3,7 @@ category: system-administration
 level: Intermediate
 tier: 2
 summary: Rename a group or change its numeric ID
-keywords: [rename group, change gid, modify group, renumber]
+keywords: [rename group, change gid, modify group, renumber, edit team]
 syntax: groupmod [OPTION]... GROUP
 description: >-
   Alters an existing group while keeping its members.

@@ -3,7 +3,7 @@ category: system-administration
 level: Intermediate
 tier: 3
 summary: Stop the system but leave the power on
-keywords: [stop machine, system halted, shut down, freeze cpu]
+keywords: [stop machine, system halted, shut down, freeze cpu, bring down]
 syntax: halt [OPTION]...
 description: >-
   Ends all processes and stops the processor, leaving the last console messages on screen.

@@ -3,7 +3,7 @@ category: development-git
 level: Intermediate
 tier: 3
 summary: Track changes in a Mercurial repository
-keywords: [mercurial, version control, changeset, distributed]
+keywords: [mercurial, version control, changeset, distributed, source control]
 syntax: hg SUBCOMMAND [OPTION]... [FILE]...
 description: >-
   A distributed version control system much like Git, with a smaller set of commands and no staging

@@ -3,7 +3,7 @@ category: system-administration
 level: Expert
 tier: 3
 summary: Insert one module file into the kernel by its path
-keywords: [load ko file, driver development, out of tree, kernel module]
+keywords: [load ko file, driver development, out of tree, kernel module, test my driver]
 syntax: insmod FILE [PARAMETER=VALUE]...
 description: >-
   Loads exactly the file you name, with no search and no dependencies. It is mostly used to try a

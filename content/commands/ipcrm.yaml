@@ -3,7 +3,7 @@ category: processes-monitoring
 level: Expert
 tier: 3
 summary: Remove a System V shared memory segment, queue or semaphore
-keywords: [ipc cleanup, leftover, delete shared memory, stale semaphore]
+keywords: [ipc cleanup, leftover, delete shared memory, stale semaphore, free segment]
 syntax: ipcrm OPTION ID
 description: >-
   Deletes shared objects that a crashed program left behind and that may stop it from starting again.

@@ -3,7 +3,7 @@ category: development-git
 level: Intermediate
 tier: 3
 summary: Pack or unpack a Java archive
-keywords: [package classes, manifest, war file, executable jar]
+keywords: [package classes, manifest, war file, executable jar, bundle java program]
 syntax: jar OPERATION [OPTION]... [FILE]...
 description: >-
   Bundles class files and resources into one file, with a manifest that can name the class to start.

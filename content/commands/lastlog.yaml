@@ -3,7 +3,7 @@ category: system-administration
 level: Intermediate
 tier: 3
 summary: Show the most recent login of every account
-keywords: [unused accounts, never logged in, dormant users, last seen]
+keywords: [unused accounts, never logged in, dormant users, last seen, inactive logins]
 syntax: lastlog [OPTION]...
 description: >-
   Prints one row for each account, which makes abandoned ones easy to spot.

@@ -3,7 +3,7 @@ category: development-git
 level: Expert
 tier: 3
 summary: Link object files into a program or library
-keywords: [linker, undefined reference, entry point, linker script]
+keywords: [linker, undefined reference, entry point, linker script, combine object files]
 syntax: ld [OPTION]... OBJECT...
 description: >-
   Joins compiled pieces and resolves the names that they use from each other.
@@ -25,8 +25,8 @@ examples:
     explain: Link hello.o directly into the program hello
   - code: ld -e begin hello.o -o hello
     explain: Link hello.o into hello with the entry point begin
-  - code: ld -T link.ld boot.o -o kernel
-    explain: Link boot.o into kernel using the script link.ld
+  - code: ld -T layout.lds boot.o -o kernel
+    explain: Link boot.o into kernel using the script layout.lds
 tips:
   - For C programs let gcc call it, since gcc adds the start-up code and the C library.
 related: [as, nm, ldd, gcc]

@@ -3,7 +3,14 @@ category: system-administration
 level: Advanced
 tier: 2
 summary: Refresh the cache of shared libraries
-keywords: [cannot open shared object file, library not found, ld.so.conf, linker cache]
+keywords:
+  [
+    cannot open shared object file,
+    library not found,
+    ld.so.conf,
+    linker cache,
+    register library
+  ]
 syntax: ldconfig [OPTION]... [DIRECTORY]...
 description: >-
   Scans the library folders and updates the index that programs use to find their libraries at

@@ -20,13 +20,13 @@ flags:
     value: FILE
     meaning: Keep the record of past runs here
 examples:
-  - code: sudo logrotate -d /etc/logrotate.conf
-    explain: Rehearse the log rules in /etc/logrotate.conf without changing anything
-  - code: sudo logrotate -f /etc/logrotate.d/nginx
-    explain: Force the logs in /etc/logrotate.d/nginx to be cycled now
+  - code: logrotate -d rules.conf
+    explain: Rehearse the log-cycling rules in rules.conf without changing anything
+  - code: sudo logrotate -f rules.conf
+    explain: Force the logs named in rules.conf to be cycled now
     destructive: true
-  - code: logrotate -s state.txt rotate.conf
-    explain: Apply the log rules in rotate.conf with the state file state.txt
+  - code: logrotate -s state.txt rules.conf
+    explain: Apply the log rules in rules.conf with the state file state.txt
 tips:
   - A program keeps writing to the renamed file until told to reopen it, so a rule needs postrotate
     or copytruncate.

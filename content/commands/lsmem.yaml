@@ -3,7 +3,7 @@ category: disks-hardware
 level: Intermediate
 tier: 3
 summary: List ranges of physical memory and whether they are online
-keywords: [ram blocks, hotplug, installed memory, memory ranges]
+keywords: [ram blocks, hotplug, installed memory, memory ranges, offline ram]
 syntax: lsmem [OPTION]...
 description: >-
   Shows memory as the kernel divides it into blocks, which matters on virtual machines that gain RAM

@@ -3,7 +3,7 @@ category: processes-monitoring
 level: Expert
 tier: 3
 summary: List the kernel namespaces in use
-keywords: [container isolation, network namespace, pid namespace, sandbox]
+keywords: [container isolation, network namespace, pid namespace, sandbox, which container]
 syntax: lsns [OPTION]... [NAMESPACE]
 description: >-
   Shows the isolated views of the system from which containers are built, and the first process in

@@ -3,7 +3,7 @@ category: disks-hardware
 level: Advanced
 tier: 3
 summary: Delete an LVM logical volume
-keywords: [lvm, remove snapshot, destroy volume, reclaim space]
+keywords: [lvm, remove snapshot, destroy volume, reclaim space, drop partition]
 syntax: lvremove [OPTION]... GROUP/VOLUME...
 description: >-
   Destroys an unmounted volume or snapshot and returns its space to the group.

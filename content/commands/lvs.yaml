@@ -3,7 +3,7 @@ category: disks-hardware
 level: Advanced
 tier: 3
 summary: List LVM logical volumes and snapshots
-keywords: [lvm, volume sizes, snapshot usage, lvdisplay]
+keywords: [lvm, volume sizes, snapshot usage, lvdisplay, show virtual partitions]
 syntax: lvs [OPTION]... [GROUP]...
 description: >-
   Prints each logical volume with its group, size and state.

@@ -3,7 +3,7 @@ category: package-management
 level: Advanced
 tier: 3
 summary: Build an Arch package from a PKGBUILD recipe
-keywords: [aur, arch user repository, compile package, pkgbuild]
+keywords: [aur, arch user repository, compile package, pkgbuild, install from aur]
 syntax: makepkg [OPTION]...
 description: >-
   Downloads, compiles and packages software as the PKGBUILD in the current folder directs. It is how

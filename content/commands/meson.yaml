@@ -3,7 +3,7 @@ category: development-git
 level: Advanced
 tier: 3
 summary: Set up and drive a Ninja build from a readable project file
-keywords: [meson.build, build system, configure project, gnome]
+keywords: [meson.build, build system, configure project, gnome, compile from source]
 syntax: meson SUBCOMMAND [OPTION]... [BUILDDIR]
 description: >-
   Configures a project described in meson.build, keeping everything generated in a separate folder.

@@ -3,7 +3,7 @@ category: system-administration
 level: Advanced
 tier: 3
 summary: Show a kernel module's file, licence and parameters
-keywords: [driver details, module options, firmware needed, driver version]
+keywords: [driver details, module options, firmware needed, driver version, about a driver]
 syntax: modinfo [OPTION]... MODULE...
 description: >-
   Reads the description stored in a module, whether or not it is loaded.

@@ -3,7 +3,7 @@ category: disks-hardware
 level: Intermediate
 tier: 3
 summary: Test whether a folder has a filesystem mounted on it
-keywords: [is it mounted, check drive attached, script guard, verify mount]
+keywords: [is it mounted, check drive attached, script guard, verify mount, is drive connected]
 syntax: mountpoint [OPTION]... DIRECTORY
 description: >-
   Answers yes or no through its exit status, which makes it a handy guard in scripts.

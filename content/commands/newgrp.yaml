@@ -3,7 +3,7 @@ category: system-administration
 level: Intermediate
 tier: 3
 summary: Start a shell with a different primary group
-keywords: [switch group, apply new group, without logging out, refresh groups]
+keywords: [switch group, apply new group, without logging out, refresh groups, activate docker group]
 syntax: newgrp [-] [GROUP]
 description: >-
   Opens a subshell in which new files belong to the chosen group. It also lets you use a group that

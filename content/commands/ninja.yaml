@@ -3,7 +3,7 @@ category: development-git
 level: Advanced
 tier: 3
 summary: Run generated build files as fast as possible
-keywords: [fast build, incremental, parallel compile, build.ninja]
+keywords: [fast build, incremental, parallel compile, build.ninja, build runner]
 syntax: ninja [OPTION]... [TARGET]...
 description: >-
   A minimal build runner whose input is written by CMake or Meson, not by hand.

@@ -3,7 +3,14 @@ category: development-git
 level: Advanced
 tier: 3
 summary: List the symbols in an object file or library
-keywords: [symbol table, exported functions, undefined reference, defined where]
+keywords:
+  [
+    symbol table,
+    exported functions,
+    undefined reference,
+    defined where,
+    function names in binary
+  ]
 syntax: nm [OPTION]... FILE...
 description: >-
   Shows the functions and variables that a compiled file defines or expects from elsewhere.

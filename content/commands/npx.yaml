@@ -3,7 +3,7 @@ category: package-management
 level: Novice
 tier: 2
 summary: Run a Node.js tool without installing it globally
-keywords: [one-off package, local binary, scaffold project, execute package]
+keywords: [one-off package, local binary, scaffold project, execute package, try javascript tool]
 syntax: npx [OPTION]... COMMAND [ARG]...
 description: >-
   Runs a command from the project's node_modules, or downloads its package to a cache if it is not

@@ -3,7 +3,7 @@ category: development-git
 level: Advanced
 tier: 2
 summary: Disassemble a program or dump its sections
-keywords: [disassembler, machine code, assembly listing, inspect binary]
+keywords: [disassembler, machine code, assembly listing, inspect binary, view instructions]
 syntax: objdump OPTION... FILE...
 description: >-
   Turns compiled code back into assembly and shows the parts of an object file, to see what the

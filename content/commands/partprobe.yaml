@@ -3,7 +3,7 @@ category: disks-hardware
 level: Advanced
 tier: 3
 summary: Make the kernel reread a partition table
-keywords: [rescan partitions, refresh, without reboot, new partition missing]
+keywords: [rescan partitions, refresh, without reboot, new partition missing, detect new partition]
 syntax: partprobe [OPTION]... [DEVICE]...
 description: >-
   Tells the running system that a disk's layout has changed, so that new partitions appear under

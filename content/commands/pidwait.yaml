@@ -3,7 +3,7 @@ category: processes-monitoring
 level: Advanced
 tier: 3
 summary: Block until the processes matching a pattern have ended
-keywords: [wait for process, until finished, after it exits, chain jobs]
+keywords: [wait for process, until finished, after it exits, chain jobs, run next when done]
 syntax: pidwait [OPTION]... PATTERN
 description: >-
   Waits for processes that your shell did not start, which the wait builtin cannot do.

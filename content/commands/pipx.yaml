@@ -3,7 +3,7 @@ category: package-management
 level: Novice
 tier: 3
 summary: Install Python applications, each in its own environment
-keywords: [python cli tools, isolated, externally managed environment, global install]
+keywords: [python cli tools, isolated, externally managed environment, global install, python program]
 syntax: pipx SUBCOMMAND [OPTION]... [PACKAGE]
 description: >-
   Gives each Python program a private virtual environment and puts its commands on your PATH, so

@@ -3,7 +3,7 @@ category: system-administration
 level: Beginner
 tier: 2
 summary: Turn the machine off straight away
-keywords: [switch off, power down, shut down now, stop computer]
+keywords: [switch off, power down, shut down now, stop computer, shutdown immediately]
 syntax: poweroff [OPTION]...
 description: >-
   Shuts the system down cleanly and then cuts the power.

@@ -3,7 +3,7 @@ category: disks-hardware
 level: Advanced
 tier: 3
 summary: Prepare a disk as an LVM physical volume
-keywords: [lvm, initialise disk, physical volume, add storage]
+keywords: [lvm, initialise disk, physical volume, add storage, logical volume manager]
 syntax: pvcreate [OPTION]... DEVICE...
 description: >-
   Labels a disk or partition so that LVM may use it: the first of three steps, before vgcreate and

@@ -3,7 +3,7 @@ category: disks-hardware
 level: Advanced
 tier: 3
 summary: List the disks that LVM uses as physical volumes
-keywords: [lvm, physical volumes, which disks, pvdisplay]
+keywords: [lvm, physical volumes, which disks, pvdisplay, member drives]
 syntax: pvs [OPTION]... [DEVICE]...
 description: >-
   Prints a row for each disk given to LVM, with its group and unallocated space.

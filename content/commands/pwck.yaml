@@ -3,7 +3,7 @@ category: system-administration
 level: Advanced
 tier: 3
 summary: Check the account files for broken entries
-keywords: [verify passwd, shadow consistency, duplicate users, integrity]
+keywords: [verify passwd, shadow consistency, duplicate users, integrity, validate accounts]
 syntax: pwck [OPTION]... [PASSWD [SHADOW]]
 description: >-
   Looks through /etc/passwd and /etc/shadow for malformed lines, duplicate names and missing homes

@@ -3,7 +3,7 @@ category: processes-monitoring
 level: Intermediate
 tier: 3
 summary: Print the working directory of another process
-keywords: [cwd, where is it running, process folder, started from]
+keywords: [cwd, where is it running, process folder, started from, current directory of pid]
 syntax: pwdx PID...
 description: >-
   Tells you which folder a process is in, handy for telling apart several copies of the same server.

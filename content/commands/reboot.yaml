@@ -3,7 +3,7 @@ category: system-administration
 level: Beginner
 tier: 2
 summary: Restart the machine straight away
-keywords: [restart computer, reset, boot again, power cycle]
+keywords: [restart computer, reset, boot again, power cycle, restart server]
 syntax: reboot [OPTION]...
 description: >-
   Stops services, unmounts the disks and starts the system again, with no delay or confirmation.

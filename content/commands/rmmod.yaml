@@ -3,7 +3,7 @@ category: system-administration
 level: Advanced
 tier: 3
 summary: Unload a kernel module, leaving its dependencies loaded
-keywords: [remove driver, unload module, module in use, disable driver]
+keywords: [remove driver, unload module, module in use, disable driver, unplug module]
 syntax: rmmod [OPTION]... MODULE...
 description: >-
   Takes the named modules out of the running kernel, provided that nothing is using them.

@@ -33,6 +33,8 @@ examples:
     explain: Find which Red Hat package owns /usr/bin/ssh
   - code: rpm -ql curl
     explain: List the files of the installed Red Hat package curl
+  - code: rpm -V openssh-server
+    explain: Verify the files of the Red Hat package openssh-server
   - code: sudo rpm -U app.rpm
     explain: Install or upgrade from the file app.rpm without fetching dependencies
     also:

@@ -3,7 +3,7 @@ category: package-management
 level: Advanced
 tier: 3
 summary: Turn an RPM into an archive stream for unpacking
-keywords: [extract rpm, open without installing, payload, get one file]
+keywords: [extract rpm, open without installing, payload, get one file, unpack red hat package]
 syntax: rpm2cpio FILE
 description: >-
   Writes the files of an RPM to standard output as a cpio archive, on any distribution and without

@@ -3,7 +3,7 @@ category: system-administration
 level: Intermediate
 tier: 3
 summary: Run every script in a folder, in name order
-keywords: [cron.daily, hooks, drop-in directory, execute all]
+keywords: [cron.daily, hooks, drop-in directory, execute all, scripts in directory]
 syntax: run-parts [OPTION]... DIRECTORY
 description: >-
   The helper behind /etc/cron.daily and similar folders, where adding a job means dropping in a

@@ -3,7 +3,7 @@ category: system-administration
 level: Intermediate
 tier: 3
 summary: Print the previous and current System V operating mode
-keywords: [init level, boot target, sysvinit, graphical or text]
+keywords: [init level, boot target, sysvinit, graphical or text, current mode]
 syntax: runlevel
 description: >-
   Prints two characters: the level before and the level now. Under systemd, 3 stands for the

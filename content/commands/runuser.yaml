@@ -3,7 +3,7 @@ category: system-administration
 level: Advanced
 tier: 3
 summary: Drop from root to another user with no password prompt
-keywords: [run as user, drop privileges, root script, service account]
+keywords: [run as user, drop privileges, root script, service account, impersonate]
 syntax: runuser -u USER -- COMMAND | [-l] USER
 description: >-
   Lets a script that already runs as root carry out a step as someone else, on systems with or

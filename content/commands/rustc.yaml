@@ -3,7 +3,7 @@ category: development-git
 level: Advanced
 tier: 3
 summary: Compile a single Rust file, or explain an error code
-keywords: [rust compiler, borrow checker, error explanation, rs file]
+keywords: [rust compiler, borrow checker, error explanation, rs file, build rust program]
 syntax: rustc [OPTION]... FILE
 description: >-
   The compiler that cargo calls. Used directly, it suits one-file experiments.

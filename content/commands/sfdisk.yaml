@@ -3,7 +3,7 @@ category: disks-hardware
 level: Advanced
 tier: 3
 summary: Dump, restore or script a partition table as text
-keywords: [backup partition table, copy layout, automate partitioning, clone table]
+keywords: [backup partition table, copy layout, automate partitioning, clone table, save disk layout]
 syntax: sfdisk [OPTION]... DEVICE
 description: >-
   Reads a layout from standard input and writes it to a disk, and prints an existing layout in the

@@ -3,7 +3,7 @@ category: development-git
 level: Advanced
 tier: 3
 summary: Show how big a program's code and data sections are
-keywords: [text data bss, firmware footprint, flash usage, binary sections]
+keywords: [text data bss, firmware footprint, flash usage, binary sections, memory footprint]
 syntax: size [OPTION]... FILE...
 description: >-
   Splits a compiled file into code, initialised data and zero-filled data, which matters when it

@@ -3,7 +3,7 @@ category: development-git
 level: Advanced
 tier: 3
 summary: Remove symbols from a binary to make it smaller
-keywords: [shrink executable, debug info, release build, reduce size]
+keywords: [shrink executable, debug info, release build, reduce size, slim program]
 syntax: strip [OPTION]... FILE...
 description: >-
   Discards names and debugging data that a program does not need in order to run.

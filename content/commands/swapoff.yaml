@@ -3,7 +3,7 @@ category: disks-hardware
 level: Intermediate
 tier: 3
 summary: Stop using a swap area
-keywords: [disable swap, turn off swap, clear swap, remove swap file]
+keywords: [disable swap, turn off swap, clear swap, remove swap file, deactivate paging]
 syntax: swapoff [OPTION]... [DEVICE|FILE]
 description: >-
   Moves everything in a swap area back into RAM and releases it, so that you can resize or delete it.

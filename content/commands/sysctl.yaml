@@ -17,7 +17,7 @@ flags:
     meaning: Leave the names out of the output
   - flag: -p, --load
     value: '[FILE]'
-    meaning: Apply one file, by default /etc/sysctl.conf
+    meaning: Apply one settings file, by default the main one in /etc
   - flag: --system
     meaning: Apply all the configuration folders
 examples:

@@ -3,7 +3,7 @@ category: system-administration
 level: Advanced
 tier: 3
 summary: Show processes grouped by control group as a tree
-keywords: [cgroup tree, slices, which service owns process, scopes]
+keywords: [cgroup tree, slices, which service owns process, scopes, service hierarchy]
 syntax: systemd-cgls [OPTION]... [CGROUP]...
 description: >-
   Lists every process under the service or session that it belongs to.

@@ -3,7 +3,7 @@ category: system-administration
 level: Advanced
 tier: 3
 summary: Rank services live by their resource use
-keywords: [cgroup usage, memory per service, cpu per container, monitor]
+keywords: [cgroup usage, memory per service, cpu per container, monitor, heaviest service]
 syntax: systemd-cgtop [OPTION]... [GROUP]
 description: >-
   Adds up CPU, memory and I/O for each control group, so a service with a hundred workers appears as

@@ -3,7 +3,7 @@ category: system-administration
 level: Expert
 tier: 3
 summary: Create and clean up temporary paths from tmpfiles.d rules
-keywords: [tmp cleanup, run directory, volatile files, old temp files]
+keywords: [tmp cleanup, run directory, volatile files, old temp files, purge temp folder]
 syntax: systemd-tmpfiles OPTION... [CONFIG]...
 description: >-
   Applies the rules that recreate folders under /run at boot and age out old temporary files.

@@ -3,7 +3,7 @@ category: development-git
 level: Intermediate
 tier: 3
 summary: Browse Git history in a full-screen text interface
-keywords: [git log viewer, commit browser, interactive blame, stage hunks]
+keywords: [git log viewer, commit browser, interactive blame, stage hunks, history explorer]
 syntax: tig [SUBCOMMAND] [REVISION] [PATH]
 description: >-
   Lets you scroll through commits and open their changes with Enter, and stage work from its status

@@ -3,7 +3,7 @@ category: development-git
 level: Intermediate
 tier: 3
 summary: Type-check TypeScript and compile it to JavaScript
-keywords: [typescript compiler, type errors, tsconfig, transpile]
+keywords: [typescript compiler, type errors, tsconfig, transpile, convert ts to js]
 syntax: tsc [OPTION]... [FILE]...
 description: >-
   Checks a project's types and writes plain JavaScript, following the nearest tsconfig.json.

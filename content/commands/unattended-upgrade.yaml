@@ -4,7 +4,7 @@ level: Intermediate
 tier: 3
 summary: Apply Debian security updates automatically
 aliases: [unattended-upgrades]
-keywords: [automatic updates, security patches, nightly upgrade, auto update]
+keywords: [automatic updates, security patches, nightly upgrade, auto update, keep patched]
 syntax: unattended-upgrade [OPTION]...
 description: >-
   Installs upgrades from the sources that its configuration allows. A timer normally runs it; by

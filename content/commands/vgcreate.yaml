@@ -3,7 +3,7 @@ category: disks-hardware
 level: Advanced
 tier: 3
 summary: Pool physical volumes into a new LVM volume group
-keywords: [lvm, storage pool, combine disks, volume group]
+keywords: [lvm, storage pool, combine disks, volume group, merge drives]
 syntax: vgcreate [OPTION]... GROUP DEVICE...
 description: >-
   Joins one or more disks into a named pool from which logical volumes are carved.

@@ -3,7 +3,7 @@ category: disks-hardware
 level: Advanced
 tier: 3
 summary: Add another disk to an LVM volume group
-keywords: [lvm, grow pool, new disk, more storage]
+keywords: [lvm, grow pool, new disk, more storage, expand volume group]
 syntax: vgextend [OPTION]... GROUP DEVICE...
 description: >-
   Enlarges a pool that has run out of free space, with no downtime.

@@ -3,7 +3,7 @@ category: disks-hardware
 level: Advanced
 tier: 3
 summary: List LVM volume groups and their free space
-keywords: [lvm, pool size, unallocated, vgdisplay]
+keywords: [lvm, pool size, unallocated, vgdisplay, room left in pool]
 syntax: vgs [OPTION]... [GROUP]...
 description: >-
   Summarises each pool in one row. Look here to learn whether a volume has room to grow.

@@ -4,7 +4,7 @@ level: Advanced
 tier: 3
 summary: Edit the account files by hand under a lock
 aliases: [vigr]
-keywords: [edit passwd file, edit shadow, edit group file, manual repair]
+keywords: [edit passwd file, edit shadow, edit group file, manual repair, fix user database]
 syntax: vipw [OPTION]...
 description: >-
   Opens /etc/passwd or a companion file in your editor while keeping other account tools from

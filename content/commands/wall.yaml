@@ -3,7 +3,7 @@ category: system-administration
 level: Novice
 tier: 2
 summary: Broadcast a message to every logged-in terminal
-keywords: [announce, warn users, notify everyone, maintenance notice]
+keywords: [announce, warn users, notify everyone, maintenance notice, message all users]
 syntax: wall [OPTION]... [MESSAGE|FILE]
 description: >-
   Writes a notice on all open terminals, typically just before maintenance.

@@ -3,7 +3,7 @@ category: disks-hardware
 level: Advanced
 tier: 3
 summary: Enlarge a mounted XFS filesystem
-keywords: [expand xfs, resize, more space, online grow]
+keywords: [expand xfs, resize, more space, online grow, extend filesystem]
 syntax: xfs_growfs [OPTION]... MOUNTPOINT
 description: >-
   Extends XFS into space added to its partition or logical volume, while it stays in use.

@@ -25,7 +25,7 @@ subcommands:
     meaning: Explain what needs a package
 examples:
   - code: yarn add react
-    explain: Add react to a project whose lock file came from Facebook's npm alternative
+    explain: Add react as a dependency of a JavaScript project
     also:
       - npm install react
       - pnpm add react
