@@ -1,0 +1,31 @@
+name: ssh-add
+category: network-security
+level: Novice
+tier: 2
+summary: Load private keys into the running SSH agent
+keywords: [remember passphrase, unlock key, list keys, identity, forget keys]
+syntax: ssh-add [OPTION]... [KEY_FILE]...
+description: >-
+  Unlocks a key once and hands it to the agent, so that later logins need no passphrase. With no
+  file it loads the default keys in ~/.ssh.
+package: openssh-client
+flags:
+- {flag: -l, meaning: List the fingerprints of the loaded keys}
+- {flag: -L, meaning: Print the loaded public keys in full}
+- {flag: -d, meaning: Unload the named key}
+- {flag: -D, meaning: Unload every key}
+- {flag: -t, value: LIFETIME, meaning: Forget the key after this long}
+examples:
+- code: ssh-add ~/.ssh/work_key
+  explain: Load ~/.ssh/work_key into the agent
+- code: ssh-add -l
+  explain: List the fingerprints of the keys in the agent
+- code: ssh-add -t 1h
+  explain: Load your default keys into the agent for 1h
+  also:
+  - ssh-add -t 3600
+- code: ssh-add -D
+  explain: Unload all keys from the agent
+tips:
+- '"Could not open a connection to your authentication agent" means that this shell knows of none: run eval "$(ssh-agent)" first.'
+related: [ssh-agent, ssh-keygen, ssh]
