@@ -1,0 +1,44 @@
+name: psql
+category: databases
+level: Intermediate
+tier: 2
+summary: Run SQL against PostgreSQL, at a prompt or from a script
+keywords: [postgres, sql shell, connect to database, query, list tables, import sql file]
+syntax: psql [OPTION]... [DATABASE [USER]]
+description: >-
+  PostgreSQL's own client. Besides SQL it has backslash commands: \l lists databases, \dt lists
+  tables, \d describes one and \q leaves.
+package: postgresql-client-15
+flags:
+- {flag: '-h, --host', value: HOST, meaning: Connect to this server}
+- {flag: '-p, --port', value: PORT, meaning: Connect to this port instead of 5432}
+- {flag: '-U, --username', value: USER, meaning: Log in as this role}
+- {flag: '-d, --dbname', value: NAME, meaning: Open this database}
+- {flag: '-c, --command', value: SQL, meaning: Run this statement and leave}
+- {flag: '-f, --file', value: FILE, meaning: Run the statements in this file}
+- {flag: '-l, --list', meaning: List the databases and leave}
+- {flag: --csv, meaning: Print results as comma-separated values}
+examples:
+- code: psql shop
+  explain: Open a prompt on the PostgreSQL database shop
+  also:
+  - psql -d shop
+- code: psql -h server.example.com -U alice shop
+  explain: Open the PostgreSQL database shop on server.example.com as alice
+  also:
+  - psql -h server.example.com -U alice -d shop
+- code: psql -c 'SELECT now()' shop
+  explain: Run SELECT now() in the PostgreSQL database shop
+  also:
+  - psql -d shop -c 'SELECT now()'
+- code: psql -f schema.sql shop
+  explain: Run the file schema.sql in the PostgreSQL database shop
+  also:
+  - psql -d shop -f schema.sql
+  - psql shop < schema.sql
+- code: psql -l
+  explain: List the PostgreSQL databases
+tips:
+- '"Peer authentication failed" means that your Linux name differs from the role. On a fresh install, begin with sudo -u postgres psql.'
+related: [pg_dump, createdb, pgcli, mysql, sqlite3]
+twins: [pgcli]
