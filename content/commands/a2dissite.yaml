@@ -12,6 +12,7 @@ package: apache2
 flags:
 - {flag: '-q, --quiet', meaning: Print no informative messages}
 - {flag: '-p, --purge', meaning: Also forget the recorded state of the site}
+- {flag: '-m, --maintmode', meaning: Record the change as made by a package script}
 examples:
 - code: sudo a2dissite 000-default
   explain: Disable the Apache site 000-default

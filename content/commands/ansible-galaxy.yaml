@@ -8,6 +8,9 @@ syntax: ansible-galaxy role|collection ACTION [OPTION]... [NAME]
 description: >-
   Fetches shared automation content, and creates the standard directory layout for your own.
 package: ansible-core
+flags:
+- {flag: '-f, --force', meaning: Overwrite what is already installed}
+- {flag: '-s, --server', value: URL, meaning: Fetch from this server}
 subcommands:
 - {name: collection, meaning: 'Install, list or build bundles of modules'}
 - {name: role, meaning: 'Install, list or start reusable sets of tasks'}

@@ -9,6 +9,10 @@ description: >-
   Locks variable files with a password so that they can live in version control. Playbooks decrypt
   them in memory when given the same password.
 package: ansible-core
+flags:
+- {flag: --vault-password-file, value: FILE, meaning: Read the password from this file}
+- {flag: --vault-id, value: ID, meaning: Choose among several labelled passwords}
+- {flag: --output, value: FILE, meaning: Write the result here instead of in place}
 subcommands:
 - {name: encrypt, meaning: Lock an existing file}
 - {name: edit, meaning: Change a locked file in your editor}

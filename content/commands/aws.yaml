@@ -8,7 +8,7 @@ syntax: aws [OPTION]... SERVICE OPERATION [PARAMETER]...
 description: >-
   Gives every Amazon service a subcommand, so anything that the web console does can be scripted.
   Credentials are kept in named profiles.
-package: awscli
+package: none
 flags:
 - {flag: --profile, value: NAME, meaning: Use this saved set of credentials}
 - {flag: --region, value: REGION, meaning: Work in this region}

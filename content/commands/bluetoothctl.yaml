@@ -9,6 +9,9 @@ description: >-
   Controls the Bluetooth service, either one command at a time or from its own prompt. The usual
   order for a new device is scan on, pair, trust and connect.
 package: bluez
+flags:
+- {flag: --timeout, value: SECONDS, meaning: Leave after this long}
+- {flag: --agent, value: CAPABILITY, meaning: Say how pairing codes can be shown or entered}
 subcommands:
 - {name: devices, meaning: List the known devices}
 - {name: scan, meaning: Start or stop looking for devices}

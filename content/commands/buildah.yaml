@@ -9,6 +9,10 @@ description: >-
   Builds images with no daemon, either from a Containerfile or one command at a time, so that an
   ordinary shell script can be the recipe.
 package: buildah
+flags:
+- {flag: --log-level, value: LEVEL, meaning: Set how much is logged}
+- {flag: --root, value: DIR, meaning: Keep images in this directory}
+- {flag: --storage-driver, value: NAME, meaning: Store layers with this driver}
 subcommands:
 - {name: from, meaning: Start a working container from an image}
 - {name: run, meaning: Run a build step in a working container}

@@ -14,6 +14,11 @@ flags:
 - {flag: '-H, --host', value: SOCKET, meaning: Talk to the daemon at this address}
 - {flag: --config, value: DIR, meaning: Read the client's settings from this directory}
 - {flag: '-v, --version', meaning: Print the version}
+- {flag: '-D, --debug', meaning: Print the client's debugging detail}
+- {flag: '-l, --log-level', value: LEVEL, meaning: Set how much the client logs}
+- {flag: '-c, --context', value: NAME, meaning: Use this saved daemon connection}
+- {flag: --tlsverify, meaning: Connect over TLS and check the daemon's certificate}
+- {flag: --tlscacert, value: FILE, meaning: Trust only this certificate authority}
 subcommands:
 - name: run
   meaning: Create a container from an image and start it

@@ -9,6 +9,10 @@ description: >-
   Looks after the server from which mail programs fetch messages: it tests logins, lists sessions,
   hashes passwords and searches or repairs mailboxes.
 package: dovecot-core
+flags:
+- {flag: -f, value: FORMAT, meaning: 'Lay the output out as table, tab, flow or pager'}
+- {flag: -v, meaning: Show progress}
+- {flag: -D, meaning: Print debugging messages}
 subcommands:
 - {name: who, meaning: List the users who are connected}
 - {name: auth, meaning: Test a user's login}

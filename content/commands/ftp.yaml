@@ -3,6 +3,7 @@ category: networking
 level: Novice
 tier: 2
 summary: Transfer files with the old unencrypted protocol
+aliases: [tnftp]
 keywords: [file transfer, upload, download, anonymous login, legacy server]
 syntax: ftp [OPTION]... [[USER@]HOST [PORT]]
 description: >-

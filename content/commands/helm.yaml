@@ -11,6 +11,8 @@ description: >-
 package: conda:kubernetes-helm
 flags:
 - {flag: '-n, --namespace', value: NAME, meaning: Work in this namespace}
+- {flag: --kube-context, value: NAME, meaning: Use this saved cluster and user}
+- {flag: --debug, meaning: Log in detail}
 subcommands:
 - name: install
   meaning: Deploy a chart as a new release

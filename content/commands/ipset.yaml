@@ -9,6 +9,10 @@ description: >-
   Stores addresses or networks in a kernel table that one iptables rule can consult. A lookup stays
   fast with thousands of entries, and the list can change without touching the rules.
 package: ipset
+flags:
+- {flag: '-n, -name', meaning: List only the names of sets}
+- {flag: '-t, -terse', meaning: List headers without the entries}
+- {flag: -exist, meaning: Do not fail when the set or entry is already there}
 subcommands:
 - {name: create, meaning: Make a new set of a given type}
 - {name: add, meaning: Put an entry in a set}

@@ -8,7 +8,10 @@ syntax: kind COMMAND [OBJECT] [OPTION]...
 description: >-
   Runs each node as a container, so a cluster appears in about a minute and leaves nothing behind.
   It is made for automated tests.
-package: conda:kind
+package: conda:kubernetes-kind
+flags:
+- {flag: '-q, --quiet', meaning: Print no progress messages}
+- {flag: '-v, --verbosity', value: LEVEL, meaning: Set how much is logged}
 subcommands:
 - {name: create, meaning: Make a cluster}
 - {name: get, meaning: List clusters or nodes}

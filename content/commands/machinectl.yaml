@@ -9,6 +9,10 @@ description: >-
   Starts the trees under /var/lib/machines as services, lists what is running and opens shells in
   them.
 package: systemd-container
+flags:
+- {flag: '-H, --host', value: HOST, meaning: Act on this remote machine over SSH}
+- {flag: '-l, --full', meaning: Do not shorten long lines}
+- {flag: --no-pager, meaning: Print straight to the terminal}
 subcommands:
 - {name: list, meaning: Show the running machines}
 - {name: start, meaning: Boot a container as a service}

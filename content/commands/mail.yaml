@@ -3,7 +3,7 @@ category: servers
 level: Novice
 tier: 2
 summary: Send a quick email with a subject, or read your local inbox
-aliases: [mailx]
+aliases: [mailx, bsd-mailx]
 keywords: [email from terminal, notify, mailbox, you have new mail, send message]
 syntax: mail [-s SUBJECT] [OPTION]... [RECIPIENT]...
 description: >-

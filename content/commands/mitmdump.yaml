@@ -8,7 +8,7 @@ syntax: mitmdump [OPTION]... [FILTER]
 description: >-
   The unattended form of mitmproxy: it prints or saves each request and can run a Python add-on over
   them. Intercept only traffic that is yours or that you have permission to see.
-package: mitmproxy
+package: none
 flags:
 - {flag: '-w, --save-stream-file', value: FILE, meaning: Save the traffic in this file}
 - {flag: '-r, --rfile', value: FILE, meaning: Load saved traffic from this file}

@@ -8,7 +8,7 @@ syntax: mitmproxy [OPTION]...
 description: >-
   Sits between a client and the web and lists each request for you to read, change or replay. It
   shows what an app really sends. Intercept only your own devices, or with permission.
-package: mitmproxy
+package: none
 flags:
 - {flag: '-p, --listen-port', value: PORT, meaning: Listen on this port instead of 8080}
 - {flag: '-m, --mode', value: MODE, meaning: 'Choose the kind of proxy, such as reverse:URL'}

@@ -9,6 +9,10 @@ description: >-
   Wraps pg_ctl so that you name an instance instead of its directories, and runs it as the right
   user.
 package: postgresql-common
+flags:
+- {flag: '-m, --mode', value: MODE, meaning: 'Shut down in smart, fast or immediate fashion'}
+- {flag: --foreground, meaning: Run the server without detaching}
+- {flag: '-o, --options', value: OPTION, meaning: Pass this option to the server}
 subcommands:
 - {name: start, meaning: Start the instance}
 - {name: stop, meaning: Shut the instance down}

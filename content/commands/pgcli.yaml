@@ -11,7 +11,7 @@ description: >-
 package: pgcli
 flags:
 - {flag: '-h, --host', value: HOST, meaning: Connect to this server}
-- {flag: '-U, --username', value: USER, meaning: Log in as this role}
+- {flag: '-U, --user', value: USER, meaning: Log in as this role}
 - {flag: '-l, --list', meaning: List the databases and leave}
 examples:
 - code: pgcli shop

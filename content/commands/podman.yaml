@@ -9,6 +9,10 @@ description: >-
   Takes nearly the same commands as Docker, but runs containers as ordinary processes of your own
   account. It can also group them into pods, as Kubernetes does.
 package: podman
+flags:
+- {flag: --log-level, value: LEVEL, meaning: Set how much is logged}
+- {flag: --root, value: DIR, meaning: Keep images and containers in this directory}
+- {flag: --remote, meaning: Control a service on another machine}
 subcommands:
 - name: run
   meaning: Create a container from an image and start it

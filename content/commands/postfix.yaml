@@ -9,6 +9,10 @@ description: >-
   The control program of the Postfix mail system. Use it to apply edits to main.cf and to find wrong
   ownership or missing directories.
 package: postfix
+flags:
+- {flag: -c, value: DIR, meaning: Use the configuration in this directory}
+- {flag: -v, meaning: Log in more detail}
+- {flag: -D, meaning: Start the daemons under a debugger}
 subcommands:
 - {name: check, meaning: Warn about bad permissions and missing directories}
 - {name: reload, meaning: Reread the configuration}

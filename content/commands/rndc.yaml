@@ -8,6 +8,10 @@ syntax: rndc [OPTION]... COMMAND [ZONE]
 description: >-
   Reloads zones, empties the cache and reports status without restarting the DNS server.
 package: bind9-utils
+flags:
+- {flag: -s, value: SERVER, meaning: Control this server}
+- {flag: -p, value: PORT, meaning: Connect to this port instead of 953}
+- {flag: -k, value: FILE, meaning: Authenticate with this key}
 subcommands:
 - {name: status, meaning: 'Show whether the server is running, with zone counts'}
 - {name: reload, meaning: 'Reread the configuration and zones, or one zone'}

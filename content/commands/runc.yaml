@@ -9,6 +9,10 @@ description: >-
   The small program that finally creates a container for Docker and others. Give it a directory with
   a root file system and a config.json, and you can see how little a container is.
 package: runc
+flags:
+- {flag: --root, value: DIR, meaning: Keep container state in this directory}
+- {flag: --log, value: FILE, meaning: Write the log to this file}
+- {flag: --debug, meaning: Log in detail}
 subcommands:
 - {name: spec, meaning: Write a starter config.json}
 - {name: run, meaning: Create and start a container from the bundle}

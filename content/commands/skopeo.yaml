@@ -9,6 +9,10 @@ description: >-
   Works on container images where they are stored. It reads an image's details without pulling it,
   and moves images between registries and archives.
 package: skopeo
+flags:
+- {flag: --override-arch, value: ARCH, meaning: Choose images for this processor type}
+- {flag: --override-os, value: OS, meaning: Choose images for this operating system}
+- {flag: --debug, meaning: Log in detail}
 subcommands:
 - {name: inspect, meaning: 'Print an image''s digest, labels and layers'}
 - {name: copy, meaning: Copy an image from one place to another}

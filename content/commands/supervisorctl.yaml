@@ -9,6 +9,10 @@ description: >-
   Starts, stops and reports on long-running programs defined in Supervisor's configuration, such as
   queue workers. It is common where systemd is not available.
 package: supervisor
+flags:
+- {flag: '-c, --configuration', value: FILE, meaning: Read this configuration file}
+- {flag: '-s, --serverurl', value: URL, meaning: Connect to this address}
+- {flag: '-u, --username', value: USER, meaning: Authenticate as this user}
 subcommands:
 - {name: status, meaning: Show the state of each program}
 - {name: restart, meaning: Stop a program and start it again}

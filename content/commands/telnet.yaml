@@ -3,6 +3,7 @@ category: networking
 level: Novice
 tier: 2
 summary: Open an old-style unencrypted terminal session to a host
+aliases: [inetutils-telnet]
 keywords: [test port, plain text login, smtp by hand, legacy remote, switch console]
 syntax: telnet [OPTION]... [HOST [PORT]]
 description: >-

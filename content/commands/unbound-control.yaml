@@ -8,6 +8,10 @@ syntax: unbound-control [OPTION]... COMMAND [ARGUMENT]...
 description: >-
   Removes stale answers from Unbound's cache, reloads its settings and prints its counters.
 package: unbound
+flags:
+- {flag: -c, value: FILE, meaning: Read this configuration file}
+- {flag: -s, value: SERVER, meaning: Control this server}
+- {flag: -q, meaning: Print nothing on success}
 subcommands:
 - {name: status, meaning: Say whether the resolver is running}
 - {name: reload, meaning: Reread the configuration and empty the cache}

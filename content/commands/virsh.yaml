@@ -11,6 +11,8 @@ description: >-
 package: libvirt-clients
 flags:
 - {flag: '-c, --connect', value: URI, meaning: Talk to this hypervisor}
+- {flag: '-r, --readonly', meaning: Connect without the right to change anything}
+- {flag: '-q, --quiet', meaning: Leave out headings and extra messages}
 subcommands:
 - name: list
   meaning: Show the running machines

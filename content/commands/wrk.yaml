@@ -8,7 +8,7 @@ syntax: wrk [OPTION]... URL
 description: >-
   Keeps many connections busy for a set time and reports throughput and latency. One machine can
   saturate most servers, so aim it only where you have permission.
-package: wrk
+package: none
 flags:
 - {flag: '-t, --threads', value: NUM, meaning: Use this many threads}
 - {flag: '-c, --connections', value: NUM, meaning: Keep this many connections open in all}
