@@ -5,10 +5,11 @@ import path from 'node:path';
 import { gzipSync } from 'fflate';
 
 import { fromByteArray, toByteArray } from '@/lib/sandbox/bytes';
-import { groups, LEARNER, users } from '@/lib/sandbox/fs/accounts';
+import { groups, HOST_NAME, LEARNER, users } from '@/lib/sandbox/fs/accounts';
 import type { ImageSeed, MachineImage } from '@/lib/sandbox/fs/fresh-disk';
 import { DEVICES } from '@/lib/sandbox/fs/inode';
 import { archiveEnd, packMember } from '@/lib/sandbox/programs/system/archive/tar-format';
+import { HOST_NAME_FILE } from '@/lib/sandbox/programs/system/common/host-name';
 
 import type { Step } from '../step';
 
@@ -100,12 +101,13 @@ function system(): ImageSeed[] {
     ...readTree('content/system').map((seed) =>
       seed.path.startsWith('var/log/') ? { ...seed, mode: 0o640, group: 'adm', ageDays: 0.1 } : seed,
     ),
-    ...'dev home mnt opt srv usr usr/bin usr/local usr/local/bin usr/share'.split(' ').map((name) => directory(name)),
+    ...'dev home mnt opt proc proc/sys proc/sys/kernel srv usr usr/bin usr/local usr/local/bin usr/share'.split(' ').map((name) => directory(name)),
     ...DEVICES.map((device): ImageSeed => ({ path: `dev/${device}`, type: 'device', device })),
     ...['tmp', 'var/tmp'].map((name) => directory(name, { mode: 0o1777 })),
     directory('root', { mode: 0o700 }),
     directory('var/www', { owner: 'www-data' }),
     ...['alice', 'bob'].map((owner) => directory(`home/${owner}`, { owner, mode: 0o750 })),
+    file(HOST_NAME_FILE, `${HOST_NAME}\n`),
     link('bin', 'usr/bin'),
     file('etc/passwd', lines(passwd)),
     file('etc/group', lines(groups.map(({ name, gid, members }) => [name, 'x', gid, members.join(',')]))),
