@@ -10,8 +10,8 @@ description: >-
   shell command where a module exists.
 package: ansible-lint
 flags:
-- {flag: '-L, --list-rules', meaning: List the rules}
-- {flag: '-x, --skip-list', value: RULES, meaning: Ignore these rules or tags}
+- {flag: -L, meaning: List the rules}
+- {flag: -x, value: RULES, meaning: Ignore these rules or tags}
 - {flag: --exclude, value: PATH, meaning: Leave out these files}
 examples:
 - code: ansible-lint site.yml

@@ -30,3 +30,8 @@ examples:
 tips:
 - 'The file''s very first line must be #cloud-config. What your commands printed is in /var/log/cloud-init-output.log.'
 related: [terraform, packer, virt-install]
+unlisted:
+  -w: Listed by --help; the manual page leaves it out
+  --wait: Listed by --help; the manual page leaves it out
+  -c: Listed by --help; the manual page leaves it out
+  --config-file: Listed by --help; the manual page leaves it out

@@ -47,3 +47,9 @@ tips:
 - restart does not pick up edits to the file; run up -d again, which recreates only what changed.
 related: [docker, podman, kubectl]
 twins: [docker]
+unlisted:
+  --env-file: Listed by --help; the manual page leaves it out
+  --detach: Listed by --help; the manual page leaves it out
+  --build: Listed by --help; the manual page leaves it out
+  --volumes: Listed by --help; the manual page leaves it out
+  --follow: Listed by --help; the manual page leaves it out

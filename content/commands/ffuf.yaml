@@ -14,7 +14,7 @@ flags:
 - {flag: -w, value: FILE, meaning: Take the values from this file}
 - {flag: -mc, value: CODES, meaning: Show only replies with these status codes}
 - {flag: -fs, value: BYTES, meaning: Hide replies of this size}
-- {flag: -rate, value: NUM, meaning: Send at most this many requests a second}
+- {flag: -t, value: NUM, meaning: Make this many requests at once}
 examples:
 - code: ffuf -w words.txt -u http://lab.example.test/FUZZ
   explain: Try each line of words.txt in http://lab.example.test/FUZZ

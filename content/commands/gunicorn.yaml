@@ -25,3 +25,7 @@ tips:
 - The default is one worker handling one request at a time, so a single slow page stalls everyone.
 related: [uvicorn, nginx, supervisorctl]
 twins: [uvicorn]
+unlisted:
+  -t: Listed by --help; the manual page leaves it out
+  --timeout: Listed by --help; the manual page leaves it out
+  --reload: Listed by --help; the manual page leaves it out

@@ -23,3 +23,7 @@ examples:
 tips:
 - When you are not connected it prints nothing and fails, so it works directly as an if condition.
 related: [iw, iwconfig, nmcli]
+unlisted:
+  -r: Listed by --help; the manual page leaves it out
+  -a: Listed by --help; the manual page leaves it out
+  -f: Listed by --help; the manual page leaves it out

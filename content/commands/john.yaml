@@ -25,3 +25,8 @@ tips:
 - Found passwords stay readable in ~/.john/john.pot, so delete it when the audit is over.
 related: [hashcat, hydra, passwd]
 twins: [hashcat]
+unlisted:
+  --wordlist: The manual page gives only the older spelling with one dash
+  --rules: The manual page gives only the older spelling with one dash
+  --show: The manual page gives only the older spelling with one dash
+  --format: The manual page gives only the older spelling with one dash

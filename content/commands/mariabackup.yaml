@@ -27,3 +27,8 @@ tips:
 - Restored files belong to whoever ran the command; give them to the mysql user before starting the server.
 related: [mysqldump, mysqlbinlog, pg_basebackup]
 twins: [mysqldump]
+unlisted:
+  --backup: Listed by --help; the manual page leaves it out
+  --prepare: Listed by --help; the manual page leaves it out
+  --copy-back: Listed by --help; the manual page leaves it out
+  --target-dir: Listed by --help; the manual page leaves it out

@@ -9,8 +9,6 @@ description: >-
   Creates a small cluster in a container or virtual machine and points kubectl at it. Extras such as
   an ingress controller or dashboard take one command each.
 package: conda:minikube
-flags:
-- {flag: '-p, --profile', value: NAME, meaning: Act on this one of several clusters}
 subcommands:
 - name: start
   meaning: Create or resume the cluster

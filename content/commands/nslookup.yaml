@@ -36,3 +36,7 @@ tips:
 - 'A "Non-authoritative answer" is no error: the reply came through a resolver, not straight from the domain''s own server.'
 related: [dig, host, resolvectl]
 twins: [dig, host, drill, delv, resolvectl]
+unlisted:
+  -type: The manual page lists it as a set keyword, which also works after a dash
+  -port: The manual page lists it as a set keyword, which also works after a dash
+  -debug: The manual page lists it as a set keyword, which also works after a dash

@@ -24,3 +24,6 @@ tips:
 - Enter runs the line at once, semicolon or not; F3 switches to multi-line mode.
 related: [psql, mysql]
 twins: [psql]
+unlisted:
+  -l: Listed by --help; the manual page leaves it out
+  --list: Listed by --help; the manual page leaves it out

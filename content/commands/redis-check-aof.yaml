@@ -22,3 +22,5 @@ examples:
 tips:
 - 'Copy the file first: a repair discards everything after the bad spot, not just the bad entry.'
 related: [redis-server, redis-cli]
+unlisted:
+  --fix: Shown in the usage message; the manual page leaves it out

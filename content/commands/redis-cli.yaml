@@ -34,3 +34,10 @@ examples:
 tips:
 - 'Avoid KEYS * on a busy server: every other client waits until it has finished.'
 related: [redis-server, redis-benchmark, etcdctl]
+unlisted:
+  -h: Listed by --help; the manual page leaves it out
+  -p: Listed by --help; the manual page leaves it out
+  -n: Listed by --help; the manual page leaves it out
+  --scan: Listed by --help; the manual page leaves it out
+  --pattern: Listed by --help; the manual page leaves it out
+  --bigkeys: Listed by --help; the manual page leaves it out

@@ -23,3 +23,7 @@ examples:
 tips:
 - With no configuration it saves dump.rdb in the current directory and loads it next time, so old keys can reappear.
 related: [redis-cli, redis-check-aof]
+unlisted:
+  --port: Listed by --help; the manual page leaves it out
+  --loglevel: Listed by --help; the manual page leaves it out
+  --replicaof: Listed by --help; the manual page leaves it out

@@ -23,3 +23,6 @@ examples:
 tips:
 - Keep a session open while you remove algorithms, in case your own client relied on one of them.
 related: [sshd, ssh-keyscan, lynis]
+unlisted:
+  -j: Listed by --help; the manual page leaves it out
+  --json: Listed by --help; the manual page leaves it out

@@ -14,7 +14,7 @@ package: testssl.sh
 flags:
 - {flag: '-p, --protocols', meaning: Check only which protocol versions are offered}
 - {flag: '-U, --vulnerable', meaning: Check only for known vulnerabilities}
-- {flag: '-S, --server-defaults', meaning: Show the certificate and default settings}
+- {flag: -S, meaning: Show the certificate and default settings}
 - {flag: '-t, --starttls', value: PROTOCOL, meaning: Begin in this plain protocol and upgrade}
 examples:
 - code: testssl lab.example.test

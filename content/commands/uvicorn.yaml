@@ -25,3 +25,6 @@ tips:
 - It listens on 127.0.0.1 by default, which in a container means that a published port reaches nothing.
 related: [gunicorn, nginx, python]
 twins: [gunicorn]
+unlisted:
+  --reload: Listed by --help; the manual page leaves it out
+  --workers: Listed by --help; the manual page leaves it out
