@@ -32,3 +32,7 @@ examples:
 tips:
 - A request that matches no ServerName goes to the first virtual host listed by -S, which explains most "wrong site" puzzles.
 related: [a2ensite, a2enmod, nginx, htpasswd]
+unlisted:
+  -t: Passed through to apache2, whose manual page lists it
+  -S: Passed through to apache2, whose manual page lists it
+  -M: Passed through to apache2, whose manual page lists it

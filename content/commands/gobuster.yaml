@@ -35,3 +35,7 @@ tips:
 - It does not descend into what it finds; run it again on each directory of interest.
 related: [ffuf, dirb, dnsrecon]
 twins: [ffuf, dirb, wfuzz, dnsrecon]
+unlisted:
+  --url: Listed by the help of each mode; the manual page leaves it out
+  --extensions: Listed by the help of each mode; the manual page leaves it out
+  --domain: Listed by the help of each mode; the manual page leaves it out

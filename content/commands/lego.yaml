@@ -8,7 +8,7 @@ syntax: lego [OPTION]... run|renew|list
 description: >-
   A single program that gets certificates from Let's Encrypt and similar authorities, with many DNS
   providers built in. DNS proof allows wildcards and servers that the internet cannot reach.
-package: lego
+package: none
 flags:
 - {flag: '-d, --domains', value: DOMAIN, meaning: Include this name in the certificate}
 - {flag: '-m, --email', value: ADDRESS, meaning: Register with this contact address}

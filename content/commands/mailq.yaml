@@ -8,13 +8,12 @@ syntax: mailq
 description: >-
   Shows each undelivered message with its ID, sender, recipients and the reason that the last
   attempt failed. Look here first when mail does not arrive.
-package: postfix
+package: none
 examples:
 - code: mailq
   explain: List the messages waiting for delivery
   also:
   - postqueue -p
-  - sendmail -bp
 - code: mailq | tail -n 1
   explain: Show only the last line of the mail queue listing, which has the totals
 - code: mailq | grep alice@example.com

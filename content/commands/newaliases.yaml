@@ -8,12 +8,10 @@ syntax: newaliases
 description: >-
   The mail server reads an indexed copy of /etc/aliases, not the text itself. This command refreshes
   that copy, so that a new forwarding rule takes effect.
-package: postfix
+package: none
 examples:
 - code: sudo newaliases
   explain: Rebuild the mail alias database
-  also:
-  - sudo sendmail -bi
 tips:
 - 'Add a line such as "root: alice@example.com", so that warnings from cron and failing disks reach a person.'
 related: [sendmail, postmap, mail]

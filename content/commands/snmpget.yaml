@@ -24,3 +24,6 @@ tips:
 - A single value's identifier ends in .0; leave that off and you get "No Such Instance".
 related: [snmpwalk, ping]
 twins: [snmpwalk]
+unlisted:
+  -v: Listed on the shared snmpcmd manual page
+  -r: Listed on the shared snmpcmd manual page

@@ -24,3 +24,5 @@ tips:
 - A wrong community string gives a timeout, not a refusal, so it looks just like a dead device.
 related: [snmpget, ping, nmap]
 twins: [snmpget]
+unlisted:
+  -t: Listed on the shared snmpcmd manual page
