@@ -1,0 +1,105 @@
+// Reads one word that may hold flags, by a command's flag table.
+import type { Flag } from '@/lib/dictionary/types';
+
+import { BARE_NUMBER_MEANS, NEVER_BUNDLES, SENDS_SIGNALS, TAKES_NEGATIVE_NUMBERS } from './habits';
+import type { FlagUse, Word } from './types';
+import { wordFrom } from './words';
+
+export type FlagTable = Map<string, Flag>;
+
+export const spellingsOf = (list: string) => list.split(/,\s+/);
+
+/** Where two flags share a spelling, the later one wins, so a subcommand's flags go last. */
+export const flagTable = (flags: Flag[]): FlagTable =>
+  new Map(flags.flatMap((flag) => spellingsOf(flag.flag).map((spelling) => [spelling, flag] as const)));
+
+/** How many words a flag needs: "NAME VALUE" is two, and an optional "[WHEN]" none. */
+export function valueCount(flag: Flag | undefined): number {
+  return (flag?.value ?? '').split(' ').filter((word) => word && !word.startsWith('[')).length;
+}
+
+/** A use of a flag, with the value attached to it and any more that it takes off the front of `rest`. */
+export function flagUse(
+  word: Word,
+  spelling: string,
+  flag: Flag | undefined,
+  rest: Word[],
+  attached?: Word,
+): FlagUse {
+  const values = attached ? [attached] : [];
+  values.push(...rest.splice(0, Math.max(0, valueCount(flag) - values.length)));
+  return { kind: 'flag', word, spelling, flag, values };
+}
+
+function readBundle(word: Word, table: FlagTable, rest: Word[]): FlagUse[] {
+  const uses: FlagUse[] = [];
+  for (let at = 1; at < word.key.length; at += 1) {
+    const spelling = `-${word.key[at]}`;
+    const flag = table.get(spelling);
+    const tail = word.key.slice(at + 1);
+    // Whatever is not a letter after an unlisted flag can only be its value.
+    if (tail && (flag ? flag.value : !/^[A-Za-z]+$/.test(tail))) {
+      return [...uses, flagUse(word, spelling, flag, rest, wordFrom(word, at + 1))];
+    }
+    uses.push(flagUse(word, spelling, flag, rest));
+  }
+  return uses;
+}
+
+function readSingleDash(command: string, word: Word, table: FlagTable, rest: Word[]): FlagUse[] {
+  const longSpellings = [...table.keys()].filter((spelling) => /^-[A-Za-z]./.test(spelling));
+  const prefix = longSpellings.find(
+    (spelling) =>
+      table.get(spelling)?.value &&
+      word.key.startsWith(spelling) &&
+      !/^[a-z-]/.test(word.key.slice(spelling.length)),
+  );
+  if (prefix) {
+    const valueAt = prefix.length + (word.key[prefix.length] === '=' ? 1 : 0);
+    return [flagUse(word, prefix, table.get(prefix), rest, wordFrom(word, valueAt))];
+  }
+  const trial = readBundle(word, table, []);
+  const isBundle = NEVER_BUNDLES.has(command)
+    ? trial.length === 1 && !/^-[a-z]{4}/.test(word.key)
+    : longSpellings.length === 0 || trial.every((use) => use.flag);
+  return isBundle ? readBundle(word, table, rest) : [flagUse(word, word.key, undefined, rest)];
+}
+
+/** The flags in a word, taking their values off the front of `rest`. Undefined when it is an operand. */
+export function readFlags(
+  command: string,
+  word: Word,
+  table: FlagTable,
+  rest: Word[],
+): FlagUse[] | undefined {
+  const { key } = word;
+  if (table.has(key) && /^[-+]|=$/.test(key)) {
+    return [
+      flagUse(word, key, table.get(key), rest, key.endsWith('=') ? wordFrom(word, key.length) : undefined),
+    ];
+  }
+  const name = /^[^=]+(?==)/.exec(key)?.[0];
+  if (name) {
+    const spelling = table.has(`${name}=`) ? `${name}=` : name;
+    if (key.startsWith('--') || (table.has(spelling) && /^\+|=$/.test(spelling))) {
+      return [flagUse(word, spelling, table.get(spelling), rest, wordFrom(word, name.length + 1))];
+    }
+  }
+  if (!/^-\S/.test(key) || (command === 'chmod' && /^-[rwxXst]+(?:,|$)/.test(key))) return undefined;
+  if (
+    key.startsWith('--') ||
+    (SENDS_SIGNALS.has(command) && /^-(?:\d+|[A-Z]{3}\w*|sig\w+|kill|term|hup)$/.test(key))
+  ) {
+    return [flagUse(word, key, undefined, rest)];
+  }
+  if (/^-\d+$/.test(key)) {
+    if (TAKES_NEGATIVE_NUMBERS.has(command)) return undefined;
+    const meant = BARE_NUMBER_MEANS.get(command);
+    return [
+      meant
+        ? flagUse(word, meant, table.get(meant), rest, wordFrom(word, 1))
+        : flagUse(word, key, undefined, rest),
+    ];
+  }
+  return readSingleDash(command, word, table, rest);
+}

@@ -1,0 +1,2 @@
+/** Far longer than any line a person types, and short enough to parse between two frames. */
+export const MAX_LINE_LENGTH = 2000;

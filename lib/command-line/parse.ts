@@ -1,0 +1,132 @@
+// The one reading of a typed line, behind grading, explaining and the content check.
+import {
+  type Assignment,
+  type Command,
+  forEachChild,
+  parse,
+  type ParsedScript,
+  type Redirection as ShellRedirection,
+  type SyntaxNode,
+  type Word as ShellWord,
+} from 'unbash';
+
+import { type Context, readCall } from './arguments';
+import { MAX_LINE_LENGTH } from './limits';
+import type { Call, Item, Lookup, ParsedLine, Redirection, Word } from './types';
+import { arithmeticKey, expandBraces, literalWord, readWord } from './words';
+
+const SYNTAX_TOKEN = /#.*|;;&?|;&|&&|\|[|&]?|[;&()\n]|[^\s;&|()]+/g;
+
+const PROBLEMS: [RegExp, string][] = [
+  [/single quote|ansi/i, "A single quote (') is opened but never closed."],
+  [/double quote/i, 'A double quote (") is opened but never closed.'],
+  [/backtick/i, 'A backtick (`) is opened but never closed.'],
+];
+
+function describeProblem(message: string): string {
+  return (
+    PROBLEMS.find(([pattern]) => pattern.test(message))?.[1] ?? `The shell cannot read this line: ${message}.`
+  );
+}
+
+/** Turns unbash's tree into a flat run of items, gathering the errors of nested scripts on the way. */
+function createReader(context: Context, errors: string[]) {
+  function readScript(script: ParsedScript, outerSource: string): Item[] {
+    const source = script.source ?? outerSource;
+    const items: Item[] = [];
+    const word = (node: ShellWord, splits = true) =>
+      readWord(node, (inner) => readScript(inner, source), splits);
+    errors.push(...(script.errors ?? []).map((error) => error.message));
+
+    const assignment = ({ text, value }: Assignment): Word => {
+      const values =
+        value.type === 'Word' ? [word(value, false)] : value.elements.map((element) => word(element));
+      const joined = values.map(({ key }) => key).join('\n');
+      const key = text.slice(0, text.indexOf('=') + 1) + (value.type === 'Word' ? joined : `(\n${joined}\n)`);
+      return { text, key, substitutions: values.flatMap((each) => each.substitutions) };
+    };
+
+    const redirection = (node: ShellRedirection): Redirection => {
+      const text = source.slice(node.pos, node.end);
+      const descriptor = node.descriptor && source.slice(node.descriptor.pos, node.descriptor.end);
+      const target =
+        node.type === 'HereDoc'
+          ? literalWord(`${node.delimiter?.quoted}\n${node.body.text}`)
+          : node.target
+            ? word(node.target, false)
+            : literalWord('');
+      return { text, descriptor, operator: node.operator, target };
+    };
+
+    const call = (node: Command): Call => {
+      const words = [...(node.name ? [node.name] : []), ...node.args];
+      const read = readCall(
+        words.flatMap((each) => (each.type === 'Word' ? expandBraces(word(each)) : assignment(each))),
+        context,
+      );
+      const assignments = node.prefix.flatMap((each) => (each.type === 'Assignment' ? assignment(each) : []));
+      return { ...read, assignments, redirections: node.redirects.map(redirection) };
+    };
+
+    // Keywords and operators are not nodes: they are the text between nodes.
+    let readTo = script.pos;
+    const readGap = (end: number) => {
+      for (const text of source.slice(readTo, end).replace(/\\\n/g, '').match(SYNTAX_TOKEN) ?? []) {
+        items.push({ kind: text.startsWith('#') ? 'comment' : 'syntax', text });
+      }
+    };
+    const add = (node: SyntaxNode, item: Item) => {
+      readGap(node.pos);
+      items.push(item);
+      readTo = node.end;
+    };
+    const visit = (node: SyntaxNode, splits: boolean) => {
+      if (node.type === 'Command') add(node, call(node));
+      else if (node.type === 'Word') add(node, { kind: 'word', word: word(node, splits) });
+      else if (node.type === 'Redirect' || node.type === 'HereString' || node.type === 'HereDoc') {
+        const last = items[items.length - 1];
+        const earlier = last?.kind === 'redirections' && items.pop() ? last.redirections : [];
+        add(node, { kind: 'redirections', redirections: [...earlier, redirection(node)] });
+      } else if (node.type.startsWith('Arithmetic') && node.type !== 'ArithmeticFor') {
+        const text = source.slice(node.pos, node.end);
+        add(node, { kind: 'word', word: { ...literalWord(text), key: arithmeticKey(text) } });
+      } else forEachChild(node, (child) => visit(child, !/^(?:Test|Case$)/.test(node.type)));
+    };
+    visit(script, true);
+    readGap(script.end);
+    return items;
+  }
+  return readScript;
+}
+
+export function parseLine(line: string, lookup: Lookup): ParsedLine {
+  if (line.length > MAX_LINE_LENGTH)
+    return { items: [], problem: `That is over the limit of ${MAX_LINE_LENGTH} characters.` };
+  const readText = (text: string) => {
+    const { items, problem } = parseLine(text, lookup);
+    return problem ? undefined : items;
+  };
+  const errors: string[] = [];
+  const items = createReader({ lookup, readText }, errors)(parse(line), line);
+  return { items, problem: errors[0] ? describeProblem(errors[0]) : null };
+}
+
+/** Every simple command of a line, with those inside wrappers and substitutions. */
+export function callsIn(items: Item[]): Call[] {
+  const inWords = (words: Word[]) => words.flatMap((word) => word.substitutions.flatMap(callsIn));
+  return items.flatMap((item): Call[] => {
+    if (item.kind === 'word') return inWords([item.word]);
+    if (item.kind !== 'call') return [];
+    const nested = item.args.flatMap((arg) => {
+      if (arg.kind === 'call') return callsIn([arg.call]);
+      if (arg.kind === 'script') return callsIn(arg.items);
+      return inWords(arg.kind === 'flag' ? arg.values : [arg.word]);
+    });
+    return [
+      item,
+      ...inWords(item.assignments),
+      ...nested,
+      ...inWords(item.redirections.map(({ target }) => target)),
+    ];
+  });
+}

@@ -1,0 +1,13 @@
+import type { Lookup } from '@/lib/command-line/types';
+
+import type { CommandSource } from './command-schema';
+
+/** The dictionary as the command-line parser sees it, before anything is compiled. */
+export function lookupIn(entries: CommandSource[]): Lookup {
+  const vocabularies = entries.map((entry) => ({ ...entry, id: entry.name }));
+  const byName = new Map([
+    ...vocabularies.flatMap((entry) => entry.aliases.map((alias) => [alias, entry] as const)),
+    ...vocabularies.map((entry) => [entry.name, entry] as const),
+  ]);
+  return (name) => byName.get(name);
+}
