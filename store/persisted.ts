@@ -1,0 +1,57 @@
+// The one path from a store to the device.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+
+import type { RecordFormat } from '@/lib/storage/format';
+import { type KeyValueStore, RecordKeeper, type StorageProblem } from '@/lib/storage/keeper';
+
+/** What went wrong with which record, by its name. */
+export const useStorageProblems = create<Record<string, StorageProblem | null>>(() => ({}));
+
+const useHydratedNames = create<Record<string, boolean>>(() => ({}));
+
+export type PersistedStore<T> = UseBoundStore<StoreApi<T>> & {
+  /** Changes the record and saves it. Before hydration the change waits, and is then made to the stored data. */
+  update: (change: (data: T) => T) => void;
+  hydrated: Promise<void>;
+  useHydrated: () => boolean;
+  /** Resolves to whether every change so far is on the device. */
+  flush: () => Promise<boolean>;
+};
+
+const flushes: (() => Promise<boolean>)[] = [];
+export const retryUnsavedRecords = () => flushes.forEach((flush) => void flush());
+
+export function createPersistedStore<T extends object>(
+  format: RecordFormat<T>,
+  storage: KeyValueStore = AsyncStorage,
+): PersistedStore<T> {
+  const store = create<T>(() => format.initial);
+  const keeper = new RecordKeeper(format, {
+    storage,
+    later: (task, delayMs) => setTimeout(task, delayMs),
+    onProblem: (problem) => useStorageProblems.setState({ [format.name]: problem }),
+  });
+  let waiting: ((data: T) => T)[] | null = [];
+
+  function update(change: (data: T) => T) {
+    if (waiting) return void waiting.push(change);
+    const changed = change(store.getState());
+    if (changed === store.getState()) return;
+    keeper.save(changed);
+    store.setState(changed, true);
+  }
+
+  const hydrated = keeper.load().then((data) => {
+    store.setState(data, true);
+    const changes = waiting ?? [];
+    waiting = null;
+    changes.forEach(update);
+    useHydratedNames.setState({ [format.name]: true });
+  });
+  const flush = () => hydrated.then(() => keeper.flush());
+  flushes.push(flush);
+
+  const useHydrated = () => useHydratedNames((names) => names[format.name] === true);
+  return Object.assign(store, { update, hydrated, useHydrated, flush });
+}
