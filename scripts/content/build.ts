@@ -19,9 +19,9 @@ function fingerprint(inputs: string[]): string {
 }
 
 // Renaming into place keeps a running dev server from reading half a file.
-function writeWhole(name: string, text: string) {
+function writeWhole(name: string, content: string | Uint8Array) {
   const draft = path.join(OUTPUT, `.${process.pid}.draft`);
-  fs.writeFileSync(draft, text);
+  fs.writeFileSync(draft, content);
   fs.renameSync(draft, path.join(OUTPUT, name));
 }
 
@@ -31,7 +31,9 @@ async function runStep(file: string) {
   const stampFile = path.join(OUTPUT, stampName);
   const stamp = fingerprint(['scripts/content', ...step.inputs]);
   if (!fs.existsSync(stampFile) || fs.readFileSync(stampFile, 'utf8') !== stamp) {
-    for (const [name, data] of Object.entries(await step.build())) writeWhole(name, JSON.stringify(data));
+    for (const [name, data] of Object.entries(await step.build())) {
+ writeWhole(name, data instanceof Uint8Array ? data : JSON.stringify(data));
+}
     if (!process.env.CONTENT_LENIENT) writeWhole(stampName, stamp);
   }
   if (step.report) console.error(step.report());

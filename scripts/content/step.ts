@@ -2,7 +2,7 @@
 export type Step = {
   /** Files and folders, beside scripts/content, whose changes make the step run again. */
   inputs: string[];
-  /** Returns what to write to content/compiled, as JSON, by file name. */
+  /** Returns what to write to content/compiled, by file name: bytes as they are, anything else as JSON. */
   build: () => Record<string, unknown> | Promise<Record<string, unknown>>;
   /** A line for the build's output, printed whether or not the step ran. */
   report?: () => string;

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Page, Screen } from '@/components/ui/Screen';
+
+export function NotFound({
+  title = 'There is no such page',
+  children,
+}: {
+  title?: string;
+  children?: ReactNode;
+}) {
+  return (
+    <Screen title="Not found">
+      <Page>
+        <EmptyState
+          icon="search-off"
+          title={title}
+          detail="The link may be mistyped, or meant for another version of the app."
+        >
+          {children}
+          <Button
+            kind="primary"
+            label="Search the dictionary"
+            onPress={() => router.dismissTo('/dictionary')}
+          />
+        </EmptyState>
+      </Page>
+    </Screen>
+  );
+}

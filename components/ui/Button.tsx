@@ -1,0 +1,36 @@
+import { Pressable, type PressableProps } from 'react-native';
+
+import { cn } from './cn';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const KINDS = {
+  primary: { classes: 'border-accent bg-accent', tone: 'on-accent' },
+  outline: { classes: 'border-accent bg-tint', tone: 'accent' },
+  quiet: { classes: 'border-border', tone: 'text' },
+  danger: { classes: 'border-bad', tone: 'bad' },
+} as const;
+
+type Props = Omit<PressableProps, 'children'> & { label: string; icon?: IconName; kind?: keyof typeof KINDS };
+
+export function Button({ label, icon, kind = 'outline', className, ...rest }: Props) {
+  const { classes, tone } = KINDS[kind];
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      className={cn(
+        'min-h-11 flex-row items-center justify-center gap-2 rounded border px-4 py-2 active:opacity-70',
+        classes,
+        rest.disabled && 'opacity-40',
+        className,
+      )}
+      {...rest}
+    >
+      {icon && <Icon name={icon} tone={tone} size={18} />}
+      <Text tone={tone} weight="bold" className="shrink text-center">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,49 @@
+import { Children, Fragment, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Panel } from './Panel';
+import { Text } from './Text';
+
+type Props = { title: string; detail?: string; icon?: IconName; trailing?: ReactNode; onPress?: () => void };
+
+const ROW = 'min-h-12 flex-row items-center gap-3 px-3 py-2.5';
+
+/** A line of a `RowGroup`. With `onPress` it leads somewhere. */
+export function Row({ title, detail, icon, trailing, onPress }: Props) {
+  const content = (
+    <>
+      {icon && <Icon name={icon} tone="accent" />}
+      <View className="flex-1">
+        <Text weight="medium">{title}</Text>
+        {detail !== undefined && (
+          <Text variant="small" tone="muted">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {trailing !== undefined && <View>{trailing}</View>}
+    </>
+  );
+  if (!onPress) return <View className={ROW}>{content}</View>;
+  return (
+    <Pressable role="button" onPress={onPress} className={`${ROW} active:bg-tint`}>
+      {content}
+      <Icon name="chevron-right" />
+    </Pressable>
+  );
+}
+
+/** A panel whose children are separated by hairlines. */
+export function RowGroup({ children }: { children: ReactNode }) {
+  return (
+    <Panel className="gap-0 overflow-hidden p-0">
+      {Children.toArray(children).map((child, index) => (
+        <Fragment key={index}>
+          {index > 0 && <View className="h-px bg-border" />}
+          {child}
+        </Fragment>
+      ))}
+    </Panel>
+  );
+}

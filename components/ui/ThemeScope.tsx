@@ -1,0 +1,19 @@
+import { vars } from 'nativewind';
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { useAppearance } from '@/store/appearance';
+
+/** Gives its children the theme as CSS variables. A new theme changes their values and remounts nothing. */
+export function ThemeScope({ children }: { children: ReactNode }) {
+  const colours = useAppearance((appearance) => appearance.colours);
+  const style = useMemo(
+    () => vars(Object.fromEntries(Object.entries(colours).map(([token, colour]) => [`--${token}`, colour]))),
+    [colours],
+  );
+  return (
+    <View className="flex-1" style={style}>
+      {children}
+    </View>
+  );
+}

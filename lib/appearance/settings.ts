@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+import type { RecordFormat } from '@/lib/storage/format';
+
+import { PALETTES, type PaletteName } from './palettes';
+import { THEMES, type ThemeName } from './themes';
+
+export const RANGES = {
+  fontSize: { min: 10, max: 24, step: 1 },
+  brightness: { min: 0.5, max: 1.5, step: 0.05 },
+  contrast: { min: 0.5, max: 1.5, step: 0.05 },
+  scrollback: { min: 1000, max: 50_000, step: 1000 },
+};
+export const FONT_WEIGHTS = ['regular', 'medium', 'bold'] as const;
+export const CURSORS = ['block', 'underline', 'bar'] as const;
+export const DAILY_GOALS = [30, 50, 100, 200];
+
+const within = ({ min, max }: { min: number; max: number }) => z.number().min(min).max(max);
+
+const schema = z.object({
+  theme: z.enum(Object.keys(THEMES) as ThemeName[]),
+  palette: z.enum(Object.keys(PALETTES) as PaletteName[]),
+  fontSize: within(RANGES.fontSize),
+  fontWeight: z.enum(FONT_WEIGHTS),
+  brightness: within(RANGES.brightness),
+  contrast: within(RANGES.contrast),
+  cursor: z.enum(CURSORS),
+  scrollback: within(RANGES.scrollback),
+  background: z.object({
+    type: z.enum(['solid', 'gradient', 'bitmap']),
+    /** With no colour, the theme's own ground shows. */
+    colors: z.array(z.string().regex(/^#[0-9a-f]{6}$/)).max(2),
+    angle: z.number(),
+    imageUri: z.string().nullable(),
+  }),
+  reminderOn: z.boolean(),
+  reminderTime: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
+  proUnlocked: z.boolean(),
+  dailyGoal: z.number().positive(),
+});
+
+export type Settings = z.infer<typeof schema>;
+export type Background = Settings['background'];
+export type FontWeight = Settings['fontWeight'];
+
+export const DEFAULT_APPEARANCE = {
+  theme: 'Slate',
+  palette: 'Tango',
+  fontSize: 14,
+  fontWeight: 'regular',
+  brightness: 1,
+  contrast: 1,
+  cursor: 'block',
+  scrollback: 10_000,
+  background: { type: 'solid', colors: [], angle: 160, imageUri: null },
+} satisfies Partial<Settings>;
+
+export const settingsFormat: RecordFormat<Settings> = {
+  name: 'settings',
+  schema,
+  initial: {
+    ...DEFAULT_APPEARANCE,
+    reminderOn: false,
+    reminderTime: '19:00',
+    proUnlocked: false,
+    dailyGoal: 50,
+  },
+};
