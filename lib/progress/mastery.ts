@@ -1,0 +1,62 @@
+import { type DateKey, daysBetween, shiftDate, TRAVEL_DAYS } from '@/lib/calendar/date-key';
+
+import type { Card, Progress } from './records';
+
+export const RIGHT_IN_A_ROW_TO_MASTER = 3;
+const FIRST_EASE = 2.5;
+const LEAST_EASE = 1.3;
+const EASE_LOST_BY_A_MISS = 0.2;
+const SECOND_INTERVAL_DAYS = 3;
+
+type Schedule = NonNullable<Card['schedule']>;
+type Cards = Progress['cards'];
+
+const scheduled = (ease: number, intervalDays: number, today: DateKey): Schedule => ({
+  ease,
+  intervalDays,
+  dueDate: shiftDate(today, intervalDays),
+});
+
+function afterReview({ ease, intervalDays }: Schedule, correct: boolean, today: DateKey): Schedule {
+  if (!correct)
+    return scheduled(Math.max(LEAST_EASE, Math.round((ease - EASE_LOST_BY_A_MISS) * 10) / 10), 1, today);
+  return scheduled(ease, intervalDays === 1 ? SECOND_INTERVAL_DAYS : Math.round(intervalDays * ease), today);
+}
+
+type Answer = { questionId: string; correct: boolean; isReview: boolean };
+
+export function cardAfter(
+  card: Card | undefined,
+  { questionId, correct, isReview }: Answer,
+  today: DateKey,
+): Card {
+  const correctStreak = correct ? (card?.correctStreak ?? 0) + 1 : 0;
+  let schedule = card?.schedule;
+  if (schedule && isReview) schedule = afterReview(schedule, correct, today);
+  if (!schedule && correctStreak >= RIGHT_IN_A_ROW_TO_MASTER) schedule = scheduled(FIRST_EASE, 1, today);
+  return { correctStreak, lastQuestionId: questionId, ...(schedule && { schedule }) };
+}
+
+export const isMastered = (cards: Cards, commandId: string): boolean =>
+  cards[commandId]?.schedule !== undefined;
+
+export const masteredCount = (cards: Cards): number =>
+  Object.values(cards).filter((card) => card.schedule).length;
+
+function isDue({ dueDate, intervalDays }: Schedule, today: DateKey): boolean {
+  // Due later than its own interval allows, it was scheduled while the clock ran ahead.
+  return dueDate <= today || daysBetween(today, dueDate) > intervalDays + TRAVEL_DAYS;
+}
+
+/** Mastered commands that are due, most overdue first, and the date of the next one that is not. */
+export function reviewQueue(cards: Cards, today: DateKey): { dueIds: string[]; nextDate: DateKey | null } {
+  const due: [id: string, date: DateKey][] = [];
+  let nextDate: DateKey | null = null;
+  for (const [id, { schedule }] of Object.entries(cards)) {
+    if (!schedule) continue;
+    if (isDue(schedule, today)) due.push([id, schedule.dueDate]);
+    else if (nextDate === null || schedule.dueDate < nextDate) nextDate = schedule.dueDate;
+  }
+  due.sort(([, a], [, b]) => (a < b ? -1 : a > b ? 1 : 0));
+  return { dueIds: due.map(([id]) => id), nextDate };
+}

@@ -1,0 +1,24 @@
+/** What each kind of right answer pays, and the bonus for a Daily Challenge with none wrong. */
+export const XP = {
+  classic: 10,
+  daily: 25,
+  review: 10,
+  practice: 5,
+  perfectDaily: 50,
+  weeklyMark: 1,
+} as const;
+
+export const QUIZ_MODES = ['classic', 'daily', 'review', 'practice'] as const;
+export type QuizMode = (typeof QUIZ_MODES)[number];
+
+/** Stored day totals follow this order, so a new source goes at the end. */
+export const XP_SOURCES = [...QUIZ_MODES, 'weekly'] as const;
+export type XpSource = (typeof XP_SOURCES)[number];
+
+export const SOURCE_TITLES: Record<XpSource, string> = {
+  classic: 'Classic Quiz',
+  daily: 'Daily Challenge',
+  review: 'Review',
+  practice: 'Practice',
+  weekly: 'Weekly tasks',
+};

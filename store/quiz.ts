@@ -1,0 +1,56 @@
+import { type DateKey, dateKeyOf } from '@/lib/calendar/date-key';
+import { isPaid } from '@/lib/progress/ledger';
+import { resetProgress } from '@/lib/progress/roll-up';
+import { getQuestion } from '@/lib/quiz/bank';
+import { classicPlan, dailyPlan, reviewPlan } from '@/lib/quiz/plans';
+import { practicePlan, type PracticeScope } from '@/lib/quiz/practice';
+import {
+  answerQuestion,
+  type GivenAnswer,
+  practiceKey,
+  type QuizPlan,
+  quitSession,
+  settleAtLaunch,
+  startSession,
+} from '@/lib/quiz/session';
+
+import { changeProgress, currentLearner, rollUpHistory, useProgress } from './progress';
+
+export type QuizRequest = 'classic' | 'daily' | 'review' | PracticeScope;
+
+function planFor(request: QuizRequest, today: DateKey): QuizPlan {
+  const learner = currentLearner();
+  if (request === 'classic') return classicPlan(Math.random);
+  if (request === 'daily') return dailyPlan(today);
+  if (request === 'review') return reviewPlan(learner.progress, today, Math.random);
+  return practicePlan(
+    request,
+    learner.progress,
+    (id) => isPaid(learner, practiceKey(id, today)),
+    Math.random,
+  );
+}
+
+/** Returns the new session's id, or null when there is nothing to ask. */
+export function startQuiz(request: QuizRequest): string | null {
+  const now = new Date();
+  const before = useProgress.getState();
+  changeProgress((learner) => startSession(learner, planFor(request, dateKeyOf(now)), now));
+  const after = useProgress.getState();
+  if (after === before) return null;
+  void rollUpHistory();
+  return after.active!.id;
+}
+
+export const submitAnswer = (answer: GivenAnswer) =>
+  changeProgress((learner, today) => answerQuestion(learner, answer, today));
+
+export const quitQuiz = () => changeProgress(quitSession);
+
+export const settleQuizAtLaunch = () =>
+  changeProgress((learner, today) => settleAtLaunch(learner, (id) => getQuestion(id) !== undefined, today));
+
+export function resetAllProgress() {
+  changeProgress((learner, today) => resetProgress({ ...learner, progress: quitSession(learner, today) }));
+  void rollUpHistory();
+}
