@@ -1,0 +1,42 @@
+import { CommandOfTheDay } from '@/components/learn/CommandOfTheDay';
+import { NextStepPanel } from '@/components/learn/NextStepPanel';
+import { QuizModes } from '@/components/learn/QuizModes';
+import { StandingPanel } from '@/components/learn/StandingPanel';
+import { LevelUpBanner } from '@/components/progress/LevelUpBanner';
+import { Columns } from '@/components/ui/Columns';
+import { Page, Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { useStoreReview } from '@/hooks/use-store-review';
+
+export { ScreenError as ErrorBoundary } from '@/components/frame/ScreenError';
+
+export default function LearnScreen() {
+  useStoreReview();
+  return (
+    <Screen title="Learn">
+      <Page className="max-w-5xl">
+        <LevelUpBanner />
+        <Columns
+          first={
+            <>
+              <StandingPanel />
+              <Section title="Next step">
+                <NextStepPanel />
+              </Section>
+            </>
+          }
+          second={
+            <>
+              <Section title="Quizzes">
+                <QuizModes />
+              </Section>
+              <Section title="Command of the Day">
+                <CommandOfTheDay />
+              </Section>
+            </>
+          }
+        />
+      </Page>
+    </Screen>
+  );
+}

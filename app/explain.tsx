@@ -1,0 +1,44 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useDeferredValue, useMemo, useState } from 'react';
+
+import { LineParts } from '@/components/dictionary/LineParts';
+import { Button } from '@/components/ui/Button';
+import { CommandField } from '@/components/ui/CommandField';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Page, Screen } from '@/components/ui/Screen';
+import { explainLine } from '@/lib/command-line/explain';
+
+export { ScreenError as ErrorBoundary } from '@/components/frame/ScreenError';
+
+const SAMPLE_LINE = 'tar -xzf site.tgz -C /srv | wc -l';
+
+export default function ExplainScreen() {
+  const { line: linked } = useLocalSearchParams<{ line?: string }>();
+  const [typed, setTyped] = useState(String(linked ?? ''));
+  const line = useDeferredValue(typed);
+  const explanation = useMemo(() => (line.trim() === '' ? null : explainLine(line)), [line]);
+  return (
+    <Screen title="Explain a line">
+      <Page>
+        <CommandField
+          label="Command line"
+          placeholder="Type or paste a command line"
+          multiline
+          value={typed}
+          onChangeText={setTyped}
+          error={explanation?.problem}
+        />
+        {explanation === null && (
+          <EmptyState
+            icon="manage-search"
+            title="What does this line do?"
+            detail="Each command, flag, value and pipe is labelled from the dictionary. Nothing is run."
+          >
+            <Button label="Show me an example" onPress={() => setTyped(SAMPLE_LINE)} />
+          </EmptyState>
+        )}
+        {!!explanation?.parts.length && <LineParts parts={explanation.parts} />}
+      </Page>
+    </Screen>
+  );
+}

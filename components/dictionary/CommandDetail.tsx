@@ -1,0 +1,113 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+
+import { beginQuiz } from '@/components/quiz/begin';
+import { Button } from '@/components/ui/Button';
+import { CodeBlock } from '@/components/ui/Code';
+import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { Panel } from '@/components/ui/Panel';
+import { Row, RowGroup } from '@/components/ui/Row';
+import { Page } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { StatusPill } from '@/components/ui/StatusPill';
+import { Text } from '@/components/ui/Text';
+import { comparisonsWith } from '@/lib/dictionary/catalog';
+import { categoryName } from '@/lib/dictionary/categories';
+import type { Command } from '@/lib/dictionary/types';
+import { isMastered } from '@/lib/progress/mastery';
+import { useProgress } from '@/store/progress';
+import { noteLookUp } from '@/store/shelf';
+
+import { CommandChips } from './CommandChips';
+import { ExampleCard } from './ExampleCard';
+import { FlagTable, SubcommandTable } from './FlagTable';
+import { openComparison } from './links';
+
+export function CommandDetail({ command, onOpen }: { command: Command; onOpen: (id: string) => void }) {
+  const { id, aliases, flags, subcommands, successorId, checkedAgainst } = command;
+  const hasMastered = useProgress((progress) => isMastered(progress.cards, id));
+  const cards = comparisonsWith(id);
+  useEffect(() => noteLookUp(id), [id]);
+
+  return (
+    <Page>
+      <View className="gap-2">
+        <Text variant="heading">{command.summary}</Text>
+        <View className="flex-row flex-wrap gap-2">
+          <StatusPill label={categoryName(command.categoryId)} />
+          <StatusPill label={command.level} tone="accent" />
+          {hasMastered && <StatusPill label="Mastered" tone="good" />}
+        </View>
+        {aliases.length > 0 && (
+          <Text variant="small" tone="muted">
+            Also called {aliases.join(', ')}
+          </Text>
+        )}
+      </View>
+      {successorId && (
+        <Notice kind="warning" text={`${command.name} is outdated. Prefer ${successorId} for new work.`}>
+          <CommandChips ids={[successorId]} onOpen={onOpen} />
+        </Notice>
+      )}
+      <Section title="Syntax">
+        <CodeBlock code={command.syntax} />
+        <Text selectable>{command.description}</Text>
+      </Section>
+      {subcommands.length > 0 && (
+        <Section title="Subcommands">
+          <SubcommandTable subcommands={subcommands} />
+        </Section>
+      )}
+      {flags.length > 0 && (
+        <Section title="Flags">
+          <FlagTable flags={flags} />
+        </Section>
+      )}
+      <Section title="Examples" aside="Tap one to copy it">
+        {command.examples.map((example) => (
+          <ExampleCard key={example.code} example={example} />
+        ))}
+      </Section>
+      <Section title="Tips">
+        {command.tips.map((tip) => (
+          <Panel key={tip} className="flex-row">
+            <Icon name="lightbulb-outline" tone="warn" />
+            <Text className="flex-1" selectable>
+              {tip}
+            </Text>
+          </Panel>
+        ))}
+      </Section>
+      <Button
+        kind="primary"
+        icon="school"
+        label={`Quiz me on ${command.name}`}
+        onPress={() => beginQuiz({ kind: 'command', commandId: id })}
+      />
+      {cards.length > 0 && (
+        <Section title="Compare">
+          <RowGroup>
+            {cards.map((card) => (
+              <Row
+                key={card.id}
+                title={card.title}
+                detail={card.commandIds.join(' · ')}
+                onPress={() => openComparison(card.id)}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      <Section title="Related">
+        <CommandChips ids={command.relatedIds} onOpen={onOpen} />
+      </Section>
+      <Text variant="small" tone="muted">
+        Model-written.{' '}
+        {checkedAgainst
+          ? `Flags checked against ${checkedAgainst}.`
+          : 'Unchecked: its flags were not compared with a manual.'}
+      </Text>
+    </Page>
+  );
+}

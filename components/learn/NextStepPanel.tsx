@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+
+import { beginQuiz, openQuiz } from '@/components/quiz/begin';
+import { Button } from '@/components/ui/Button';
+import { Panel } from '@/components/ui/Panel';
+import { Text } from '@/components/ui/Text';
+import { useOpenWeeklyTask } from '@/hooks/weekly/use-open-weekly-task';
+import type { DateKey } from '@/lib/calendar/date-key';
+import { totalXp } from '@/lib/progress/ledger';
+import { levelFor } from '@/lib/progress/levels';
+import { reviewQueue, RIGHT_IN_A_ROW_TO_MASTER } from '@/lib/progress/mastery';
+import { type NextStep, nextStep } from '@/lib/progress/next-step';
+import type { Learner } from '@/lib/progress/records';
+import { levelToPractise } from '@/lib/quiz/practice';
+import { titleOf } from '@/lib/quiz/session';
+import { counted } from '@/lib/wording';
+import { useLearner } from '@/store/progress';
+import { useToday } from '@/store/today';
+
+type Advice = { text: string; label: string; act: () => void };
+
+function adviceFor(step: NextStep, learner: Learner, today: DateKey): Advice {
+  const { active, cards } = learner.progress;
+  const level = levelToPractise(levelFor(totalXp(learner)), cards);
+  const practise = () => beginQuiz({ kind: 'level', level });
+  switch (step) {
+    case 'resume':
+      return {
+        text: `${titleOf(active!)} is waiting at question ${active!.answers.length + 1} of ${active!.questionIds.length}.`,
+        label: 'Resume',
+        act: () => openQuiz(active!.id),
+      };
+    case 'firstPractice':
+      return {
+        text: `Start with three everyday commands. Get one right ${RIGHT_IN_A_ROW_TO_MASTER} times in a row and it is mastered.`,
+        label: 'Learn my first commands',
+        act: practise,
+      };
+    case 'review':
+      return {
+        text: `Keep what you know: ${counted(reviewQueue(cards, today).dueIds.length, 'mastered command')} to review.`,
+        label: 'Review now',
+        act: () => beginQuiz('review'),
+      };
+    case 'daily':
+      return {
+        text: "Today's challenge is open until midnight.",
+        label: 'Take the challenge',
+        act: () => beginQuiz('daily'),
+      };
+    case 'weekly':
+      return {
+        text: 'A weekly task is waiting for your answer.',
+        label: 'Open the weekly tasks',
+        act: () => router.navigate('/weekly'),
+      };
+    case 'practice':
+      return { text: `Nothing is due. Master the next ${level} commands.`, label: 'Practise', act: practise };
+  }
+}
+
+export function NextStepPanel() {
+  const learner = useLearner();
+  const today = useToday();
+  const hasOpenWeeklyTask = useOpenWeeklyTask();
+  const { text, label, act } = adviceFor(nextStep(learner, today, hasOpenWeeklyTask), learner, today);
+  return (
+    <Panel className="gap-3 border-accent">
+      <Text>{text}</Text>
+      <Button kind="primary" label={label} onPress={act} />
+    </Panel>
+  );
+}

@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+
+import { beginQuiz, openPastSession, openQuiz } from '@/components/quiz/begin';
+import { Row, RowGroup } from '@/components/ui/Row';
+import { StatusPill } from '@/components/ui/StatusPill';
+import { reviewQueue } from '@/lib/progress/mastery';
+import { SOURCE_TITLES, XP } from '@/lib/progress/xp';
+import { DAILY_LENGTH, dailyStatus } from '@/lib/quiz/daily-status';
+import { CLASSIC_LENGTH } from '@/lib/quiz/plans';
+import { useLearner } from '@/store/progress';
+import { useToday } from '@/store/today';
+
+function DailyRow() {
+  const status = dailyStatus(useLearner(), useToday());
+  const row = { icon: 'today', title: SOURCE_TITLES.daily } as const;
+  if (status.state === 'open') {
+    const pill = <StatusPill tone="accent" label="Start" />;
+    return (
+      <Row
+        {...row}
+        detail={`${DAILY_LENGTH} hard, one try`}
+        trailing={pill}
+        onPress={() => beginQuiz('daily')}
+      />
+    );
+  }
+  const { sessionId } = status;
+  if (status.state === 'underWay')
+    return <Row {...row} detail="Under way" onPress={() => openQuiz(sessionId!)} />;
+  return (
+    <Row
+      {...row}
+      detail={`Score ${status.score}/${DAILY_LENGTH}`}
+      trailing={<StatusPill tone="good" label="Done" />}
+      onPress={sessionId === undefined ? undefined : () => openPastSession(sessionId)}
+    />
+  );
+}
+
+export function QuizModes() {
+  const due = reviewQueue(useLearner().progress.cards, useToday()).dueIds.length;
+  return (
+    <RowGroup>
+      <Row
+        icon="shuffle"
+        title={SOURCE_TITLES.classic}
+        detail={`${CLASSIC_LENGTH} at random, ${XP.classic} XP each`}
+        onPress={() => beginQuiz('classic')}
+      />
+      <DailyRow />
+      <Row
+        icon="update"
+        title={SOURCE_TITLES.review}
+        detail="What you mastered"
+        trailing={<StatusPill tone={due > 0 ? 'warn' : 'muted'} label={`${due} due`} />}
+        onPress={() => router.push('/review')}
+      />
+      <Row
+        icon="fitness-center"
+        title={SOURCE_TITLES.practice}
+        detail="Pick what to master"
+        onPress={() => router.push('/practice')}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+
+import { cn } from '@/components/ui/cn';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Panel } from '@/components/ui/Panel';
+import { Text } from '@/components/ui/Text';
+import { formatDate } from '@/lib/calendar/wording';
+import { type Badge, type Measure, measureOf } from '@/lib/progress/badges';
+import { withCommas } from '@/lib/wording';
+import { useLearner } from '@/store/progress';
+
+const ICONS: Partial<Record<Measure, IconName>> = {
+  quizzes: 'school',
+  bestClassic: 'done-all',
+  bestRightInARow: 'bolt',
+  rightTyped: 'keyboard',
+  dailies: 'today',
+  perfectDailies: 'event-available',
+  reviews: 'update',
+  streak: 'local-fire-department',
+  mastered: 'verified',
+  virtualCommand: 'terminal',
+  drill: 'keyboard-control-key',
+  realShell: 'terminal',
+  packageInstalled: 'inventory-2',
+  weeklySubmitted: 'flag',
+  weeklySolved: 'build',
+};
+
+export function BadgeGrid({ badges }: { badges: Badge[] }) {
+  const learner = useLearner();
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {badges.map(({ id, title, rule, measure, goal }) => {
+        const date = learner.progress.badgeDates[id];
+        const soFar =
+          goal > 1 ? ` · ${withCommas(Math.min(goal, measureOf(learner, measure)))}/${withCommas(goal)}` : '';
+        return (
+          <Panel
+            key={id}
+            accessible
+            className={cn('grow basis-36 gap-1', date ? 'border-accent bg-tint' : 'bg-transparent')}
+          >
+            <Icon
+              name={date ? (ICONS[measure] ?? 'military-tech') : 'lock-outline'}
+              tone={date ? 'accent' : 'muted'}
+              size={24}
+            />
+            <Text weight="bold" tone={date ? 'text' : 'muted'}>
+              {title}
+            </Text>
+            <Text variant="small" tone="muted" className="grow">
+              {rule}
+            </Text>
+            <Text variant="small" tone={date ? 'accent' : 'muted'}>
+              {date ? formatDate(date) : `Locked${soFar}`}
+            </Text>
+          </Panel>
+        );
+      })}
+    </View>
+  );
+}

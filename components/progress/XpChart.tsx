@@ -1,0 +1,123 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import Svg, { Line, Rect } from 'react-native-svg';
+
+import { Choices } from '@/components/ui/Choices';
+import { IconButton } from '@/components/ui/IconButton';
+import { Panel } from '@/components/ui/Panel';
+import { StatusDot } from '@/components/ui/StatusPill';
+import { Text } from '@/components/ui/Text';
+import type { Token } from '@/lib/appearance/themes';
+import { type DateKey, shiftDate } from '@/lib/calendar/date-key';
+import { formatDate } from '@/lib/calendar/wording';
+import { type Bar, barsUpTo, type Span } from '@/lib/progress/charts';
+import { sum } from '@/lib/progress/ledger';
+import type { History } from '@/lib/progress/records';
+import { SOURCE_TITLES, XP_SOURCES, type XpSource } from '@/lib/progress/xp';
+import { withCommas } from '@/lib/wording';
+import { useAppearance } from '@/store/appearance';
+
+const TONES: Record<XpSource, Token> = {
+  classic: 'accent',
+  daily: 'flag',
+  review: 'string',
+  practice: 'variable',
+  weekly: 'operator',
+};
+const BARS = 14;
+const HEIGHT = 132;
+const SPANS: Span[] = ['day', 'week'];
+
+function StackedBars({ bars, top }: { bars: Bar[]; top: number }) {
+  const colours = useAppearance((appearance) => appearance.colours);
+  const heightOf = (xp: number) => (xp / top) * HEIGHT;
+  return (
+    <Svg width="100%" height={HEIGHT}>
+      {[0.5, HEIGHT / 2, HEIGHT - 0.5].map((y) => (
+        <Line key={y} x1="0%" x2="100%" y1={y} y2={y} stroke={colours.border} />
+      ))}
+      {bars.flatMap(({ start, bySource }, index) =>
+        XP_SOURCES.map(
+          (source, place) =>
+            bySource[place]! > 0 && (
+              <Rect
+                key={start + source}
+                x={`${((index + 0.15) / BARS) * 100}%`}
+                width={`${70 / BARS}%`}
+                y={HEIGHT - heightOf(sum(bySource.slice(0, place + 1)))}
+                // The gap keeps sources apart where their colours are close.
+                height={Math.max(1, heightOf(bySource[place]!) - 1)}
+                fill={colours[TONES[source]]}
+              />
+            ),
+        ),
+      )}
+    </Svg>
+  );
+}
+
+export function XpChart({ days, today }: { days: History['days']; today: DateKey }) {
+  const [span, setSpan] = useState<Span>('day');
+  const [pagesBack, setPagesBack] = useState(0);
+  const end = shiftDate(today, -pagesBack * BARS * (span === 'day' ? 1 : 7));
+  const bars = useMemo(() => barsUpTo(days, end, span, BARS), [days, end, span]);
+  const start = bars[0]!.start;
+  const hasEarlier = useMemo(() => Object.keys(days).some((date) => date < start), [days, start]);
+  const top = Math.max(...bars.map((bar) => bar.total));
+  const spoken = bars.map((bar) => `${formatDate(bar.start, 'd MMM')}: ${bar.total} XP`).join(', ');
+
+  return (
+    <Panel>
+      <View className="flex-row items-center">
+        <View className="flex-1">
+          <Choices
+            label="Chart XP"
+            options={SPANS}
+            value={span}
+            titleOf={(option) => `By ${option}`}
+            onChange={(option) => {
+              setSpan(option);
+              setPagesBack(0);
+            }}
+          />
+        </View>
+        <IconButton
+          icon="chevron-left"
+          label="Earlier"
+          disabled={!hasEarlier}
+          onPress={() => setPagesBack(pagesBack + 1)}
+        />
+        <IconButton
+          icon="chevron-right"
+          label="Later"
+          disabled={pagesBack === 0}
+          onPress={() => setPagesBack(pagesBack - 1)}
+        />
+      </View>
+      <Text variant="small" tone="muted">
+        {top > 0 ? `${withCommas(top)} XP` : 'No XP in this stretch'}
+      </Text>
+      <View accessible role="img" aria-label={`XP by ${span}. ${spoken}`}>
+        <StackedBars bars={bars} top={top || 1} />
+      </View>
+      <View className="flex-row justify-between">
+        {[start, end].map((date) => (
+          <Text key={date} variant="small" tone="muted">
+            {formatDate(date)}
+          </Text>
+        ))}
+      </View>
+      <View className="gap-1 border-t border-border pt-2">
+        {XP_SOURCES.map((source, place) => (
+          <View key={source} className="flex-row items-center gap-2">
+            <StatusDot tone={TONES[source]} />
+            <Text variant="small" className="flex-1">
+              {SOURCE_TITLES[source]}
+            </Text>
+            <Text variant="small">{withCommas(sum(bars.map((bar) => bar.bySource[place]!)))} XP</Text>
+          </View>
+        ))}
+      </View>
+    </Panel>
+  );
+}

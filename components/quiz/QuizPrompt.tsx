@@ -1,0 +1,29 @@
+import { ConfirmSheet } from '@/components/ui/Sheet';
+import { SOURCE_TITLES, XP } from '@/lib/progress/xp';
+import { DAILY_LENGTH } from '@/lib/quiz/daily-status';
+import { useProgress } from '@/store/progress';
+
+import { startAndOpen, useAskedQuiz } from './begin';
+
+const DAILY_RULES =
+  `${DAILY_LENGTH} hard questions, some of them typed. Each right answer earns ${XP.daily} XP, and all ` +
+  `${DAILY_LENGTH} earn ${XP.perfectDaily} more. You get one attempt a day, and leaving ends it.`;
+
+export function QuizPrompt() {
+  const request = useAskedQuiz((asked) => asked.request);
+  const activeMode = useProgress((progress) => progress.active?.mode);
+  if (!request) return null;
+  const ending =
+    activeMode && `This ends your unfinished ${SOURCE_TITLES[activeMode]}. You keep the XP that it earned.`;
+  const isDaily = request === 'daily';
+  return (
+    <ConfirmSheet
+      title={isDaily ? 'Daily Challenge' : 'Start another quiz?'}
+      message={[isDaily && DAILY_RULES, ending].filter(Boolean).join('\n\n')}
+      confirmLabel={isDaily ? 'Begin the challenge' : 'Start the new quiz'}
+      cancelLabel="Not now"
+      onConfirm={() => startAndOpen(request)}
+      onClose={() => useAskedQuiz.setState({ request: null })}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { useEffect, useState } from 'react';
+
+import { lazy } from '@/lib/lazy';
+import { rollUpHistory, useHistory, useProgress } from '@/store/progress';
+import { settleQuizAtLaunch } from '@/store/quiz';
+import { useSettings } from '@/store/settings';
+import { useShelf } from '@/store/shelf';
+import { followTheCalendar } from '@/store/today';
+
+// Once a process: Android can rebuild the screen without a new launch.
+const launch = lazy(async () => {
+  await Promise.all([useSettings, useProgress, useHistory, useShelf].map((store) => store.hydrated));
+  settleQuizAtLaunch();
+  void rollUpHistory();
+});
+
+/** True once the stored records are loaded and settled. No screen shows before that. */
+export function useLaunch(): boolean {
+  const [isReady, setIsReady] = useState(false);
+  useEffect(() => {
+    void launch().then(() => setIsReady(true));
+    return followTheCalendar();
+  }, []);
+  return isReady;
+}

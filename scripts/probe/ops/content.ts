@@ -1,0 +1,14 @@
+import { commandIndex, comparisons, findCommand } from '@/lib/dictionary/catalog';
+import { categories } from '@/lib/dictionary/categories';
+import { allQuestions } from '@/lib/quiz/bank';
+
+export default () => ({
+  categories,
+  commands: commandIndex().map(({ id }) => findCommand(id)),
+  questions: allQuestions().map(({ prompt, code, ...question }) => ({
+    ...question,
+    prompt: code === undefined ? prompt : `${prompt}\n${code}`,
+  })),
+  comparisons: comparisons(),
+  scenarios: [],
+});
