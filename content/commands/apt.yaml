@@ -65,7 +65,7 @@ subcommands:
     flags:
       - flag: --installed
         meaning: Keep those present on this machine
-      - flag: --upgradable, --upgradeable
+      - flag: --upgradable
         meaning: Keep those with a newer version waiting
   - name: clean
     meaning: Delete downloaded package files
@@ -109,3 +109,5 @@ tips:
     work.
 related: [apt-cache, apt-mark, apt-get, dpkg, aptitude]
 twins: [apt-get, dpkg, aptitude]
+unlisted:
+  --upgradable: Accepted and suggested by the program itself; the manual spells it --upgradeable

@@ -31,3 +31,5 @@ tips:
   - For C++ call it as clang++, so that the standard library is linked.
 related: [lldb, clang-format, clang-tidy, gcc, g++]
 twins: [gcc, g++]
+unlisted:
+  -fsyntax-only: A standard stage option that this build of the help omits

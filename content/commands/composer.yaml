@@ -33,3 +33,5 @@ examples:
 tips:
   - Deploy with install, never update, so that the server gets the versions that you tested.
 related: [php, npm, bundle]
+unlisted:
+  --no-dev: The manual covers only the global options

@@ -21,8 +21,6 @@ flags:
 examples:
   - code: sudo dmidecode -t memory
     explain: Show the firmware's memory section, slot by slot
-    also:
-      - sudo dmidecode -t 17
   - code: sudo dmidecode -s system-serial-number
     explain: Print the firmware value system-serial-number
   - code: sudo dmidecode -s bios-version

@@ -25,8 +25,6 @@ flags:
 examples:
   - code: sudo e2fsck -f /dev/sdb1
     explain: Force a full check of the ext filesystem on /dev/sdb1
-    also:
-      - sudo fsck -f /dev/sdb1
   - code: sudo e2fsck -p /dev/sdb1
     explain: Make only the safe automatic repairs to the ext filesystem on /dev/sdb1
   - code: sudo e2fsck -b 32768 /dev/sdb1

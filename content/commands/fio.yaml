@@ -37,6 +37,7 @@ tips:
 related: [iostat, dd, hdparm]
 twins: [hdparm]
 unlisted:
+  --name: A job parameter, which the manual lists without dashes
   --rw: A job parameter, which the manual lists without dashes
   --size: A job parameter, which the manual lists without dashes
   --bs: A job parameter, which the manual lists without dashes

@@ -3,7 +3,7 @@ category: development-git
 level: Novice
 tier: 2
 summary: Compile C++ source with the GNU compiler
-aliases: [c++]
+aliases: [c++, g++-12]
 keywords: [cpp compiler, build c++ program, standard library, link, cplusplus]
 syntax: g++ [OPTION]... FILE...
 description: >-
@@ -36,3 +36,6 @@ tips:
   - 'A flood of undefined references to std:: usually means that you linked with gcc by mistake.'
 related: [make, cmake, gdb, gcc, clang]
 twins: [gcc, clang]
+unlisted:
+  -Wall: Debian does not ship the full manual, and the short help omits it
+  -O2: Debian does not ship the full manual, and the short help omits it

@@ -3,7 +3,7 @@ category: development-git
 level: Novice
 tier: 2
 summary: Compile C source into a program with the GNU compiler
-aliases: [cc]
+aliases: [cc, gcc-12]
 keywords: [c compiler, build executable, compile code, link, warnings]
 syntax: gcc [OPTION]... FILE...
 description: >-
@@ -40,13 +40,14 @@ examples:
       - clang -c util.c
   - code: gcc -Wall -g main.c -o app
     explain: Compile main.c into app with common warnings and debug information
-    also:
-      - clang -Wall -g main.c -o app
   - code: gcc -O2 main.c -o app
     explain: Compile main.c into app at optimisation level 2
-    also:
-      - clang -O2 main.c -o app
 tips:
   - Put libraries such as -lm after the files that use them, or you may get "undefined reference".
 related: [make, gdb, ld, clang, g++]
 twins: [clang, g++]
+unlisted:
+  -Wall: Debian does not ship the full manual, and the short help omits it
+  -O2: Debian does not ship the full manual, and the short help omits it
+  -I: Debian does not ship the full manual, and the short help omits it
+  -l: Debian does not ship the full manual, and the short help omits it

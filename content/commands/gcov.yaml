@@ -3,6 +3,7 @@ category: development-git
 level: Expert
 tier: 3
 summary: Show which lines of C code your tests executed
+aliases: [gcov-12]
 keywords: [code coverage, untested lines, branch coverage, test report, lines executed]
 syntax: gcov [OPTION]... SOURCE...
 description: >-

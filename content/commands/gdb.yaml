@@ -12,13 +12,13 @@ package: gdb
 flags:
   - flag: --args
     meaning: Pass the rest of the line to the program
-  - flag: -p
+  - flag: -p, --pid
     value: PID
     meaning: Attach to a running process
   - flag: -ex
     value: COMMAND
     meaning: Carry out this instruction at start-up
-  - flag: -batch
+  - flag: --batch
     meaning: Exit after the given instructions
   - flag: -q
     meaning: Skip the opening banner
@@ -36,3 +36,5 @@ tips:
     out".
 related: [gcc, valgrind, strace, lldb]
 twins: [lldb]
+unlisted:
+  -p: The short form of --pid, which the help omits

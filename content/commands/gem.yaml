@@ -7,7 +7,7 @@ keywords: [rubygems, ruby packages, install rails, library, ruby dependency]
 syntax: gem SUBCOMMAND [OPTION]... [NAME]...
 description: >-
   Ruby's package manager, for single libraries and tools. Inside a project, bundle drives it for you.
-package: ruby
+package: ruby3.1
 subcommands:
   - name: install
     meaning: Add a library

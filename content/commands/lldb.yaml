@@ -8,7 +8,7 @@ syntax: lldb [OPTION]... [PROGRAM] [-- ARG...]
 description: >-
   The debugger that accompanies clang, with regular noun-verb commands and short forms that gdb
   users will recognise.
-package: lldb-14
+package: lldb
 flags:
   - flag: -p, --attach-pid
     value: PID

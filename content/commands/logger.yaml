@@ -20,7 +20,7 @@ flags:
     meaning: Show the message on the terminal too
   - flag: -f, --file
     value: FILE
-    meaning: Record the contents of a file
+    meaning: Record the contents of a file, in place of a typed message
   - flag: -i
     meaning: Include the process ID
   - flag: -n, --server
@@ -30,7 +30,7 @@ flags:
     value: PORT
     meaning: Use this port on the collector
   - flag: -T, --tcp
-    meaning: Use a stream connection, not datagrams
+    meaning: Use only a stream connection, never datagrams
 examples:
   - code: logger 'Backup finished'
     explain: Write Backup finished to the system log

@@ -8,7 +8,7 @@ syntax: mvn [OPTION]... PHASE|GOAL...
 description: >-
   Downloads a project's dependencies and takes it through fixed phases: compile, test, package,
   install.
-package: maven
+package: conda:maven
 flags:
   - flag: -D, --define
     value: NAME=VALUE

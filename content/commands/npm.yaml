@@ -50,3 +50,5 @@ tips:
     rewrites it.'
 related: [node, npx, yarn, pnpm]
 twins: [yarn, pnpm]
+unlisted:
+  -g: The short form of --global, mentioned only in prose

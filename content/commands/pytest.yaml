@@ -32,3 +32,11 @@ tips:
   - If your own modules cannot be imported, try python3 -m pytest, which adds the current folder to
     the path.
 related: [python, pip, black]
+unlisted:
+  -x: The manual is only a usage guide; the full help lists it
+  --exitfirst: The manual is only a usage guide; the full help lists it
+  --lf: The manual is only a usage guide; the full help lists it
+  --last-failed: The manual is only a usage guide; the full help lists it
+  -s: The manual is only a usage guide; the full help lists it
+  -q: The manual is only a usage guide; the full help lists it
+  --quiet: The manual is only a usage guide; the full help lists it

@@ -31,3 +31,5 @@ tips:
   - Called directly it assumes the 2015 edition, so modern code may need --edition 2021.
 related: [gcc, gdb, cargo]
 twins: [cargo]
+unlisted:
+  --edition: Newer than the manual page

@@ -15,7 +15,7 @@ flags:
     meaning: Ask every init script for its state
   - flag: -h, --help
     meaning: Print a usage summary
-  - flag: -V, --version
+  - flag: --version
     meaning: Print the release number
 examples:
   - code: sudo service nginx restart

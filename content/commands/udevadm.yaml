@@ -33,8 +33,6 @@ examples:
     explain: Print device events live as things are plugged in
   - code: sudo udevadm control --reload
     explain: Reload the device rule files
-    also:
-      - sudo udevadm control --reload-rules
 tips:
   - Reloading does not touch devices that are already connected; replug them or run the trigger
     subcommand.

@@ -13,7 +13,7 @@ flags:
   - flag: -r, --remove
     meaning: Delete the home folder and mailbox too
   - flag: -f, --force
-    meaning: Go ahead even if the user is logged in
+    meaning: Go ahead even if the user is logged in or the home folder is shared
   - flag: -R, --root
     value: DIR
     meaning: Work inside the system mounted at this folder
