@@ -28,13 +28,12 @@ function Gradient({ colours }: { colours: string[] }) {
   );
 }
 
-/** An image that has gone missing draws nothing, which leaves the theme's ground. */
-function Bitmap() {
-  const { background, brightness, contrast } = useSettings();
+function Bitmap({ uri }: { uri: string | null }) {
+  const { brightness, contrast } = useSettings();
   const overlays = bitmapOverlays({ brightness, contrast });
   return (
     <>
-      <Image source={background.imageUri} contentFit="cover" alt="" style={StyleSheet.absoluteFill} />
+      <Image source={uri} contentFit="cover" alt="" style={StyleSheet.absoluteFill} />
       {overlays.length > 0 && (
         <BlurView intensity={8} style={StyleSheet.absoluteFill}>
           {overlays.map((colour) => (
@@ -48,13 +47,13 @@ function Bitmap() {
 
 /** The user's background, behind a screen. */
 export function Backdrop() {
-  const { kind, colours, veil } = useAppearance((appearance) => appearance.backdrop);
+  const { kind, colours, imageUri, veil } = useAppearance((appearance) => appearance.backdrop);
   if (kind === 'theme') return null;
   return (
     <View testID="backdrop" aria-hidden className="pointer-events-none absolute inset-0">
       {kind === 'solid' && <Fill colour={colours[0]!} />}
       {kind === 'gradient' && <Gradient colours={colours} />}
-      {kind === 'bitmap' && <Bitmap />}
+      {kind === 'bitmap' && <Bitmap uri={imageUri} />}
       <Fill colour={veil} />
     </View>
   );

@@ -1,4 +1,5 @@
 import { BLACK, type Tone, WHITE, withAlpha } from './colour';
+import type { Background } from './settings';
 
 /** As in CSS: 0 degrees runs upward and 90 to the right. */
 export function gradientEnds(angle: number) {
@@ -19,4 +20,32 @@ export function bitmapOverlays({ brightness, contrast }: Tone): string[] {
     [BLACK, (contrast - 1) / 3],
   ];
   return layers.filter(([, opacity]) => opacity > 0).map(([colour, opacity]) => withAlpha(colour, opacity));
+}
+
+export const SWATCHES = {
+  Midnight: '#0b1d3a',
+  Ocean: '#0b4f6c',
+  Pine: '#0f4030',
+  Aubergine: '#3b1a4a',
+  Wine: '#52162a',
+  Coffee: '#40291a',
+  Cobalt: '#2456d6',
+  Teal: '#12a5a0',
+  Moss: '#5d8f2e',
+  Violet: '#7a45d0',
+  Coral: '#e8604c',
+  Amber: '#f0a81e',
+  Sky: '#cfe6fa',
+  Mint: '#d2f2e0',
+  Sand: '#f2e3c2',
+  Rose: '#f8d7e0',
+  White: WHITE,
+  Black: BLACK,
+};
+
+/** Changes the type and keeps the colours. A gradient needs two, so it is given any that it lacks. */
+export function withType(background: Background, type: Background['type']): Background {
+  if (type !== 'gradient') return { ...background, type };
+  const [from = SWATCHES.Ocean, to = SWATCHES.Aubergine] = background.colors;
+  return { ...background, type, colors: [from, to] };
 }

@@ -63,12 +63,9 @@ export type Tone = { brightness: number; contrast: number };
 export const applyTone = (colour: string, { brightness, contrast }: Tone): string =>
   colourOf(channelsOf(colour).map((channel) => (channel * brightness - 128) * contrast + 128));
 
-/** Hue in degrees, the others from 0 to 1. */
-export function fromHsl(hue: number, saturation: number, lightness: number): string {
-  const reach = saturation * Math.min(lightness, 1 - lightness);
-  const channel = (offset: number) => {
-    const sector = (offset + hue / 30) % 12;
-    return 255 * (lightness - reach * Math.max(-1, Math.min(sector - 3, 9 - sector, 1)));
-  };
-  return colourOf([channel(0), channel(8), channel(4)]);
+/** Reads "#1A2B3C", "1a2b3c" or "#abc". */
+export function parseColour(typed: string): string | null {
+  const digits = /^#?([0-9a-f]{3}|[0-9a-f]{6})$/.exec(typed.trim().toLowerCase())?.[1];
+  if (!digits) return null;
+  return `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`;
 }

@@ -25,6 +25,7 @@ const TERMINAL_OPACITY = 0.85;
 export type Backdrop = {
   kind: 'theme' | Background['type'];
   colours: string[];
+  imageUri: string | null;
   /** The theme's ground, laid over the background as thinly as legible text allows. */
   veil: string;
 };
@@ -120,7 +121,12 @@ export function resolveAppearance(choices: Choices): Appearance {
       'on-accent': separate(ground, inkFor(legible.accent), [legible.accent], TEXT_CONTRAST),
     },
     surfaces,
-    backdrop: { kind, colours: backdropColours, veil: withAlpha(ground, veilOpacity) },
+    backdrop: {
+      kind,
+      colours: backdropColours,
+      imageUri: choices.background.imageUri,
+      veil: withAlpha(ground, veilOpacity),
+    },
     palette: resolvePalette(choices, behind),
   };
 }

@@ -5,17 +5,25 @@ import type { RecordFormat } from '@/lib/storage/format';
 import { PALETTES, type PaletteName } from './palettes';
 import { THEMES, type ThemeName } from './themes';
 
+export type Range = { min: number; max: number; step: number };
+
+export function snapToRange(value: number, { min, max, step }: Range): number {
+  // Steps of 0.05 do not add up exactly.
+  return Number(Math.min(max, Math.max(min, Math.round(value / step) * step)).toFixed(2));
+}
+
 export const RANGES = {
   fontSize: { min: 10, max: 24, step: 1 },
   brightness: { min: 0.5, max: 1.5, step: 0.05 },
   contrast: { min: 0.5, max: 1.5, step: 0.05 },
   scrollback: { min: 1000, max: 50_000, step: 1000 },
+  angle: { min: 0, max: 360, step: 10 },
 };
 export const FONT_WEIGHTS = ['regular', 'medium', 'bold'] as const;
 export const CURSORS = ['block', 'underline', 'bar'] as const;
 export const DAILY_GOALS = [30, 50, 100, 200];
 
-const within = ({ min, max }: { min: number; max: number }) => z.number().min(min).max(max);
+const within = ({ min, max }: Range) => z.number().min(min).max(max);
 
 const schema = z.object({
   theme: z.enum(Object.keys(THEMES) as ThemeName[]),
@@ -30,7 +38,8 @@ const schema = z.object({
     type: z.enum(['solid', 'gradient', 'bitmap']),
     /** With no colour, the theme's own ground shows. */
     colors: z.array(z.string().regex(/^#[0-9a-f]{6}$/)).max(2),
-    angle: z.number(),
+    angle: within(RANGES.angle),
+    /** The name of the picture's copy in the app's storage. */
     imageUri: z.string().nullable(),
   }),
   reminderOn: z.boolean(),

@@ -1,0 +1,51 @@
+import { useMemo, useState } from 'react';
+
+import { StandInCheckout } from '@/components/settings/StandInCheckout';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Row, RowGroup } from '@/components/ui/Row';
+import { Page, Screen } from '@/components/ui/Screen';
+import { StatusPill } from '@/components/ui/StatusPill';
+import { Text } from '@/components/ui/Text';
+import { usePro } from '@/hooks/use-pro';
+import { localBilling, type PurchaseOutcome } from '@/platform/billing';
+import { useSettings } from '@/store/settings';
+
+export { ScreenError as ErrorBoundary } from '@/components/frame/ScreenError';
+
+export default function ProScreen() {
+  const isPro = useSettings((settings) => settings.proUnlocked);
+  const [checkout, setCheckout] = useState<{ answer: (outcome: PurchaseOutcome) => void } | null>(null);
+  const billing = useMemo(() => localBilling(() => new Promise((answer) => setCheckout({ answer }))), []);
+  const { message, purchase, restore } = usePro(billing);
+  return (
+    <Screen title="Pro">
+      <Page>
+        <StatusPill
+          tone={isPro ? 'good' : 'muted'}
+          label={isPro ? 'You have Pro' : 'You have the free version'}
+        />
+        <RowGroup>
+          <Row icon="terminal" title="16 terminal tabs" detail="The free version has 8" />
+          <Row
+            icon="block"
+            title="No ads"
+            detail="They can show only on quiz results, and this build has none"
+          />
+        </RowGroup>
+        <Notice text="This build charges nothing: a local stand-in takes the place of the app store's billing." />
+        {!isPro && <Button kind="primary" label="Get Pro" onPress={purchase} />}
+        <Button kind="quiet" label="Restore purchase" onPress={restore} />
+        {message && <Text role="alert">{message}</Text>}
+      </Page>
+      {checkout && (
+        <StandInCheckout
+          onAnswer={(outcome) => {
+            setCheckout(null);
+            checkout.answer(outcome);
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+
+import { BackgroundSettings } from '@/components/settings/BackgroundSettings';
+import { ResetProgress } from '@/components/settings/ResetProgress';
+import { TerminalSettings } from '@/components/settings/TerminalSettings';
+import { ThemeSettings } from '@/components/settings/ThemeSettings';
+import { Button } from '@/components/ui/Button';
+import { Columns } from '@/components/ui/Columns';
+import { Row, RowGroup } from '@/components/ui/Row';
+import { Page, Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { restoreAppearance } from '@/store/background';
+import { useSettings } from '@/store/settings';
+
+export { ScreenError as ErrorBoundary } from '@/components/frame/ScreenError';
+
+export default function SettingsScreen() {
+  const isPro = useSettings((settings) => settings.proUnlocked);
+  return (
+    <Screen title="Settings">
+      <Page className="max-w-5xl">
+        <Columns
+          first={
+            <Section title="Appearance">
+              <ThemeSettings />
+              <BackgroundSettings />
+            </Section>
+          }
+          second={
+            <Section title="Terminal and commands">
+              <TerminalSettings />
+            </Section>
+          }
+        />
+        <Button
+          kind="quiet"
+          icon="restart-alt"
+          label="Restore the default look"
+          onPress={restoreAppearance}
+        />
+        <Section title="App">
+          <RowGroup>
+            <Row
+              icon="workspace-premium"
+              title="Pro"
+              detail={isPro ? 'Unlocked' : 'Purchase or restore'}
+              onPress={() => router.push('/pro')}
+            />
+            <Row
+              icon="info-outline"
+              title="About"
+              detail="Privacy, content and licences"
+              onPress={() => router.push('/about')}
+            />
+          </RowGroup>
+        </Section>
+        <ResetProgress />
+      </Page>
+    </Screen>
+  );
+}
