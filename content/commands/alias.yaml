@@ -1,0 +1,28 @@
+name: alias
+category: bash-shell
+level: Beginner
+tier: 1
+summary: Define a short name for a longer command
+keywords: [shortcut, abbreviation, nickname, custom command, bashrc]
+syntax: alias [-p] [NAME[=VALUE]]...
+description: >-
+  Makes the shell swap a word at the start of a command for text of your choosing. It lasts until
+  the shell closes, so put the ones you like in ~/.bashrc.
+package: bash
+flags:
+- {flag: -p, meaning: List all the definitions in a form that can be reused}
+examples:
+- code: alias ll='ls -l'
+  explain: Make ll a shortcut for ls -l
+- code: alias
+  explain: List all the shortcuts defined in this shell
+  also:
+  - alias -p
+- code: alias rm='rm -i'
+  explain: Make rm stand for rm -i
+- code: alias ..='cd ..'
+  explain: Make .. a shortcut for cd ..
+tips:
+- Leave no spaces round the equals sign. A backslash, as in \rm, bypasses the shortcut for one run.
+related: [unalias, function, type, source]
+twins: [function]

@@ -1,0 +1,31 @@
+name: command
+category: bash-shell
+level: Intermediate
+tier: 1
+summary: Run a name while bypassing functions, or check that it exists
+keywords: [is it installed, skip alias, real program, portable which, dependency check]
+syntax: command [-pVv] NAME [ARGUMENT]...
+description: >-
+  Runs the builtin or program of that name even when a function or alias hides it. Its -v form is
+  the portable way for a script to ask whether a tool is available.
+package: bash
+flags:
+- {flag: -v, meaning: 'Print the path or word that would run, and fail if there is none'}
+- {flag: -V, meaning: Describe in a sentence what would run}
+- {flag: -p, meaning: Search a standard PATH instead of yours}
+examples:
+- code: command -v git
+  explain: Print what would run for git, failing if it is not installed
+  also:
+  - which git
+  - type -p git
+- code: command ls
+  explain: Run ls, ignoring any alias or function of that name
+- code: command -V cd
+  explain: Describe in a sentence what cd is
+  also:
+  - type cd
+tips:
+- Inside a function called ls, call the real one this way, or the function calls itself for ever.
+related: [type, which, builtin, hash]
+twins: [type, which, builtin]

@@ -1,0 +1,30 @@
+name: exec
+category: bash-shell
+level: Advanced
+tier: 1
+summary: Replace the shell with a program, or redirect it for good
+keywords: [file descriptor, restart shell, wrapper script, entrypoint, redirect all output]
+syntax: exec [-cl] [-a NAME] [COMMAND [ARGUMENT]...] [REDIRECTION]...
+description: >-
+  Turns the shell's own process into another program, so nothing after it runs. Given only
+  redirections, it applies them to the shell from then on.
+package: bash
+flags:
+- {flag: -a, value: NAME, meaning: Let the program see this as its own name}
+- {flag: -c, meaning: Give the program an empty environment}
+- {flag: -l, meaning: 'Put a dash before the program''s name, as login does'}
+examples:
+- code: exec bash
+  explain: Replace the current shell with a fresh bash
+- code: exec 3< notes.txt
+  explain: Open notes.txt for reading on descriptor 3 of this shell
+- code: exec 3<&-
+  explain: Close descriptor 3 of this shell
+  also:
+  - exec 3>&-
+- code: exec 2> errors.log
+  explain: Send all of this shell's later error output to errors.log
+  destructive: true
+tips:
+- End a wrapper script with it, so that signals reach the real program instead of a waiting shell.
+related: [source, eval, exit, bash]

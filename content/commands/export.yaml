@@ -1,0 +1,35 @@
+name: export
+category: bash-shell
+level: Novice
+tier: 1
+summary: Pass a variable on to the programs that the shell starts
+keywords: [set environment variable, add to PATH, env var, child process, inherit]
+syntax: export [-fn] [NAME[=VALUE]]...
+description: >-
+  A plain variable is private to your shell. Marking it puts it in the environment, so every command
+  started from then on gets a copy.
+package: bash
+flags:
+- {flag: -p, meaning: List everything that is being passed on}
+- {flag: -n, meaning: Keep the variable but stop passing it on}
+- {flag: -f, meaning: Act on functions rather than variables}
+examples:
+- code: export EDITOR=nano
+  explain: Set EDITOR to nano for this shell and the programs it starts
+  also:
+  - declare -x EDITOR=nano
+- code: export PATH="$PATH:$HOME/bin"
+  explain: Add $HOME/bin to the end of PATH in the environment
+  also:
+  - export PATH=$PATH:~/bin
+- code: export -p
+  explain: List the environment's variables as declarations
+  also:
+  - export
+  - declare -x
+- code: export -n EDITOR
+  explain: Stop passing EDITOR to programs, but keep its value
+tips:
+- Variables only travel downwards, never to the parent shell or another tab. For a lasting one, put the line in ~/.profile.
+related: [env, printenv, unset, declare, source]
+twins: [declare, env]

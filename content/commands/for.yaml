@@ -1,0 +1,28 @@
+name: for
+category: scripting
+level: Novice
+tier: 1
+summary: Repeat commands once per item of a list
+keywords: [loop over files, iterate, each, foreach, counter, batch]
+syntax: for NAME in WORD...; do COMMANDS; done
+description: >-
+  Gives a variable each word of a list in turn and runs the body every time. The list may be typed
+  out, or come from a wildcard or a range such as {1..5}.
+package: bash
+examples:
+- code: for n in 1 2 3; do echo "$n"; done
+  explain: Loop a variable n over 1, 2 and 3, printing each
+  also:
+  - for n in {1..3}; do echo "$n"; done
+- code: for f in *.txt; do wc -l "$f"; done
+  explain: Loop a variable f over the .txt files here, counting the lines of each
+- code: for f in logs/*.log; do cp "$f" "$f.bak"; done
+  explain: Loop a variable f over the .log files in logs, copying each to its name plus .bak
+- code: for ((i = 0; i < 3; i++)); do echo "$i"; done
+  explain: Count a variable i from 0 while it is below 3 in a C-style loop, printing it
+  also:
+  - for ((i=0; i<3; i++)); do echo "$i"; done
+tips:
+- Looping over $(cat file) gives words, not lines. Use while read to go line by line.
+related: [while, seq, xargs, break, select]
+twins: [while, until, xargs]

@@ -1,0 +1,32 @@
+name: if
+category: scripting
+level: Novice
+tier: 1
+summary: Run commands only when a condition succeeds
+aliases: [then, else, elif, fi]
+keywords: [conditional, branch, decision, otherwise, check before running]
+syntax: if COMMAND; then COMMANDS; [elif COMMAND; then COMMANDS;]... [else COMMANDS;] fi
+description: >-
+  Runs a command and chooses a branch by its exit status, where 0 counts as true. Square brackets
+  are just the commonest command to put there; any other will do.
+package: bash
+examples:
+- code: if [ -f notes.txt ]; then echo found; fi
+  explain: Print found when notes.txt is a regular file
+  also:
+  - '[ -f notes.txt ] && echo found'
+  - if test -f notes.txt; then echo found; fi
+  - if [[ -f notes.txt ]]; then echo found; fi
+- code: if grep -q ERROR app.log; then echo bad; else echo good; fi
+  explain: Print bad when a quiet search finds ERROR in app.log, and good otherwise
+- code: if [ ! -d music ]; then mkdir music; fi
+  explain: Create music when no such directory exists
+  also:
+  - '[ -d music ] || mkdir music'
+  - mkdir -p music
+- code: if (( 7 > 3 )); then echo yes; fi
+  explain: Print yes when 7 is greater than 3, using arithmetic brackets
+tips:
+- A semicolon or a line break must come before then, and again before fi.
+related: [test, case, while, for]
+twins: [case, test]

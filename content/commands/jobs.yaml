@@ -1,0 +1,30 @@
+name: jobs
+category: bash-shell
+level: Novice
+tier: 1
+summary: List the background and stopped tasks of this shell
+keywords: [suspended, ctrl+z, job number, what is running in background, job control]
+syntax: jobs [-lnprs] [JOB]...
+description: >-
+  Shows what you started with & or paused with Ctrl+Z. The number in brackets is what fg, bg and
+  kill take after a % sign, and + marks the one they use by default.
+package: bash
+flags:
+- {flag: -l, meaning: Add each process ID}
+- {flag: -p, meaning: Print only the process IDs}
+- {flag: -r, meaning: Show only those that are running}
+- {flag: -s, meaning: Show only those that are stopped}
+- {flag: -n, meaning: Show only those whose state changed since you were last told}
+examples:
+- code: jobs
+  explain: List this shell's background and stopped tasks
+- code: jobs -l
+  explain: List this shell's tasks along with their process IDs
+- code: jobs -s
+  explain: List only this shell's stopped tasks
+- code: jobs -p
+  explain: Print just the process IDs of this shell's tasks
+tips:
+- Each shell has its own list. For something started in another tab, use ps.
+related: [fg, bg, kill, disown, ps]
+twins: [ps]

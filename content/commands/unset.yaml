@@ -1,0 +1,27 @@
+name: unset
+category: bash-shell
+level: Novice
+tier: 1
+summary: Delete a variable or function from the shell
+keywords: [remove environment variable, clear, undefine, forget, drop array element]
+syntax: unset [-f | -v] NAME...
+description: >-
+  Removes a name altogether, which is not the same as making it empty. Programs started afterwards
+  no longer receive it.
+package: bash
+flags:
+- {flag: -v, meaning: Remove variables only}
+- {flag: -f, meaning: Remove functions only}
+- {flag: -n, meaning: 'Remove a name reference itself, not what it refers to'}
+examples:
+- code: unset EDITOR
+  explain: Delete the variable EDITOR
+  also:
+  - unset -v EDITOR
+- code: unset -f greet
+  explain: Delete the function greet
+- code: unset 'colours[1]'
+  explain: Delete element 1 of the array colours
+tips:
+- Write the name without a dollar sign, or you remove whatever variable its value names.
+related: [export, set, unalias, readonly]

@@ -1,0 +1,26 @@
+name: while
+category: scripting
+level: Novice
+tier: 1
+summary: Repeat commands as long as a condition succeeds
+keywords: [loop, read file line by line, forever, infinite loop, keep going]
+syntax: while COMMAND; do COMMANDS; done
+description: >-
+  Tries a command, runs the body if it succeeded, and goes round again. Paired with read, it is the
+  standard way to work through a file one line at a time.
+package: bash
+examples:
+- code: while read -r line; do echo "$line"; done < todo.txt
+  explain: Read todo.txt one raw line at a time into a variable called line, printing each
+  also:
+  - while IFS= read -r line; do echo "$line"; done < todo.txt
+- code: n=1; while [ "$n" -le 3 ]; do echo "$n"; n=$((n + 1)); done
+  explain: Start n at 1 and, as long as it is at most 3, print it and add 1
+- code: while true; do date; sleep 5; done
+  explain: Print the date and sleep 5 seconds, endlessly
+  also:
+  - while :; do date; sleep 5; done
+tips:
+- A loop on the right of a pipe runs in a subshell, and its variables vanish at the end. Redirect after done instead.
+related: [for, until, read, break]
+twins: [until, for]
