@@ -1,0 +1,27 @@
+name: bzcat
+category: archives-backup
+level: Intermediate
+tier: 3
+summary: Print a .bz2 file's contents without unpacking it on disk
+keywords: [view bz2, stream compressed, read dump, pipe, display]
+syntax: bzcat [OPTION]... [FILE]...
+description: >-
+  Sends the expanded data to standard output. A large dump can flow straight into another program
+  without ever needing room on the disk.
+package: bzip2
+flags:
+- {flag: '-s, --small', meaning: 'Use less memory, at about half the speed'}
+examples:
+- code: bzcat data.csv.bz2
+  explain: Print the contents of data.csv.bz2
+  also:
+  - bzip2 -dc data.csv.bz2
+  - bunzip2 -c data.csv.bz2
+- code: bzcat data.csv.bz2 | head
+  explain: Show the first ten lines inside data.csv.bz2
+- code: bzcat access.log.bz2 | wc -l
+  explain: Count the lines inside access.log.bz2
+tips:
+- The format does not record the original size. Pipe this into wc -c to learn it.
+related: [bzip2, bunzip2, zcat]
+twins: [bunzip2, bzip2]

@@ -1,0 +1,42 @@
+name: cpio
+category: archives-backup
+level: Advanced
+tier: 1
+summary: Archive the files whose names arrive on standard input
+keywords: [initramfs, unpack rpm payload, find and archive, newc, copy in copy out]
+syntax: cpio {-o|-i|-p DIR} [OPTION]...
+description: >-
+  An archiver that takes its list of files from a pipe, usually from find, and writes to standard
+  output. You meet its format inside initramfs images and RPM packages.
+package: cpio
+flags:
+- {flag: '-o, --create', meaning: Write an archive of the named files}
+- {flag: '-i, --extract', meaning: Unpack an archive}
+- {flag: '-t, --list', meaning: Show what an archive holds}
+- {flag: '-p, --pass-through', meaning: Copy the named files into another directory}
+- {flag: '-d, --make-directories', meaning: Create directories as needed}
+- {flag: '-m, --preserve-modification-time', meaning: Keep the files' original times}
+- {flag: '-H, --format', value: FORMAT, meaning: 'Use this archive format, such as newc'}
+- {flag: '-v, --verbose', meaning: Name each file as it is handled}
+- {flag: --no-absolute-filenames, meaning: Unpack under the current directory even when paths start with /}
+examples:
+- code: find site | cpio -o > site.cpio
+  explain: Archive the names that find lists under site into site.cpio
+  destructive: true
+- code: cpio -t < site.cpio
+  explain: List the contents of site.cpio
+  also:
+  - cpio -it < site.cpio
+- code: cpio -id < site.cpio
+  explain: Unpack site.cpio, creating directories as needed
+- code: find docs | cpio -pd backups
+  explain: Copy what find lists under docs into backups, creating directories as needed
+- code: find project | cpio -o -H newc > project.cpio
+  explain: Archive what find lists under project into project.cpio in newc format
+  destructive: true
+- code: cpio -idm < site.cpio
+  explain: Unpack site.cpio, creating directories and keeping the original times
+tips:
+- An archive with absolute paths unpacks to those very paths, so list it first.
+related: [tar, find, rpm2cpio]
+twins: [tar]

@@ -1,0 +1,27 @@
+name: iconv
+category: text-processing
+level: Intermediate
+tier: 1
+summary: Convert text from one character encoding to another
+keywords: [utf-8, latin1, charset, garbled accents, mojibake, utf-16]
+syntax: iconv [-f FROM] [-t TO] [OPTION]... [FILE]...
+description: >-
+  Re-encodes a file, most often from an old Windows or Latin character set to UTF-8. It is the cure
+  when accented letters show as question marks or odd pairs of symbols.
+package: manpages
+flags:
+- {flag: '-f, --from-code', value: ENCODING, meaning: Read the input as this encoding}
+- {flag: '-t, --to-code', value: ENCODING, meaning: Write the output in this encoding}
+- {flag: '-o, --output', value: FILE, meaning: Save the result to a file}
+- {flag: -c, meaning: Drop characters that cannot be converted}
+- {flag: '-l, --list', meaning: List the known encodings}
+examples:
+- code: iconv -f ISO-8859-1 -t UTF-8 names.txt
+  explain: Convert names.txt from ISO-8859-1 to UTF-8
+- code: iconv -f UTF-8 -t ASCII//TRANSLIT poem.txt
+  explain: Convert poem.txt from UTF-8 to ASCII, approximating what does not fit
+- code: iconv -l
+  explain: List the character encodings available
+tips:
+- It does not detect the source encoding. file -i offers a guess.
+related: [file, dos2unix, locale, tr]

@@ -1,0 +1,37 @@
+name: patch
+category: text-processing
+level: Intermediate
+tier: 2
+summary: Apply the changes described in a diff to files
+keywords: [apply diff, update source, undo changes, hunk, fix file]
+syntax: patch [OPTION]... [FILE] < DIFF
+description: >-
+  Reads the output of diff and makes those edits, finding the right place even when lines have moved
+  a little. Parts that do not fit are saved in a .rej file.
+package: patch
+flags:
+- {flag: '-p, --strip', value: NUM, meaning: Drop this many leading directories from the names in the diff}
+- {flag: '-R, --reverse', meaning: Undo the changes}
+- {flag: '-i, --input', value: FILE, meaning: Read the diff from a file}
+- {flag: '-b, --backup', meaning: Keep each original with the ending .orig}
+- {flag: --dry-run, meaning: Report what would happen and change nothing}
+examples:
+- code: patch old.txt < changes.diff
+  explain: Apply changes.diff to old.txt
+  also:
+  - patch old.txt changes.diff
+  - patch -i changes.diff old.txt
+  destructive: true
+- code: patch -p1 < fix.diff
+  explain: Apply fix.diff, dropping 1 leading directory from its file names
+  also:
+  - patch -p1 -i fix.diff
+  destructive: true
+- code: patch -R old.txt < changes.diff
+  explain: Undo changes.diff on old.txt
+  also:
+  - patch -R old.txt changes.diff
+  destructive: true
+tips:
+- Diffs from Git start their paths with a/ and b/, so they need -p1.
+related: [diff, git, diff3]

@@ -1,0 +1,33 @@
+name: unxz
+category: archives-backup
+level: Novice
+tier: 3
+summary: Restore an .xz file to its original form
+keywords: [decompress xz, extract xz, uncompress, expand, lzma]
+syntax: unxz [OPTION]... [FILE]...
+description: >-
+  Expands an .xz file and removes the compressed one. Disk images for small computers often come
+  packed this way.
+package: xz-utils
+flags:
+- {flag: '-k, --keep', meaning: Leave the compressed file in place}
+- {flag: '-c, --stdout', meaning: Send the result to standard output}
+- {flag: '-f, --force', meaning: Overwrite an existing output file}
+- {flag: '-v, --verbose', meaning: Show progress}
+examples:
+- code: unxz disk.img.xz
+  explain: Decompress disk.img.xz, replacing it with the plain file
+  also:
+  - xz -d disk.img.xz
+- code: unxz -k disk.img.xz
+  explain: Decompress disk.img.xz and keep the compressed file too
+  also:
+  - xz -dk disk.img.xz
+- code: unxz -v disk.img.xz
+  explain: Decompress disk.img.xz, showing progress
+  also:
+  - xz -dv disk.img.xz
+tips:
+- Run xz -l first. An image that is mostly empty can grow to many times its packed size.
+related: [xz, xzcat, tar]
+twins: [xz, xzcat]

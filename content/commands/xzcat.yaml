@@ -1,0 +1,31 @@
+name: xzcat
+category: archives-backup
+level: Intermediate
+tier: 3
+summary: Print an .xz file's contents without unpacking it on disk
+keywords: [view xz, stream image, read compressed, pipe, display]
+syntax: xzcat [OPTION]... [FILE]...
+description: >-
+  Sends the expanded data to standard output and leaves the file as it is, ready to be searched or
+  written to a device.
+package: xz-utils
+flags:
+- {flag: '-f, --force', meaning: Pass files that are not compressed through unchanged}
+- {flag: '-v, --verbose', meaning: Show progress}
+- {flag: '-q, --quiet', meaning: Hide warnings}
+examples:
+- code: xzcat app.log.xz
+  explain: Print the contents of app.log.xz
+  also:
+  - xz -dc app.log.xz
+  - unxz -c app.log.xz
+- code: xzcat app.log.xz | grep ERROR
+  explain: Show the lines containing ERROR inside app.log.xz
+  also:
+  - xzgrep ERROR app.log.xz
+- code: xzcat disk.img.xz | sha256sum
+  explain: Print the SHA-256 checksum of the data inside disk.img.xz
+tips:
+- Progress from -v goes to standard error, so it does not spoil the data in a pipe.
+related: [xz, unxz, zcat]
+twins: [unxz, xz]

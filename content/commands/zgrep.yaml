@@ -1,0 +1,34 @@
+name: zgrep
+category: archives-backup
+level: Intermediate
+tier: 2
+summary: Search inside .gz files without unpacking them
+keywords: [grep compressed logs, rotated logs, gzipped text, find in archive, old logs]
+syntax: zgrep [OPTION]... PATTERN [FILE]...
+description: >-
+  Runs grep on the expanded contents of each file. Plain files work too, so one command covers a log
+  and all its rotated copies.
+package: gzip
+flags:
+- {flag: -i, meaning: Treat capitals and small letters alike}
+- {flag: -c, meaning: Print how many lines match}
+- {flag: -l, meaning: Print only the names of files with a match}
+examples:
+- code: zgrep ERROR logs/old.log.gz
+  explain: Show the lines containing ERROR inside logs/old.log.gz
+  also:
+  - zcat logs/old.log.gz | grep ERROR
+- code: zgrep -i warn logs/*
+  explain: Search every file in logs, compressed or not, for warn in any case
+- code: zgrep -c INFO logs/old.log.gz
+  explain: Count the lines containing INFO inside logs/old.log.gz
+  also:
+  - zcat logs/old.log.gz | grep -c INFO
+tips:
+- It cannot recurse. Let find supply the files, with -exec.
+related: [grep, zcat, zless]
+twins: [grep]
+unlisted:
+  -i: Passed on to grep, whose manual lists it
+  -c: Passed on to grep, whose manual lists it
+  -l: Passed on to grep, whose manual lists it

@@ -1,0 +1,33 @@
+name: zstd
+category: archives-backup
+level: Intermediate
+tier: 2
+summary: Compress files quickly and well in the Zstandard format
+aliases: [unzstd, zstdcat]
+keywords: [zst, fast compression, shrink, modern, decompress zst]
+syntax: zstd [OPTION]... [FILE]...
+description: >-
+  Makes .zst files about as small as gzip's in a fraction of the time, and approaches xz at its high
+  levels. It is a good default for backups when you control both ends.
+package: zstd
+flags:
+- {flag: '-d, --decompress', meaning: Expand instead of compressing}
+- {flag: -o, value: FILE, meaning: Write the result to this file}
+- {flag: '-c, --stdout', meaning: Send the result to standard output}
+- {flag: '-T, --threads', value: NUM, meaning: 'Use this many cores, or all of them with 0'}
+- {flag: -r, meaning: Handle each file under a directory}
+- {flag: --rm, meaning: Delete the source once it has succeeded}
+examples:
+- code: zstd access.log
+  explain: Compress access.log to access.log.zst, keeping the original
+- code: zstd -d access.log.zst
+  explain: Decompress access.log.zst
+  also:
+  - unzstd access.log.zst
+- code: zstd --rm app.log
+  explain: Compress app.log to .zst and delete the original
+- code: zstd -T0 data.csv
+  explain: Compress data.csv to .zst on all cores
+tips:
+- Levels run from -1 to -19, with 3 the default. Expanding stays fast whichever you choose.
+related: [gzip, xz, lz4, tar]
