@@ -1,0 +1,66 @@
+// One-line notes shown beside the buffer, never in it.
+import { lowerFirstLetter } from '@/lib/command-line/tidy';
+
+import type { ShellEvent } from '../virtual-shell';
+
+/** Notes that are shown only once. */
+export const ONE_TIME_NOTES = ['welcome', 'suspend'] as const;
+export type OneTimeNote = (typeof ONE_TIME_NOTES)[number];
+
+export type NoteAction =
+  | { kind: 'open-entry'; label: string; commandId: string }
+  | { kind: 'run'; label: string; command: string }
+  | { kind: 'reset' | 'drills'; label: string };
+
+export type Note = { text: string; action?: NoteAction; once?: OneTimeNote; isWarning?: boolean };
+
+export type NoteContext = {
+  seen: readonly OneTimeNote[];
+  /** The id of a command's dictionary entry. */
+  entryFor: (name: string) => string | undefined;
+};
+
+export const STOPPED_STATUS = 148;
+const CURLY_PUNCTUATION = /[‘’“”]|(?:^|\s)[–—]/;
+const PROMPT_WORD = /^(?:[$%❯]|[\w.-]+@[\w.-]+:\S*[$#])$/;
+
+export const WELCOME_NOTE: Note = {
+  text: 'A practice machine: nothing here can touch your phone.',
+  action: { kind: 'drills', label: 'Drills' },
+  once: 'welcome',
+};
+
+function missingCommandNote(name: string, { entryFor }: NoteContext): Note | undefined {
+  if (PROMPT_WORD.test(name)) return { text: `${name} is the prompt. Type only what follows it.` };
+  const commandId = entryFor(name);
+  if (commandId) {
+    return {
+      text: `The sandbox has no ${name}.`,
+      action: { kind: 'open-entry', label: 'Read entry', commandId },
+    };
+  }
+  const lower = [lowerFirstLetter(name), name.toLowerCase()].find(entryFor);
+  return lower === undefined ? undefined : { text: `Capitals matter here: type ${lower}, not ${name}.` };
+}
+
+export function noteFor(event: ShellEvent, context: NoteContext): Note | undefined {
+  if (event.type === 'command-missing') return missingCommandNote(event.name, context);
+  if (event.type === 'filesystem-wiped') {
+    return {
+      text: 'Only the sandbox was wiped. Real rm refuses / unless forced, and then there is no undo.',
+      action: { kind: 'reset', label: 'Reset' },
+      isWarning: true,
+    };
+  }
+  if (event.type === 'started' && CURLY_PUNCTUATION.test(event.line)) {
+    return { text: 'Curly quotes and long dashes are plain letters to a shell. Use \' " and - instead.' };
+  }
+  if (event.type === 'finished' && event.status === STOPPED_STATUS && !context.seen.includes('suspend')) {
+    return {
+      text: 'Ctrl+Z paused the job. fg resumes it; bg lets it run behind the prompt.',
+      action: { kind: 'run', label: 'fg', command: 'fg' },
+      once: 'suspend',
+    };
+  }
+  return undefined;
+}
