@@ -138,7 +138,7 @@ export function readCall(words: Word[], context: Context): Call {
   while (/^[A-Za-z_]\w*=/.test(rest[0]?.text ?? '')) assignments.push(...rest.splice(0, 1));
   const name = rest.shift();
   const entry = name && context.lookup(programName(name));
-  const call: Call = { kind: 'call', assignments, name, entry, args: [], redirections: [] };
+  const call: Call = { kind: 'call', assignments, name, entry, words: [...rest], args: [], redirections: [] };
   const command = commandOf(call);
   call.args =
     command === 'find' ? readFind(entry, rest, context) : readArguments(command, entry, rest, context);

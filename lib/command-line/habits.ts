@@ -2,6 +2,9 @@
 
 export const nameSet = (names: string) => new Set(names.trim().split(/\s+/));
 
+/** A Map, since a typed name such as "constructor" would find something in any plain object. */
+export const byName = <T>(table: Record<string, T>) => new Map(Object.entries(table));
+
 const withCount = (count: number, names: string) => names.split(/,\s+/).map((name) => [name, count] as const);
 
 /** Commands and subcommands that run another command, and how many operands of their own come first. */

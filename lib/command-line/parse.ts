@@ -11,7 +11,6 @@ import {
 } from 'unbash';
 
 import { type Context, readCall } from './arguments';
-import { MAX_LINE_LENGTH } from './limits';
 import type { Call, Item, Lookup, ParsedLine, Redirection, Word } from './types';
 import { arithmeticKey, expandBraces, literalWord, readWord } from './words';
 
@@ -100,8 +99,6 @@ function createReader(context: Context, errors: string[]) {
 }
 
 export function parseLine(line: string, lookup: Lookup): ParsedLine {
-  if (line.length > MAX_LINE_LENGTH)
-    return { items: [], problem: `That is over the limit of ${MAX_LINE_LENGTH} characters.` };
   const readText = (text: string) => {
     const { items, problem } = parseLine(text, lookup);
     return problem ? undefined : items;

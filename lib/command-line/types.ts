@@ -42,6 +42,8 @@ export type Call = {
   assignments: Word[];
   name?: Word;
   entry?: Vocabulary;
+  /** The words after the name, and how the command reads them. */
+  words: Word[];
   args: Argument[];
   redirections: Redirection[];
 };

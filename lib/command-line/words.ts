@@ -55,7 +55,7 @@ export function readWord(word: ShellWord, readScript: ReadScript, splits = true)
       case 'SimpleExpansion':
       case 'ParameterExpansion': {
         const name = part.text.replace(/^\$\{([^]*)\}$|^\$(.*)/, '$1$2');
-        return name === 'PWD' ? expands('$PWD') : expansion(`$${name}`, ONE_WORD_VARIABLE.test(name));
+        return expansion(`$${name}`, ONE_WORD_VARIABLE.test(name));
       }
       case 'CommandExpansion':
       case 'ProcessSubstitution':
@@ -94,3 +94,10 @@ export function expandBraces(word: Word): Word[] {
 
 /** The key as text, whether or not the shell would expand it: it tells a quoting slip from a different word. */
 export const ignoringQuotes = (key: string) => key.replace(/ split(?=\ue001)|[\ue000\ue001]/g, '');
+
+/** The parts of a word that the shell replaces. */
+export const expansionsIn = (word: Word) =>
+  word.key
+    .split(OPEN)
+    .slice(1)
+    .map((text) => text.slice(0, text.indexOf(CLOSE)));

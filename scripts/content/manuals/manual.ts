@@ -14,6 +14,9 @@ export type Manual = { package: string; version: string; text: string; subcomman
 
 const EXTRA_PAGES = parse(fs.readFileSync('content/manual-pages.yaml', 'utf8')) as Record<string, string[]>;
 
+/** Scanners and the like are known by their manual pages alone. */
+const NEVER_RUN = ['network-security', 'web-security'];
+
 async function bashManual(name: string): Promise<Manual | undefined> {
   const text = await run('bash', ['-c', 'help -m -- "$1"', 'bash', name]).catch(() => undefined);
   if (!text) return undefined;
@@ -55,7 +58,7 @@ async function packageManual(entry: CommandSource): Promise<Manual> {
   const renamed = pageNames.filter((page) => page.replace(/[._][a-z-]+$|-?[\d.]+$/, '') === entry.name);
   const pages = (await pagesOf(source, names)) || (await pagesOf(source, renamed));
   const program = names.map((name) => findProgram(own, name)).find(Boolean);
-  const help = async (args: string[]) => (program ? readHelp(own, program, args) : '');
+  const help = async (args: string[]) => (program && !NEVER_RUN.includes(entry.category) ? readHelp(own, program, args) : '');
 
   const texts = [pages, await help(['--help'])];
   if (flagNames(texts.join('\n')).length === 0) texts.push(await help(['-h']));

@@ -1,0 +1,155 @@
+// Each row is an answer, then other lines, divided by " ## ".
+const rows = (text: string) =>
+  text
+    .trim()
+    .split('\n')
+    .flatMap((row) => {
+      const [answer, ...others] = row.split(' ## ');
+      return others.map((other) => [answer, other]);
+    });
+
+/** Lines that do the same, and that real bash can run harmlessly in a copy of the learner's home. */
+export const SAME_AND_RUNNABLE = rows(String.raw`
+ls -1r docs ## ls -r -1 docs ## ls docs --reverse -1 ## /bin/ls -r1 ./docs/ ## \ls -1r -- docs ## ls -1r docs; ## ls -1r docs # look
+ls ## ls . ## ls ./
+head -n 3 data.csv ## head -3 data.csv ## head --lines 3 data.csv ## head -n3 'data.csv' ## head data.csv -n "3" ## cat data.csv | head -3 ## head -3 < data.csv
+head notes.txt ## head -n 10 notes.txt
+tail -n +2 data.csv ## tail --lines=+2 data.csv ## tail -n+2 data.csv
+cat 'my file.txt' ## cat my\ file.txt ## cat "my file.txt" ## cat my" "file.txt ## cat $'my file.txt'
+grep -in todo notes.txt ## grep todo notes.txt -n -i ## grep -ine todo notes.txt ## grep --ignore-case --line-number -- todo notes.txt
+grep -E 'WARN|ERROR' app.log ## egrep "WARN|ERROR" app.log ## grep -E WARN\|ERROR app.log
+grep -C 1 ERROR app.log ## grep -1 ERROR app.log ## grep --context=1 ERROR app.log
+grep -e WARN -e ERROR app.log ## grep -e ERROR -e WARN app.log
+cut -d, -f1-3 data.csv ## cut -f 3,1,2 -d ',' data.csv ## cut --delimiter=, --fields=-3 data.csv
+sort -t, -k5 -nr data.csv ## sort -rnk5 -t ',' data.csv ## sort -n -r --key=5 -t"," data.csv
+sed 's/Linux/GNU/g' notes.txt ## sed -e s/Linux/GNU/g notes.txt ## sed 's|Linux|GNU|g' notes.txt
+sed -n 2p notes.txt ## sed -ne '2p' notes.txt ## sed --quiet 2p notes.txt
+awk -F, '{print $2, $3}' data.csv ## awk -F ',' '{ print $2,$3; }' data.csv ## awk -F, "{print \$2, \$3}" data.csv
+awk '$9 == 404 {print $7}' access.log ## awk '$9==404{print $7}' access.log
+echo hello world ## echo 'hello world' ## echo "hello"   world
+echo "$HOME" ## echo $HOME ## echo ~ ## echo "${'$'}{HOME}"
+echo "$(wc -l < notes.txt)" ## echo "$( wc --lines <notes.txt )" ## echo "${'`'}wc -l < notes.txt${'`'}"
+echo $((1 + 2)) ## echo $((1+2))
+echo hi > out.txt ## echo hi 1>out.txt ## > out.txt echo hi ## echo hi > ./out.txt
+ls nope > out.txt 2>&1 ## ls nope &> out.txt ## ls nope 2> out.txt 1>&2
+ls nope > out.txt 2> err.txt ## ls nope 2>err.txt >out.txt
+ls nope 2>&1 | wc -l ## ls nope |& wc -l
+ls nope &> /dev/null ## ls nope >/dev/null 2>/dev/null
+cp notes.txt notes.txt.bak ## cp notes.txt{,.bak}
+mkdir -p a/b ## mkdir --parents a/b/ ## mkdir a/b -p
+chmod 640 notes.txt ## chmod 0640 notes.txt ## chmod u=rw,g=r,o= notes.txt
+chmod go-r notes.txt ## chmod og-r notes.txt
+find . -type f -name '*.log' ## find -name \*.log -type f ## find . -type f -a -name '*.log' -print
+find . -maxdepth 1 ! -type f ## find . -not -type f -maxdepth 1
+find . \( -name '*.c' -o -name '*.h' \) -type f ## find . -type f '(' -name '*.h' -or -name '*.c' ')'
+find docs -type f -exec wc -l {} \; ## find docs -type f -exec wc --lines '{}' ';'
+ls docs | xargs -n 1 echo -n ## ls docs|xargs -n1 echo -n
+test -f notes.txt && echo yes ## [ -f notes.txt ]&&echo yes
+for f in *.txt; do wc -l "$f"; done ## for f in *.txt ;do wc "$f" -l;done;
+if grep -q TODO notes.txt; then echo found; fi ## if grep --quiet TODO notes.txt ; then echo 'found' ; fi
+bash -c 'ls -1r | wc -l' ## bash -c "ls -r -1|wc -l"
+A=1 B=2 printenv A B ## B=2 A='1' printenv A B
+`);
+
+export const SAME = rows(String.raw`
+rm * ## rm ./*
+cd ## cd ~ ## cd $HOME ## cd ~/
+ls ~/docs ## ls $HOME/docs ## ls "$HOME/docs"
+tar -czf site.tgz site ## tar cfz site.tgz site ## tar --create --gzip --file=site.tgz site ## tar -cz site -f site.tgz ## tar -czfsite.tgz site
+tar -xzf a.tgz -C /srv ## tar -C /srv -xzf a.tgz ## tar xzfC a.tgz /srv/
+ps aux ## ps axu
+ps -ef ## ps -f -A
+kill -9 42 ## kill -KILL 42 ## kill -s SIGKILL 42 ## kill -SIGKILL 42 ## kill -n 9 42
+kill 42 ## kill -15 42 ## kill -s TERM 42
+pkill -HUP nginx ## pkill --signal HUP nginx ## pkill -1 nginx
+sudo -u bob ls -la ## sudo --user=bob ls -a -l ## sudo -ubob -- ls -al
+ssh -p 22 -i key host ls -la ## ssh -i key host -p22 ls -al ## ssh -p 22 -i key host 'ls -la'
+watch -n 5 df -h ## watch -n5 'df -h'
+timeout 5 ping -c 3 host ## timeout 5 ping host -c3
+git commit -a -m 'Fix it' ## git commit -am "Fix it" ## git commit --message='Fix it' --all
+git log -n 5 --oneline ## git log --oneline -5
+sudo apt install -y curl ## sudo apt -y install curl ## sudo apt install curl --yes
+docker run -it --rm debian ls -la ## docker run --rm -ti debian ls -al
+ip -br address ## ip -brief a
+dd if=a of=b bs=1M ## dd bs=1M of=b if=a
+gunzip a.gz ## gzip -d a.gz
+source .bashrc ## . .bashrc
+rsync -av src/ dest ## rsync -va src/ dest/
+curl -sL 'https://example.com/?a=1' ## curl https://example.com/?a=1 -L -s
+grep -r TODO . ## grep -r TODO
+sed -i.bak 1d f ## sed --in-place=.bak 1d f
+frob -a -b file ## frob -ba file ## frob file -b -a
+frob -x 1 -y 2 ## frob -y 2 -x 1
+`);
+
+export const DIFFERENT = rows(String.raw`
+ls -a ## LS -a ## ls -A ## ls a ## ls - a ## ls -a & ## ls -a | cat ## sudo ls -a ## ./ls -a ## ls -- -a ## ls '-a ' ## ls --All
+ls -tS ## ls -St
+ls */ ## ls *
+ls ~ ## ls '~' ## ls /
+rm -if a ## rm -fi a
+rm ./-f ## rm -f
+rm "$file" ## rm $file ## rm '$file'
+rm 'my file' ## rm my file
+./run.sh ## run.sh
+cat notes.txt ## cat notes.txt/ ## cat ../notes.txt ## cat /notes.txt ## cat .notes.txt
+cat a b ## cat b a
+echo ./a ## echo a
+echo -n hi ## echo hi -n
+echo * ## echo '*'
+echo "$(date)" ## echo '$(date)' ## echo "$(cal)"
+grep ./a f ## grep a f
+grep -A 1 -B 2 x f ## grep -A 2 -B 1 x f
+grep 'a b' f ## grep a b f ## grep 'a  b' f
+head -n 5 f ## head -n -5 f ## head -c 5 f ## head f ## head -n 50 f
+tail -n 5 f ## tail -n +5 f
+tail -f log ## tail -f < log
+wc -l f ## wc -l < f ## cat f | wc -l
+sort -k1 -k2 f ## sort -k2 -k1 f
+sed -e s/a/b/ -e s/b/c/ f ## sed -e s/b/c/ -e s/a/b/ f
+sed -i.bak 1d f ## sed -i .bak 1d f
+sed -Ei 1d f ## sed -iE 1d f
+sed s/a/b/g f ## sed s/a/b/ f
+awk '{print $1 " " $2}' f ## awk '{print $1 "  " $2}' f ## awk '{print $1, " ", $2}' f
+awk '/a, b/' f ## awk '/a,b/' f
+awk '{print $1}' f ## awk "{print $1}" f
+ls > f 2>&1 ## ls 2>&1 > f ## ls > f 2> f ## ls > f ## ls &>> f
+ls 2> f ## ls 2 > f
+a && b ## a; b ## a || b ## b && a ## a & b ## a | b ## a b
+(cd /tmp; ls) ## { cd /tmp; ls; } ## cd /tmp; ls
+find . -name a -o -name b -type f ## find . -type f -name a -o -name b
+find . ! -name a -type f ## find . -name a ! -type f
+find . -name a -o -name b ## find . -name a -o -name b -print
+find . -name a -prune -o -print ## find . -print -o -name a -prune
+find . -exec rm {} \; ## find . -exec rm {} + ## find . -exec rm {} ;
+find . -mtime +7 ## find . -mtime -7 ## find . -mtime 7
+find /tmp -name a ## find -name a /tmp
+find . -name a ## find . -name ./a ## find . -amne a
+ssh host ls -v ## ssh -v host ls
+ssh host 'ls | wc' ## ssh host ls | wc
+ssh host 'ls *' ## ssh host ls *
+ssh host 'ls > f' ## ssh host ls > f
+ssh -v host ## ssh -vv host
+sudo ls -i ## sudo -i ls
+xargs -n 1 grep x ## xargs grep -n 1 x
+bash -x run.sh ## bash run.sh -x
+python run.py -v ## python -v run.py
+docker run -it debian bash ## docker run debian -it bash
+git -C dir commit ## git commit -C dir
+git checkout -- f ## git checkout f
+rsync -a src/ dest ## rsync -a src dest
+rsync --include=a --exclude=b x y ## rsync --exclude=b --include=a x y
+tar -cf a.tar -C dir f ## tar -cf a.tar f -C dir
+ffmpeg -ss 5 -i a.mp4 b.mp4 ## ffmpeg -i a.mp4 -ss 5 b.mp4
+chmod +x f ## chmod -x f ## chmod f +x
+chmod 644 f ## chmod 464 f ## chmod u+rw,go+r f
+ps -ef ## ps ef
+kill -9 42 ## kill 9 42 ## kill -42 9 ## kill 42 -9
+dd if=a of=b ## dd if=b of=a
+apt install ./a.deb ## apt install a.deb
+[ 1 -lt 2 ] ## [ 2 -lt 1 ] ## [ 1 -lt 2
+[[ $a == b* ]] ## [[ $a == "b*" ]]
+A=1 cmd ## cmd A=1 ## A=1; cmd
+mkfs.ext4 /dev/sdb1 ## mkfs.ext3 /dev/sdb1 ## mke2fs /dev/sdb1
+frob -x 1 -y 2 ## frob -y 1 -x 2
+`);

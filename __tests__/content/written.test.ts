@@ -1,0 +1,16 @@
+import { expect, test } from '@jest/globals';
+
+import { findSummary } from '@/lib/dictionary/catalog';
+import { writtenSources } from '@/scripts/content/questions/written';
+
+import { runInScratchHome } from './scratch-home';
+
+const written = writtenSources().flatMap(({ slug, data }) => data.map((question) => ({ ...question, slug })));
+
+test('every file of written questions is named after an entry', () => {
+  expect(writtenSources().filter(({ slug }) => findSummary(slug)?.id !== slug).map(({ file }) => file)).toEqual([]);
+});
+
+test.each(written.filter(({ type }) => type === 'prints'))('real bash prints the answer of $slug/$id', ({ code, answer }) => {
+  expect(runInScratchHome(code).replace(/\n$/, '')).toBe(answer);
+});

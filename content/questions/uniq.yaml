@@ -1,0 +1,16 @@
+- id: only-neighbours
+  type: prints
+  code: printf '%s\n' a b b a | uniq | wc -l
+  answer: '3'
+  wrong: ['1', '2', '4']
+  explanation: uniq merges only neighbouring lines, so the two b lines become one and both a lines stay.
+- id: unsorted-input
+  type: mistake
+  goal: count how often each name appears in names.txt, which is in no order
+  code: uniq -c names.txt | sort
+  answer: The lines have to be sorted before they are merged
+  wrong:
+    - The counts are printed only when -d is given as well
+    - The file has to arrive through cat, not by its name
+    - The -c flag counts characters rather than lines
+  explanation: uniq sees only neighbouring lines, so the order must be sort names.txt | uniq -c.

@@ -1,0 +1,18 @@
+/** One thing that a command line says. Two lines mean the same when their facts have the same keys. */
+export type Fact = {
+  role: 'command' | 'subcommand' | 'flag' | 'operand' | 'assignment' | 'redirection' | 'syntax';
+  key: string;
+  /** For showing to the learner. */
+  text: string;
+  /** A flag's key without its value. */
+  name?: string;
+};
+
+export const keyOfFacts = (facts: Fact[]) =>
+  facts.map(({ role, key }) => `${role[0]}${key.length}:${key}`).join('');
+
+export const sortedBy = <T>(items: T[], keyOf: (item: T) => string): T[] =>
+  items
+    .map((item, at) => ({ item, at, key: keyOf(item) }))
+    .sort((a, b) => (a.key === b.key ? a.at - b.at : a.key < b.key ? -1 : 1))
+    .map(({ item }) => item);

@@ -1,0 +1,102 @@
+// A command's flags, each under one name, in an order that keeps only what matters.
+import { type Fact, sortedBy } from './facts';
+import { spellingsOf } from './flags';
+import { byName, SENDS_SIGNALS } from './habits';
+import { fieldListKey, pathKey, sedScriptKey, signalKey } from './operands';
+import type { FlagUse, Word } from './types';
+
+/** Flags that override or build on each other, so their order among themselves counts. */
+const ORDERED_GROUPS = byName({
+  cp: ['-i -n', '-a -d -L -P -H'],
+  mv: ['-f -i -n'],
+  rm: ['-f -i -I'],
+  ln: ['-f -i'],
+  ls: ['-t -S -X -U -v --sort', '-a -A', '-c -u', '-l -C -m -x'],
+  df: ['-h -H -k -m -B'],
+  du: ['-h -b -k -m -B'],
+  head: ['-n -c', '-q -v'],
+  tail: ['-n -c', '-q -v'],
+  sed: ['-e -f'],
+  grep: ['--include --exclude', '-h -H', '-l -L'],
+  rsync: ['--include --exclude --include-from --exclude-from -f --filter'],
+  gcc: ['-I', '-D -U'],
+});
+
+/** Flags that act on the operands after them, so they may not move past one. */
+const ANCHORED = byName({
+  gcc: /^-l/,
+  'g++': /^-l/,
+  clang: /^-l/,
+  ld: /^-l/,
+  zip: /^-[xi]$/,
+  ffmpeg: /^(?!-[yn]$|-hide_banner|-v$|-loglevel)/,
+});
+
+/** Saying these changes nothing, when they are the only one of their kind. */
+const DEFAULTS = [
+  'head -n\n10',
+  'tail -n\n10',
+  'kill signal\nTERM',
+  'pkill signal\nTERM',
+  'killall signal\nTERM',
+  'nice -n\n10',
+  'watch -n\n2',
+];
+
+const PATH_PLACEHOLDER = /^(?:\w*FILE|\w*DIR(?:ECTORY)?|FOLDER|ARCHIVE)$/;
+
+export type PlacedFlag = { use: FlagUse; operandsBefore: number };
+
+export const flagName = ({ flag, spelling }: FlagUse) =>
+  flag ? (spellingsOf(flag.flag)[0] ?? spelling) : spelling;
+
+const isSpelled = (use: FlagUse, spellings: string[]) =>
+  spellingsOf(use.flag?.flag ?? use.spelling).some((each) => spellings.includes(each));
+
+function signalOf(command: string, use: FlagUse, keys: string[]): string | undefined {
+  if (!SENDS_SIGNALS.has(command)) return undefined;
+  const naming = { kill: ['-s', '-n'], killall: ['-s', '--signal'] }[command] ?? ['--signal'];
+  if (isSpelled(use, naming)) return signalKey(keys[0] ?? '');
+  // Only bash's own kill takes a signal's name in lower case.
+  const bare = command === 'kill' ? /^-(?:\d+|[a-z]{3}\w*)$/i : /^-(?:\d+|[A-Z]{3}\w*)$/;
+  return bare.test(use.spelling) ? signalKey(use.spelling) : undefined;
+}
+
+function valueKey(command: string, use: FlagUse, key: string): string {
+  if (command === 'cut' && isSpelled(use, ['-f', '-c', '-b'])) return fieldListKey(key);
+  if (command === 'sed' && isSpelled(use, ['-e'])) return sedScriptKey(key);
+  if (command === 'awk' && isSpelled(use, ['-F']) && key === '\t') return '\\t';
+  return PATH_PLACEHOLDER.test(use.flag?.value ?? '') ? pathKey(key) : key;
+}
+
+export function flagFacts(command: string, flags: PlacedFlag[], keyOf: (word: Word) => string): Fact[] {
+  const has = (spelling: string) => flags.some(({ use }) => isSpelled(use, [spelling]));
+  // When tar packs, -C and --exclude apply only to the names after them.
+  const anchored =
+    command === 'tar' && !has('-x') && !has('-t') ? /^(?:-C|--exclude)$/ : ANCHORED.get(command);
+  let inputsBefore = 0;
+
+  const ranked = flags.map(({ use, operandsBefore }) => {
+    const keys = use.values.map((value) => valueKey(command, use, keyOf(value)));
+    const signal = signalOf(command, use, keys);
+    const name = signal ? 'signal' : flagName(use);
+    const place = anchored?.test(name) ? `@${operandsBefore + inputsBefore}` : '';
+    if (command === 'ffmpeg' && name === '-i') inputsBefore += 1;
+    const key = [name + place, ...(signal ? [signal] : keys)].join('\n');
+    const separator = use.spelling.endsWith('=') || use.flag?.value?.startsWith('[') ? '' : ' ';
+    const valueText = use.values.map(({ text }) => text).join(' ');
+    const text = valueText
+      ? use.spelling + (separator || (use.spelling.startsWith('--') ? '=' : '')) + valueText
+      : use.spelling;
+    const group = ORDERED_GROUPS.get(command)?.find((spellings) => isSpelled(use, spellings.split(' ')));
+    const isUnordered = !group && (command === 'grep' || /^--exclude/.test(name));
+    return { fact: { role: 'flag' as const, name, key, text }, rank: isUnordered ? key : (group ?? name) };
+  });
+
+  const needed = ranked.filter(
+    ({ fact, rank }) =>
+      !DEFAULTS.includes(`${command} ${fact.key}`) ||
+      ranked.some((other) => other.fact !== fact && other.rank === rank),
+  );
+  return sortedBy(needed, ({ rank }) => rank).map(({ fact }) => fact);
+}

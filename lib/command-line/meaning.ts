@@ -1,0 +1,140 @@
+// Reduces a parsed line to its facts: what is left when spelling, quoting and harmless order are set aside.
+import { commandOf, programName } from './arguments';
+import { type Fact, keyOfFacts, sortedBy } from './facts';
+import { findFacts } from './find-facts';
+import { flagFacts, type PlacedFlag } from './flag-facts';
+import { spellingsOf } from './flags';
+import { ORDER_ALWAYS_MATTERS } from './habits';
+import { operandKey } from './operands';
+import { redirectionFacts } from './redirections';
+import { patternOperands, rewriteCall, rewritePipes } from './rewrite';
+import type { Argument, Call, Item, Lookup, Word } from './types';
+import { SUBSTITUTION } from './words';
+
+/**
+ * An unlisted flag may or may not take a value. Where flags come again after the next word, that word
+ * probably is one, and keeping the two together means that a value cannot slip to another flag.
+ */
+function withGuessedValues(args: Argument[]): Argument[] {
+  const isUnsure = (arg: Argument | undefined) =>
+    arg?.kind === 'flag' && !arg.flag && arg.values.length === 0;
+  const takesNext = (at: number) => isUnsure(args[at]) && args[at + 1]?.kind === 'operand';
+  if (!args.some((_, at) => takesNext(at) && args.slice(at + 2).some(isUnsure))) return args;
+  return args.flatMap((arg, at): Argument[] => {
+    const next = args[at + 1];
+    if (arg.kind === 'flag' && next?.kind === 'operand' && takesNext(at))
+      return [{ ...arg, values: [next.word] }];
+    return takesNext(at - 1) ? [] : [arg];
+  });
+}
+
+export function lineFacts(line: Item[], lookup: Lookup): Fact[] {
+  const syntax = (text: string): Fact => ({ role: 'syntax', key: text, text });
+
+  function keyOf(word: Word): string {
+    const scripts = [...word.substitutions];
+    return word.key.replace(
+      new RegExp(SUBSTITUTION, 'g'),
+      () => `(${keyOfFacts(factsOf(scripts.shift() ?? []))})`,
+    );
+  }
+
+  const wordFact = (role: Fact['role'], word: Word, key = keyOf(word)): Fact => ({
+    role,
+    key,
+    text: word.text,
+  });
+
+  /** A subcommand divides the flags: git -C dir commit is not git commit -C dir. */
+  function argumentFacts(call: Call): Fact[] {
+    const command = commandOf(call);
+    const args = withGuessedValues(call.args);
+    const operandCount = args.filter(({ kind }) => kind === 'operand').length;
+    const skipped =
+      command === 'grep' || command === 'sed' || command === 'awk' ? 1 - patternOperands(call) : 0;
+    const head: Fact[] = [];
+    const flags: PlacedFlag[] = [];
+    const tail: Fact[] = [];
+    let operands = 0;
+    for (const arg of args) {
+      if (arg.kind === 'flag') flags.push({ use: arg, operandsBefore: operands });
+      else if (arg.kind === 'subcommand') {
+        // Flags of the command itself may stand on either side, except where the subcommand has its own.
+        const own = flags.filter(({ use }) => command === 'git' || command === 'ip' || !use.flag);
+        const shared = flags.splice(0).filter((each) => !own.includes(each));
+        head.push(
+          ...flagFacts(command, own, keyOf),
+          wordFact('subcommand', arg.word, spellingsOf(arg.subcommand.name)[0]),
+        );
+        flags.push(...shared);
+      } else if (arg.kind === 'operand') {
+        tail.push(
+          wordFact(
+            'operand',
+            arg.word,
+            operandKey(command, keyOf(arg.word), operands + skipped, operands === operandCount - 1),
+          ),
+        );
+        operands += 1;
+      } else if (arg.kind === 'call') tail.push(...factsOf([arg.call]));
+      else if (arg.kind === 'script') tail.push(...scriptFacts(arg.items));
+      else if (command === 'git' || command === 'set' || command === 'npm' || command === 'cargo')
+        tail.push(wordFact('operand', arg.word));
+    }
+    return [...head, ...flagFacts(command, flags, keyOf), ...tail];
+  }
+
+  /** Quoted for another shell, a plain command means what it would unquoted; one with globs or pipes does not. */
+  function scriptFacts(items: Item[]): Fact[] {
+    const facts = factsOf(items);
+    const isPlain = facts.every(
+      ({ role, key }) => role !== 'syntax' && role !== 'redirection' && !/[\ue000 ]/.test(key),
+    );
+    return isPlain && items.length === 1
+      ? facts
+      : [syntax('opening quote'), ...facts, syntax('closing quote')];
+  }
+
+  function callFacts(typed: Call): Fact[] {
+    const call = rewriteCall(typed, lookup);
+    const command = commandOf(call);
+    const reduce = () => {
+      if (command === 'find') return findFacts(call.args, { keyOf, factsOf });
+      if (!ORDER_ALWAYS_MATTERS.has(command)) return argumentFacts(call);
+      return call.words.map((word) =>
+        wordFact('operand', word, command === 'test' && word.key === '==' ? '=' : keyOf(word)),
+      );
+    };
+    const assignments = call.assignments.map((word) => wordFact('assignment', word));
+    const areIndependent = call.assignments.every(({ text }) => !text.includes('$'));
+    return [
+      ...(areIndependent ? sortedBy(assignments, ({ key }) => key.slice(0, key.indexOf('='))) : assignments),
+      ...(call.name
+        ? [wordFact('command', call.name, keyOf({ ...call.name, key: programName(call.name) }))]
+        : []),
+      ...reduce(),
+      ...redirectionFacts(call.redirections, keyOf),
+    ];
+  }
+
+  function factsOf(items: Item[]): Fact[] {
+    const facts = rewritePipes(items).flatMap((item): Fact[] => {
+      if (item.kind === 'call') return callFacts(item);
+      if (item.kind === 'word') return [wordFact('operand', item.word)];
+      if (item.kind === 'redirections') return redirectionFacts(item.redirections, keyOf);
+      return item.kind === 'syntax' ? [syntax(item.text.replace('\n', ';').replace(/^==$/, '='))] : [];
+    });
+    // A semicolon says something only between two commands.
+    return facts.filter((fact, at) => {
+      const [before, after] = [facts[at - 1], facts[at + 1]];
+      const follows = before && (before.role !== 'syntax' || /^(?:done|fi|esac|[)}]|\]\])$/.test(before.key));
+      return (
+        fact.role !== 'syntax' ||
+        fact.key !== ';' ||
+        (follows && after && !(after.role === 'syntax' && after.key === ')'))
+      );
+    });
+  }
+
+  return factsOf(line);
+}

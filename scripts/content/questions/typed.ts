@@ -1,0 +1,89 @@
+// Type the command. An example becomes one only if its explanation states everything that the line needs.
+import { commandOf } from '@/lib/command-line/arguments';
+import { PATTERN_COMES_FIRST } from '@/lib/command-line/operands';
+import type { Call, Word } from '@/lib/command-line/types';
+import { ignoringQuotes } from '@/lib/command-line/words';
+
+import { type Draft, isWorthKnowing, type Subject } from './draft';
+import { type ExampleLine, flagsOf, valuesOf, whyItWorks } from './example-line';
+import { listed } from './wording';
+
+/** Beyond these, a line is a chore on a phone and has too many equals to list. */
+const MOST = { characters: 72, commands: 3, flags: 4, programCharacters: 22 };
+
+const NUMBER_WORDS = ['zero', 'one|first|once|single', 'two|second|twice', 'three|third', 'four|fourth', 'five|fifth', 'six|sixth', 'seven|seventh', 'eight|eighth', 'nine|ninth', 'ten|tenth'];
+
+/** Values that a prompt may put into words. */
+const SPOKEN = new Map([
+  ['.', /current|this (?:directory|folder)|here/],
+  ['..', /parent|up one/],
+  ['/', /root|\//],
+  ['$HOME', /home/i],
+  ['/dev/null', /discard|hid|throw|silen|\/dev\/null/i],
+  [',', /comma|\.csv/],
+  [':', /colon|passwd/],
+  [' ', /space/],
+  ['\\t', /tab/],
+  ['\\n', /newline|line/],
+  ['{}', /./],
+]);
+
+function states(prompt: string, text: string): boolean {
+  const spoken = SPOKEN.get(text) ?? (/^\d+$/.test(text) && NUMBER_WORDS[Number(text)] ? new RegExp(`\\b(?:${NUMBER_WORDS[Number(text)]})\\b`) : undefined);
+  const escaped = text.replace(/[^\w\s]/g, '\\$&');
+  return spoken?.test(prompt) || (/\w/.test(text) && new RegExp(`(?<![A-Za-z\\d])${escaped}(?![A-Za-z${/\d$/.test(text) ? '\\d' : ''}]|\\.\\w)`).test(prompt.replace(/(\d)(?:st|nd|rd|th)\b/g, '$1')));
+}
+
+/** Whether a learner who knows the command could write this word from the prompt alone. */
+function isStated(prompt: string, word: Word, call: Call): boolean {
+  const text = ignoringQuotes(word.key);
+  const command = commandOf(call);
+  if (word.substitutions.length > 0) return text === '\ue002';
+  if (states(prompt, text) || states(prompt, text.replace(/(?<=.)\/$|^\.\/|^\$HOME\/|^[-+%$]|^\*|\*$/g, ''))) return true;
+  if (text.startsWith('$HOME/') && states(prompt, text.replace('$HOME', '~'))) return true;
+  const isFirstOperand = call.args.find((arg) => arg.kind === 'operand' && arg.word === word) === call.args.find(({ kind }) => kind === 'operand');
+  if (command === 'chmod' && isFirstOperand) return true;
+  if (command === 'find' && /^[fdl]$/.test(text)) return true;
+  if (command === 'ps' && text === 'aux') return true;
+  if (PATTERN_COMES_FIRST.has(command) && isFirstOperand) {
+    const names = text.replace(/\b(?:print|N[RF])\b/g, '').match(/[A-Za-z]{2,}|\d+/g) ?? [];
+    return text.length <= MOST.programCharacters && !/[[\\(]/.test(text) && names.every((name) => states(prompt, name));
+  }
+  const pieces = text.split(/[,:@=]/).filter(Boolean);
+  return pieces.length > 0 && text !== pieces[0] && pieces.every((piece) => states(prompt, piece));
+}
+
+function isTypeable({ code, explain, items, calls, own }: ExampleLine): boolean {
+  const flags = calls.flatMap(flagsOf);
+  return (
+    own !== undefined &&
+    code.length <= MOST.characters &&
+    calls.length <= MOST.commands &&
+    flags.length <= MOST.flags &&
+    flags.every(({ flag }) => flag) &&
+    items.every((item) => item.kind === 'call' || (item.kind === 'syntax' && /^(?:\||&&)$/.test(item.text))) &&
+    calls.every((call) => (call.entry || states(explain, call.name?.key ?? '')) && valuesOf(call).every((word) => isStated(explain, word, call))) &&
+    !explain.toLowerCase().includes(code.toLowerCase())
+  );
+}
+
+export function typedQuestions({ entry }: Subject, lines: ExampleLine[]): Draft[] {
+  return lines.filter(isTypeable).flatMap((line) => {
+    const { calls, explain, answers } = line;
+    const decisions = calls.length - 1 + calls.flatMap(({ args }) => args).filter(({ kind }) => kind === 'flag' || kind === 'subcommand').length;
+    const hasProgram = PATTERN_COMES_FIRST.has(entry.name) && entry.name !== 'grep';
+    // Where the tool's name is the whole answer it cannot be told, so every tool that would do must be accepted.
+    const namesTools = decisions > 0 || hasProgram || entry.name === 'chmod';
+    const twinsAreListed = entry.twins.every((twin) => answers.some((answer) => answer.split(' ').includes(twin)));
+    if (!namesTools && !(twinsAreListed && isWorthKnowing(entry))) return [];
+    const tools = [...new Set(calls.flatMap((call) => (call.entry && call.name ? call.name.text : [])))].sort();
+    return {
+      name: `type:${line.tag}`,
+      hard: namesTools && isWorthKnowing(entry),
+      prompt: namesTools ? `${explain}. Use ${listed(tools)}.` : `${explain}.`,
+      answers,
+      wrong: [],
+      explanation: whyItWorks(line),
+    };
+  });
+}
