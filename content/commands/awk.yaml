@@ -16,6 +16,10 @@ flags:
 - {flag: '-v, --assign', value: NAME=VALUE, meaning: Set a variable before the program starts}
 - {flag: '-f, --file', value: FILE, meaning: Read the program from a file}
 - {flag: '-e, --source', value: PROGRAM, meaning: Add program text alongside a program file (GNU)}
+- {flag: '-i, --include', value: FILE, meaning: 'Load a library of functions, or inplace to rewrite files (GNU)'}
+- {flag: '-P, --posix', meaning: 'Allow only the standard language, to test portability (GNU)'}
+- {flag: '-M, --bignum', meaning: Calculate with arbitrary precision (GNU)}
+- {flag: '-V, --version', meaning: Print the release number (GNU)}
 examples:
 - code: awk '{print $1}' access.log
   explain: Print the first field of each line of access.log
@@ -48,6 +52,6 @@ examples:
   explain: Print names.txt without repeats, in its original order, using an array called seen
 tips:
 - Keep the program in single quotes. In double quotes the shell replaces $1 before the program sees it.
-- Debian's default is the smaller mawk, which has -F, -v and -f but not the long options.
+- Debian's default is the smaller mawk, which has -F, -v and -f but not the long names or the flags marked GNU.
 related: [cut, sed, grep, mlr]
 twins: [cut, mlr, perl, sed]

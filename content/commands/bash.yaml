@@ -36,4 +36,4 @@ examples:
 tips:
 - A script gets a shell of its own, so its cd and variables vanish when it ends. Use source to keep them.
 related: [sh, zsh, source, set, shellcheck]
-twins: [sh, zsh, dash, fish, source]
+twins: [sh, zsh, fish, source]

@@ -10,7 +10,7 @@ description: >-
   prints, d deletes, w saves and q quits. It suits scripted edits that must jump about in a file.
 package: ed
 flags:
-- {flag: '-s, --quiet, --silent', meaning: Hide the byte counts}
+- {flag: '-s, --script', meaning: Hide the byte counts}
 - {flag: '-p, --prompt', value: STRING, meaning: Show this prompt when waiting for a command}
 - {flag: '-v, --verbose', meaning: Explain errors instead of printing a question mark}
 examples:

@@ -3,7 +3,6 @@ category: basic-linux
 level: Beginner
 tier: 1
 summary: List the contents of a directory
-aliases: [dir, ll]
 keywords: [folder, show files, hidden files, dotfiles, what is here, view permissions, newest files]
 syntax: ls [OPTION]... [FILE]...
 description: >-

@@ -28,6 +28,10 @@ examples:
   explain: Have the POSIX shell check the syntax of hello.sh without running it
 - code: sh -x hello.sh
   explain: Run hello.sh with the POSIX shell, tracing each command
+- code: sh -e hello.sh
+  explain: Run hello.sh with the POSIX shell, stopping at the first failure
+- code: sudo sh -c 'date >> /var/log/syslog'
+  explain: As root, run the whole string date >> /var/log/syslog in a POSIX shell
 tips:
 - 'Starting a script this way ignores its #! line, which is why a bash script can fail with "[[: not found".'
 related: [bash, shellcheck, zsh]

@@ -13,7 +13,7 @@ package: trash-cli
 flags:
 - {flag: '-v, --verbose', meaning: Say where each file went}
 - {flag: '-f, --force', meaning: Say nothing about missing files}
-- {flag: --trash-dir, value: DIR, meaning: Use this directory as the wastebasket}
+- {flag: --version, meaning: Print the release number}
 examples:
 - code: trash-put old.txt
   explain: Send old.txt to the wastebasket

@@ -4,11 +4,15 @@ level: Novice
 tier: 3
 summary: Extract the files of a RAR archive
 keywords: [open rar, winrar, unpack, decompress, list rar]
-syntax: unrar COMMAND ARCHIVE [DESTINATION]
+syntax: unrar COMMAND [OPTION]... ARCHIVE [DESTINATION]
 description: >-
   Opens the archives made by WinRAR, but cannot create them. Debian has a free version, unrar-free,
   and the maker's own in its non-free section; both take these letters.
 package: unrar-free
+flags:
+- {flag: -u, meaning: Unpack only files that are new or newer}
+- {flag: -ep, meaning: Ignore the stored directories}
+- {flag: -p, value: '[PASSWORD]', meaning: 'Decrypt with a password, written with no space'}
 subcommands:
 - name: x
   meaning: Unpack with full paths

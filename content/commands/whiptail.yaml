@@ -10,10 +10,10 @@ description: >-
   exit status, and typed or chosen text on standard error.
 package: whiptail
 flags:
-- {flag: --msgbox, meaning: Show a message with an OK button}
-- {flag: --yesno, meaning: Ask a question with two buttons}
-- {flag: --inputbox, meaning: Ask for a line of text}
-- {flag: --menu, meaning: Offer a list to choose from}
+- {flag: --msgbox, value: TEXT, meaning: Show a message with an OK button}
+- {flag: --yesno, value: TEXT, meaning: Ask a question with two buttons}
+- {flag: --inputbox, value: TEXT, meaning: Ask for a line of text}
+- {flag: --menu, value: TEXT, meaning: Offer a list to choose from}
 - {flag: --title, value: TEXT, meaning: Put a heading on the box}
 examples:
 - code: whiptail --msgbox Done 8 30

@@ -9,6 +9,10 @@ description: >-
   Expands either file as needed and passes both to diff, along with any options. Nothing on disk
   changes.
 package: gzip
+flags:
+- {flag: -u, meaning: 'Use the unified layout, with three lines of context'}
+- {flag: -q, meaning: Say only whether the files are different}
+- {flag: -w, meaning: Disregard all spaces and tabs}
 examples:
 - code: zdiff logs/old.log.gz logs/mon.log
   explain: Show how the contents of logs/old.log.gz differ from logs/mon.log

@@ -28,7 +28,3 @@ tips:
 - It cannot recurse. Let find supply the files, with -exec.
 related: [grep, zcat, zless]
 twins: [grep]
-unlisted:
-  -i: Passed on to grep, whose manual lists it
-  -c: Passed on to grep, whose manual lists it
-  -l: Passed on to grep, whose manual lists it

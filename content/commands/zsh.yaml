@@ -12,7 +12,7 @@ package: zsh-common
 flags:
 - {flag: -c, value: COMMANDS, meaning: Run this string instead of a file}
 - {flag: -f, meaning: Skip the personal start-up files}
-- {flag: -l, meaning: Act as a login shell}
+- {flag: -i, meaning: Be interactive even when input is not a terminal}
 - {flag: -x, meaning: Print each command as it is about to run}
 examples:
 - code: zsh

@@ -31,3 +31,5 @@ examples:
 tips:
 - Levels run from -1 to -19, with 3 the default. Expanding stays fast whichever you choose.
 related: [gzip, xz, lz4, tar]
+unlisted:
+  -T: The manual writes it with its value attached, as -T#
