@@ -9,7 +9,7 @@ syntax: bat [OPTION]... [FILE]...
 description: >-
   Displays source code in colour, marks the lines changed since the last Git commit, and pages when
   the text is long. In a pipe it falls back to plain output.
-package: bat
+package: conda:bat
 flags:
 - {flag: '-p, --plain', meaning: Drop the frame and the numbers}
 - {flag: '-n, --number', meaning: Keep the numbers but drop the frame}

@@ -59,3 +59,6 @@ tips:
 - Leave spaces inside the brackets and quote every variable. A bare > here is a redirection, not "greater than".
 related: [if, expr, 'true', while]
 twins: [if, expr]
+unlisted:
+  '-eq': Bash's help names it only in a sentence about arithmetic tests
+  '-ne': Bash's help names it only in a sentence about arithmetic tests
