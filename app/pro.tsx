@@ -8,6 +8,7 @@ import { Page, Screen } from '@/components/ui/Screen';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
 import { usePro } from '@/hooks/use-pro';
+import { FREE_TAB_LIMIT, PRO_TAB_LIMIT } from '@/lib/terminal/tabs';
 import { localBilling, type PurchaseOutcome } from '@/platform/billing';
 import { useSettings } from '@/store/settings';
 
@@ -26,7 +27,11 @@ export default function ProScreen() {
           label={isPro ? 'You have Pro' : 'You have the free version'}
         />
         <RowGroup>
-          <Row icon="terminal" title="16 terminal tabs" detail="The free version has 8" />
+          <Row
+            icon="terminal"
+            title={`${PRO_TAB_LIMIT} terminal tabs`}
+            detail={`The free version has ${FREE_TAB_LIMIT}`}
+          />
           <Row
             icon="block"
             title="No ads"

@@ -3,8 +3,8 @@ type Channels = [number, number, number];
 
 export const BLACK = '#000000';
 export const WHITE = '#ffffff';
-/** WCAG's least contrast for ordinary text. */
-export const TEXT_CONTRAST = 4.5;
+/** WCAG asks 4.5 of ordinary text. The rest covers the rounding of each translucent layer. */
+export const TEXT_CONTRAST = 4.6;
 
 const channelsOf = (colour: string) =>
   [1, 3, 5].map((at) => parseInt(colour.slice(at, at + 2), 16)) as Channels;

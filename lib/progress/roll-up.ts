@@ -16,7 +16,10 @@ import {
 const SESSIONS_BYTES = 120_000;
 /** However much is played in a few days, the record that every answer rewrites stays small. */
 const MOST_RECENT_SESSIONS = 20;
-const MOST_RECENT_AWARDS = 1500;
+const PRACTICE_KEYS = { least: 100, most: 1500 };
+
+const isOld = (entry: { date: DateKey }, today: DateKey) =>
+  Math.abs(daysBetween(entry.date, today)) > TRAVEL_DAYS;
 
 export const scoreOf = (session: Pick<EndedSession, 'answers'>): number =>
   session.answers.filter((answer) => answer.correct).length;
@@ -48,10 +51,9 @@ export function rollUp(learner: Learner, today: DateKey): History {
   const { progress, history } = learner;
   const awards = notRolledUp(progress.awards, history);
   const sessions = notRolledUp(progress.sessions, history);
-  const isOld = (entry: { date: DateKey }) => Math.abs(daysBetween(entry.date, today)) > TRAVEL_DAYS;
+  const hasOld = [...awards, ...sessions].some((entry) => isOld(entry, today));
   const isCrowded = sessions.length > MOST_RECENT_SESSIONS;
-  if (!isCrowded && !awards.some(isOld) && !sessions.some(isOld) && history.era >= progress.era)
-    return history;
+  if (!isCrowded && !hasOld && history.era >= progress.era) return history;
 
   const { days, sessions: earlier } = rolledUp(learner);
   const refusals = refusalsOf(progress, sessions, awards);
@@ -67,11 +69,13 @@ export function rollUp(learner: Learner, today: DateKey): History {
 
 /** `saved` is a history that is known to be on the device. */
 export function dropRolledUp(progress: Progress, saved: History, today: DateKey): Progress {
-  // Practice pays once a day for a question, so those keys stay while travel could bring their date back.
-  const stillRefuses = (award: Award) =>
-    award.source === 'practice' && Math.abs(daysBetween(award.date, today)) <= TRAVEL_DAYS;
-  const kept = progress.awards.filter((award) => award.serial <= saved.lastSerial && stillRefuses(award));
-  const awards = [...kept.slice(-MOST_RECENT_AWARDS), ...notRolledUp(progress.awards, saved)];
+  // Practice pays once a day for a question, so its keys stay while travel or a changed clock could bring
+  // their date back.
+  const practised = progress.awards.filter((it) => it.source === 'practice' && it.serial <= saved.lastSerial);
+  const kept = practised.filter(
+    (award, index) => !isOld(award, today) || index >= practised.length - PRACTICE_KEYS.least,
+  );
+  const awards = [...kept.slice(-PRACTICE_KEYS.most), ...notRolledUp(progress.awards, saved)];
   const sessions = notRolledUp(progress.sessions, saved);
   if (awards.length === progress.awards.length && sessions.length === progress.sessions.length)
     return progress;

@@ -1,0 +1,44 @@
+// Plays quizzes through the screen, looking each answer up in the bank.
+import { progressFormat } from '../../lib/progress/records';
+import { getQuestion } from '../../lib/quiz/bank';
+import { expect } from './app';
+
+export const progressWith = (changes) => ({ progress: { ...progressFormat.initial, ...changes } });
+
+export async function questionOnScreen(app) {
+  await app.button('Check').waitFor();
+  const { questionIds, answers } = (await app.stored('progress')).active;
+  return { ...getQuestion(questionIds[answers.length]), isLast: answers.length + 1 === questionIds.length };
+}
+
+/** Answers the question on screen and stays on its feedback. `type` may respell a typed answer. */
+export async function answerOne(page, app, correct = true, type = (line) => line) {
+  const question = await questionOnScreen(app);
+  if (question.kind === 'typeCommand') {
+    await page.getByLabel('Your command').fill(correct ? type(question.answers[0]) : 'echo not this one');
+  } else {
+    const choice = question.choices.find((text) => question.answers.includes(text) === correct);
+    await page.getByRole('radio', { name: choice, exact: true }).click();
+  }
+  await app.button('Check').click();
+  await expect(app.text(correct ? 'Correct' : 'Wrong')).toBeVisible();
+  return question;
+}
+
+export const goOn = (app) => app.button(/^(Next|See results)$/).click();
+
+/** Plays to the Results screen. `isRight` gets each question's number from 0. */
+export async function playToEnd(page, app, isRight = () => true, type = undefined) {
+  const asked = [];
+  do {
+    asked.push(await answerOne(page, app, isRight(asked.length), type));
+    await goOn(app);
+  } while (!asked.at(-1).isLast);
+  await expect(app.text('Results')).toBeVisible();
+  return asked;
+}
+
+export async function startDaily(app) {
+  await app.button(/^Daily Challenge/).click();
+  await app.button('Begin the challenge').click();
+}
