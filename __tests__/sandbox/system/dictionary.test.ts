@@ -1,0 +1,95 @@
+import { describe, expect, test } from '@jest/globals';
+
+import { commandIndex, findCommand } from '@/lib/dictionary/catalog';
+import { encode } from '@/lib/sandbox/bytes';
+import { canRunInSandbox } from '@/lib/sandbox/can-run';
+import { freshDisk } from '@/lib/sandbox/fs/fresh-disk';
+import { PROGRAM_NAMES } from '@/lib/sandbox/programs';
+import { Simulation } from '@/lib/sandbox/run-script';
+
+import { testAgainstBash } from '../oracle';
+
+import { homeFiles } from './home';
+
+const runFresh = (script) => new Simulation(freshDisk).run(encode(script), { stepLimit: 200_000 });
+
+test.each([
+  ['ls -l | sort > out', true],
+  ['sudo cat /etc/shadow', true],
+  ['for f in *; do ./backup.sh "$f"; done', true],
+  ['greet() { echo hi; }; greet', true],
+  ['sudo apt update', false],
+  ['echo "$(curl example.com)"', false],
+  ['find . -exec rsync {} host: \\;', false],
+  ["echo 'unclosed", false],
+])('the sandbox can run %s: %s', (code, expected) => {
+  expect(canRunInSandbox(code)).toBe(expected);
+});
+
+const runnable = [
+  ...new Set(commandIndex().flatMap(({ id }) => findCommand(id).examples.map(({ code }) => code))),
+].filter(canRunInSandbox);
+
+const REFUSAL =
+  /not available in sandbox|not supported|invalid option|unrecognized option|unknown (option|predicate)|internal error/;
+
+/** These act on jobs, processes, history or a terminal that the reader is assumed to have, or they never end. */
+const NEEDS_A_SESSION =
+  /\b(p?kill|pgrep|fg|bg|disown|wait|jobs|history|logout|suspend|watch|select)\b|\btail .*-[fF]\b/;
+
+/** These depend on the machine, the moment or chance, leave the folder, or list names in the disk's own order. */
+const UNREPEATABLE = new RegExp(
+  [
+    /\b(sudo|ps|df|du|id|groups|whoami|hostname|uname|date|cal|env|printenv|shuf|mktemp|man|sleep|nohup|timeout)\b/,
+    /\b(stat|file|chown|chgrp|which|type|hash|help|times?|ulimit|umask|compgen|shopt|set|declare|export|readonly)\b/,
+    /(^|[\s=<>'"])(\/\w|\/$|~|\.\.)|\$\{?(RANDOM|[$!]|USER|PATH|SHELL|BASH|HOST|E?UID|PPID|SECONDS)/,
+    /\bls -\w*[li]|\bsort -R|\bgzip|--version|--help/,
+  ]
+    .map(({ source }) => source)
+    .join('|'),
+);
+const isUnordered = (code) => /\b(find|tar)\b|\bgrep -\w*[rR]|\bin \w+\) *print/.test(code);
+
+describe("the dictionary's examples", () => {
+  const selfContained = runnable.filter((code) => !NEEDS_A_SESSION.test(code));
+
+  test('meet no missing command or option', () => {
+    expect(runnable.length).toBeGreaterThan(400);
+    expect(
+      runnable.map((code) => `${code}: ${runFresh(code).stderr}`).filter((line) => REFUSAL.test(line)),
+    ).toEqual([]);
+  });
+
+  test('that cannot be compared with bash run without complaint', () => {
+    const complaints = selfContained
+      .filter((code) => UNREPEATABLE.test(code))
+      .map((code) => [code, runFresh(code).stderr]);
+    expect(
+      complaints.filter(([, stderr]) => /No such|denied|not permitted|invalid|cannot|usage/i.test(stderr)),
+    ).toEqual([]);
+  });
+
+  const repeatable = selfContained.filter((code) => !UNREPEATABLE.test(code));
+  const withFilesAfter = (code) =>
+    `{ ${code}\n}${isUnordered(code) ? ' | sort' : ''}; echo "status $?"; cd; find . | sort`;
+  testAgainstBash(repeatable.map(withFilesAfter), { files: homeFiles });
+});
+
+/** The sandbox has no compressor but gzip, and says so. */
+const KNOWN_GAPS = ['tar -j', 'tar --bzip2', 'tar -J', 'tar --xz'];
+
+test('every program accepts the flags of its entry', () => {
+  const uses = PROGRAM_NAMES.filter((name) => findCommand(name)?.id === name).flatMap((name) =>
+    findCommand(name).flags.flatMap(({ flag, value }) =>
+      flag
+        .split(', ')
+        .filter((spelling) => /^--?\w/.test(spelling))
+        .map((spelling) => [`${name} ${spelling}`, value && !value.startsWith('[') ? '1' : '']),
+    ),
+  );
+  const refused = uses.filter(([use, value]) =>
+    REFUSAL.test(runFresh(`${use} ${value}`).stderr.replace(/^.*\b1: .*/m, '')),
+  );
+  expect(uses.length).toBeGreaterThan(500);
+  expect(refused.map(([use]) => use)).toEqual(KNOWN_GAPS);
+});

@@ -1,0 +1,191 @@
+import { describe, expect, test } from '@jest/globals';
+import fc from 'fast-check';
+
+import { findUser, identityOf } from '@/lib/sandbox/fs/accounts';
+import { Contents } from '@/lib/sandbox/fs/contents';
+import { attempt } from '@/lib/sandbox/fs/errors';
+import { FileSystem } from '@/lib/sandbox/fs/file-system';
+import { freshDisk } from '@/lib/sandbox/fs/fresh-disk';
+import { DISK_BYTES, MAX_DIRECTORY_DEPTH, MAX_ENTRIES } from '@/lib/sandbox/fs/limits';
+import { restoreDisk, saveDisk } from '@/lib/sandbox/fs/snapshot';
+
+const SEEDED = { seed: 6, numRuns: 150 };
+
+function makeHost() {
+  let time = 1_800_000_000_000;
+  return { now: () => (time += 1), random: () => 0.5 };
+}
+const viewOf = (disk, user = 'learner') =>
+  new FileSystem(disk, { identity: identityOf(findUser(user)), cwd: '/home/learner', umask: 0o022 });
+const codeOf = (call) => attempt(call)?.code;
+
+function everyEntry(directory, path = '') {
+  return [...directory.entries.keys()].sort().flatMap((name) => {
+    const node = directory.entries.get(name);
+    return [
+      [`${path}/${name}`, node],
+      ...(node.type === 'directory' ? everyEntry(node, `${path}/${name}`) : []),
+    ];
+  });
+}
+
+const picture = (disk) =>
+  everyEntry(disk.root).map(([path, { type, mode, uid, gid, links, mtime, target, contents }]) =>
+    [path, type, mode, uid, gid, links, mtime, target, contents?.size, contents?.read(0, 200)].join(),
+  );
+
+const name = fc.constantFrom('a', 'b', '__proto__', 'docs', 'notes.txt', 'latest.log', '..', '/tmp', '/etc');
+const path = fc.array(name, { minLength: 1, maxLength: 2 }).map((names) => names.join('/'));
+const bytes = fc.string({ unit: fc.constantFrom('x', '\0'.repeat(40), '\xff', '\n'), maxLength: 4 });
+const call = fc.oneof(
+  fc.tuple(fc.constantFrom('mkdir', 'rmdir', 'unlink', 'setTimes'), path),
+  fc.tuple(fc.constantFrom('rename', 'link', 'symlink'), path, path),
+  fc.tuple(fc.constant('writeFile'), path, bytes),
+  fc.tuple(fc.constant('truncate'), path, fc.constantFrom(0, 3, 2 ** 31)),
+  fc.tuple(fc.constant('chmod'), path, fc.nat(0o7777)),
+  fc.tuple(fc.constant('chown'), path, fc.constantFrom(0, 1000), fc.constantFrom(0, 1003)),
+);
+const changedDisk = fc
+  .array(fc.tuple(fc.constantFrom('learner', 'root'), call), { maxLength: 60, size: 'max' })
+  .map((calls) => {
+    const disk = freshDisk(makeHost());
+    for (const [user, [method, ...args]] of calls) attempt(() => viewOf(disk, user)[method](...args));
+    return disk;
+  });
+
+describe('after any run of system calls', () => {
+  test('link counts and space agree with the tree', () => {
+    fc.assert(
+      fc.property(changedDisk, (disk) => {
+        const nodes = everyEntry(disk.root).map(([, node]) => node);
+        const expectedLinks = (node) =>
+          node.type === 'directory'
+            ? 2 + [...node.entries.values()].filter(({ type }) => type === 'directory').length
+            : nodes.filter((other) => other === node).length;
+        expect(nodes.map(({ links }) => links)).toEqual(nodes.map(expectedLinks));
+        expect(disk.usedEntries).toBe(nodes.length);
+        const stored = [...new Set(nodes)].map((node) => node.contents?.stored ?? node.target?.length ?? 0);
+        expect(disk.usedBytes).toBe(stored.reduce((sum, size) => sum + size));
+      }),
+      SEEDED,
+    );
+  });
+
+  test('a snapshot restores the same disk', () => {
+    fc.assert(
+      fc.property(changedDisk, (disk) => {
+        const restored = restoreDisk(makeHost(), saveDisk(disk));
+        expect(picture(restored)).toEqual(picture(disk));
+        expect(restored.usedBytes).toBe(disk.usedBytes);
+      }),
+      SEEDED,
+    );
+  });
+});
+
+test('sparse contents read like a plain string, and never grow more than they said', () => {
+  const step = fc.tuple(fc.nat(30), fc.option(fc.string({ minLength: 1, maxLength: 8 })));
+  fc.assert(
+    fc.property(fc.array(step), fc.nat(30), fc.nat(30), (steps, start, count) => {
+      const contents = new Contents();
+      let plain = '';
+      for (const [at, text] of steps) {
+        const allowed =
+          contents.stored + (text ? contents.growthOfWrite(at, text.length) : contents.growthOfResize(at));
+        if (text) contents.write(at, text);
+        else contents.resize(at);
+        plain = plain.slice(0, at).padEnd(at, '\0') + (text ? text + plain.slice(at + text.length) : '');
+        expect(contents.stored).toBeLessThanOrEqual(allowed);
+      }
+      expect([contents.size, contents.read(start, count)]).toEqual([
+        plain.length,
+        plain.slice(start, start + count),
+      ]);
+    }),
+    { ...SEEDED, numRuns: 2000 },
+  );
+});
+
+describe('snapshots', () => {
+  test('hold only what changed', () => {
+    const disk = freshDisk(makeHost());
+    const before = disk.changes;
+    viewOf(disk).readFile('notes.txt');
+    expect(disk.changes).toBe(before);
+    viewOf(disk).writeFile('zeros', '\0'.repeat(1_000_000));
+    expect(disk.changes).toBeGreaterThan(before);
+    expect(saveDisk(disk).length).toBeLessThan(1000);
+  });
+
+  test('keep a wiped disk empty', () => {
+    const disk = freshDisk(makeHost());
+    disk.wipe();
+    expect(picture(restoreDisk(makeHost(), saveDisk(disk)))).toEqual([]);
+  });
+
+  test('are refused when damaged or from another version', () => {
+    const disk = freshDisk(makeHost());
+    viewOf(disk).writeFile('mine', 'text');
+    const saved = saveDisk(disk);
+    const damaged = [
+      '',
+      'null',
+      saved.slice(0, -9),
+      saved.replace('"version":1', '"version":2'),
+      saved.replace('/home/learner/mine', '/nowhere/mine'),
+      saved.replace('["text"]', `[${DISK_BYTES},${DISK_BYTES}]`),
+    ];
+    for (const text of damaged) expect(restoreDisk(makeHost(), text)).toBeUndefined();
+  });
+});
+
+describe('permissions', () => {
+  test('a sticky directory protects the files of others', () => {
+    const disk = freshDisk(makeHost());
+    viewOf(disk, 'alice').writeFile('/tmp/hers', '');
+    expect(codeOf(() => viewOf(disk).unlink('/tmp/hers'))).toBe('EPERM');
+    expect(codeOf(() => viewOf(disk).rename('/tmp/hers', '/tmp/mine'))).toBe('EPERM');
+    expect(codeOf(() => viewOf(disk, 'alice').unlink('/tmp/hers'))).toBeUndefined();
+  });
+
+  test('a setgid directory passes its group on, and group rights apply to members alone', () => {
+    const disk = freshDisk(makeHost());
+    const [learner, alice, bob] = ['learner', 'alice', 'bob'].map((user) => viewOf(disk, user));
+    learner.chown('docs', undefined, 1003);
+    learner.chmod('docs', 0o2770);
+    alice.mkdir('docs/team');
+    expect(learner.stat('docs/team')).toMatchObject({ uid: 1001, gid: 1003, mode: 0o2755 });
+    expect(codeOf(() => bob.list('docs'))).toBe('EACCES');
+    expect(codeOf(() => alice.chmod('docs', 0o777))).toBe('EPERM');
+    expect(codeOf(() => learner.chown('docs', 1001, undefined))).toBe('EPERM');
+  });
+});
+
+describe('limits', () => {
+  test('a full disk refuses writes until something is removed', () => {
+    const fs = viewOf(freshDisk(makeHost()));
+    fs.writeFile('big', 'x'.repeat(DISK_BYTES - fs.disk.usedBytes));
+    expect(codeOf(() => fs.writeFile('more', 'x'))).toBe('ENOSPC');
+    fs.unlink('big');
+    expect(codeOf(() => fs.writeFile('more', 'x'))).toBeUndefined();
+  });
+
+  test('a sparse file of 2 GB can be appended to', () => {
+    const fs = viewOf(freshDisk(makeHost()));
+    fs.truncate('app.log', 2 ** 31);
+    fs.open('app.log', 'append').write('end');
+    expect(fs.stat('app.log').contents.read(2 ** 31 - 1, 10)).toBe('\0end');
+    expect(codeOf(() => fs.readFile('app.log'))).toBe('ENOMEM');
+  });
+
+  test('the number of names and the depth of directories are bounded', () => {
+    const fs = viewOf(freshDisk(makeHost()));
+    const deepen = () => {
+      for (let depth = 1; depth <= MAX_DIRECTORY_DEPTH; depth++) fs.mkdir('d/'.repeat(depth));
+    };
+    const fill = () => {
+      for (let count = 0; count < MAX_ENTRIES; count++) fs.writeFile(`f${count}`, '');
+    };
+    expect([codeOf(deepen), codeOf(fill)]).toEqual(['ENAMETOOLONG', 'ENOSPC']);
+  });
+});
