@@ -1,0 +1,107 @@
+import { terminalOn } from '../../scripts/terminal/page-terminal';
+import { expect, test } from './app';
+
+const shellTabs = (page) => page.getByRole('tablist', { name: 'Shells' }).getByRole('tab');
+
+const withTabs = (count, kind = 'virtual') => {
+  const tabs = Array.from({ length: count }, (_, i) => ({
+    id: `tab-${i + 1}`,
+    title: `t${i + 1}`,
+    kind,
+    shell: 'bash',
+    order: i + 1,
+  }));
+  return { tabs: { tabs, activeId: 'tab-1' } };
+};
+
+async function addTab(app) {
+  await app.button('New tab').click();
+  await app.button('Open virtual tab').click();
+}
+
+test('acceptance check 10: the ninth tab meets the limit, which offers Pro', async ({ app, page }) => {
+  await app.open('/terminal');
+  for (let count = 1; count < 8; count++) await addTab(app);
+  await app.button('New tab').click();
+  await expect(app.text('Tab limit reached')).toBeVisible();
+  await expect(shellTabs(page)).toHaveCount(8);
+  await app.button('Get Pro').click();
+  await expect(page).toHaveURL(/\/pro$/);
+});
+
+test('Pro allows 16 tabs', async ({ app, page }) => {
+  await app.open('/terminal', { stored: { ...withTabs(15), settings: { proUnlocked: true } } });
+  await addTab(app);
+  await app.button('New tab').click();
+  await expect(app.text(/16 tabs is the most/)).toBeVisible();
+  await expect(shellTabs(page)).toHaveCount(16);
+});
+
+test('tabs run at once on one machine, and closing a busy one asks', async ({ app, page }) => {
+  const terminal = terminalOn(page);
+  await app.open('/terminal');
+  await terminal.run('until [ -e go ]; do sleep 0.1; done; echo seen > reply; sleep 100');
+  await addTab(app);
+  await terminal.run('touch go; until [ -e reply ]; do sleep 0.1; done; cat reply');
+  await terminal.shows(/^seen$/m);
+  await shellTabs(page).first().click({ delay: 700 });
+  await app.button('Close tab').click();
+  await app.button('Close anyway').click();
+  await expect(terminal.field).toBeFocused();
+  await terminal.run('clear; pgrep -c sleep');
+  await terminal.shows(/^0\n/);
+  await shellTabs(page).click({ delay: 700 });
+  await app.button('Close tab').click();
+  await expect(app.text('No open tabs')).toBeVisible();
+});
+
+test('names, files and history survive a restart', async ({ app, page }) => {
+  const terminal = terminalOn(page);
+  await app.open('/terminal');
+  await terminal.run('echo kept > mine.txt');
+  await terminal.run(' echo private');
+  await terminal.run('exit 3');
+  await terminal.shows(/\[exited code 3\]$/);
+  await shellTabs(page).click({ delay: 700 });
+  await page.getByLabel('Tab name').fill(' my  notes ');
+  await app.button('Rename').click();
+
+  await expect(async () => {
+    await page.waitForTimeout(2500);
+    await app.restart('/terminal');
+    await expect(shellTabs(page)).toHaveAccessibleName('my notes, Virtual');
+  }).toPass();
+  await terminal.run('cat mine.txt; history');
+  await terminal.shows(/kept\n +1 +echo kept > mine.txt\n +2 +exit 3\n/);
+
+  await terminal.run('history -c');
+  await page.waitForTimeout(1000);
+  await app.restart('/terminal');
+  await terminal.run('history');
+  await terminal.shows(/history\n +1 +history\n/);
+});
+
+test('an example is typed at an idle prompt and not run', async ({ app, page }) => {
+  const terminal = terminalOn(page);
+  const tryFirstExample = async () => {
+    await page.getByRole('tab', { name: 'Dictionary' }).click();
+    await page.getByRole('searchbox').or(page.getByRole('textbox')).first().fill('whoami');
+    await page.getByText('whoami', { exact: true }).filter({ visible: true }).first().click();
+    await app.button('Try in virtual shell').first().click();
+  };
+  await app.open('/');
+  await tryFirstExample();
+  await terminal.shows(/^[^\n]*\$ whoami$/);
+  await tryFirstExample();
+  await expect(shellTabs(page)).toHaveCount(1);
+  await terminal.run('; sleep 100');
+  await tryFirstExample();
+  await terminal.shows(/^[^\n]*\$ whoami$/);
+  await expect(shellTabs(page)).toHaveCount(2);
+});
+
+test("an example with no tab to take it gets the limit's message", async ({ app }) => {
+  await app.open('/command/whoami', { stored: withTabs(8, 'real') });
+  await app.button('Try in virtual shell').first().click();
+  await expect(app.text('Tab limit reached')).toBeVisible();
+});

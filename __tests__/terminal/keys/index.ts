@@ -1,0 +1,6 @@
+import { completion } from './completion';
+import { editing } from './editing';
+import { history } from './history';
+import { jobs } from './jobs';
+
+export const scripts = { editing, history, completion, jobs };

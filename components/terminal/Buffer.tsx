@@ -1,0 +1,186 @@
+import { FlashList } from '@shopify/flash-list';
+import { setStringAsync } from 'expo-clipboard';
+import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { useFrame } from '@/hooks/terminal/use-frame';
+import { useScrollback } from '@/hooks/terminal/use-scrollback';
+import type { TerminalInput } from '@/lib/terminal/input/terminal-input';
+import { textOf, type Row } from '@/lib/terminal/screen/row';
+import { selectedText, selectWord, type Selection } from '@/lib/terminal/screen/selection';
+import type { Session } from '@/lib/terminal/session';
+import { haptics } from '@/platform/haptics';
+import { useAppearance } from '@/store/appearance';
+import { showToast } from '@/store/toast';
+
+import { BufferRow } from './BufferRow';
+import { Cursor } from './Cursor';
+import { GUTTER } from './grid';
+import { SelectionLayer } from './SelectionLayer';
+import { useGrid } from './use-grid';
+
+type Item = { number: number; row: Row };
+export type BufferHandle = { copy: () => void };
+
+type Props = {
+  session: Session;
+  input: TerminalInput;
+  isShown: boolean;
+  hasFocus: boolean;
+  onTap: () => void;
+  ref: Ref<BufferHandle>;
+};
+
+const keyOf = (item: Item) => String(item.number);
+const NO_ANCHOR = { disabled: true };
+
+/** The terminal's rows, with scrolling and selection. */
+export function Buffer({ session, input, isShown, hasFocus, onTap, ref }: Props) {
+  const { screen } = session;
+  const frame = useFrame(session, isShown);
+  const surface = useAppearance((appearance) => appearance.palette.surface);
+  const { grid, viewHeight, ruler, onLayout } = useGrid(session);
+  const { cellWidth, rowHeight } = grid;
+  const { scroller, range, top, isFollowing, follow, keepAtEnd, onScroll } = useScrollback(screen, rowHeight);
+
+  // Row numbers change with the width, and the alternate screen has rows of its own.
+  const numbering = `${screen.cols} ${screen.isAlternate}`;
+  const [chosen, setChosen] = useState<{ selection: Selection; numbering: string }>();
+  const selection = chosen?.numbering === numbering ? chosen.selection : undefined;
+  const select = (next?: Selection) => setChosen(next && { selection: next, numbering });
+
+  useEffect(() => input.typing.add(follow), [input, follow]);
+  useEffect(() => input.typing.add(() => setChosen(undefined)), [input]);
+
+  async function copy() {
+    if (!selection) return;
+    select();
+    const isCopied = await setStringAsync(selectedText(screen, selection)).catch(() => false);
+    showToast(isCopied ? 'Copied' : 'Could not copy. Select less, or allow the clipboard.');
+  }
+  useImperativeHandle(ref, () => ({ copy }));
+
+  const firstRow = Math.floor(top);
+  const items = useMemo(
+    () =>
+      Array.from({ length: screen.rows + 1 }, (_, i) => ({
+        number: firstRow + i,
+        row: screen.rowAt(firstRow + i),
+      })),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- the screen is mutable, and `frame` counts its changes
+    [screen, firstRow, frame],
+  );
+  const renderItem = useCallback(
+    ({ item }: { item: Item }) => <BufferRow row={item.row} grid={grid} />,
+    [grid],
+  );
+
+  const draggedRows = useRef(0);
+  const gestures = Gesture.Race(
+    // A full-screen program does its own scrolling, by the arrow keys.
+    Gesture.Pan()
+      .runOnJS(true)
+      .enabled(screen.isAlternate)
+      .onBegin(() => (draggedRows.current = 0))
+      .onUpdate(({ translationY }) => {
+        const steps = Math.trunc(translationY / rowHeight) - draggedRows.current;
+        for (let done = 0; done < Math.abs(steps); done++)
+          input.press({ key: steps > 0 ? 'ArrowUp' : 'ArrowDown' });
+        draggedRows.current += steps;
+      }),
+    Gesture.LongPress()
+      .runOnJS(true)
+      .onStart(({ x, y }) => {
+        const column = Math.max(0, Math.min(screen.cols - 1, Math.floor((x - GUTTER) / cellWidth)));
+        haptics.tap();
+        select(
+          selectWord(screen, { row: Math.min(screen.endRow - 1, Math.floor(top + y / rowHeight)), column }),
+        );
+      }),
+    Gesture.Tap()
+      .runOnJS(true)
+      .maxDistance(rowHeight)
+      .onStart(() => (selection ? select() : onTap())),
+  );
+
+  const listHeight = items.length * rowHeight;
+  return (
+    <View
+      testID="terminal"
+      className="flex-1 overflow-hidden"
+      style={{ backgroundColor: surface }}
+      onLayout={onLayout}
+    >
+      {ruler}
+      <View
+        aria-hidden
+        style={{
+          position: 'absolute',
+          left: GUTTER,
+          right: 0,
+          height: listHeight,
+          transform: [{ translateY: (firstRow - top) * rowHeight }],
+        }}
+      >
+        <FlashList
+          key={rowHeight}
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={keyOf}
+          drawDistance={listHeight}
+          scrollEnabled={false}
+          maintainVisibleContentPosition={NO_ANCHOR}
+        />
+        <Cursor screen={screen} grid={grid} firstRow={firstRow} hasFocus={hasFocus} />
+      </View>
+      <GestureDetector gesture={gestures} touchAction="pan-y">
+        <View collapsable={false} className="absolute inset-0">
+          <ScrollView
+            ref={scroller}
+            tabIndex={0}
+            nestedScrollEnabled
+            keyboardShouldPersistTaps="always"
+            overScrollMode="never"
+            bounces={false}
+            scrollEnabled={!screen.isAlternate}
+            scrollEventThrottle={16}
+            onScroll={onScroll}
+            onContentSizeChange={keepAtEnd}
+          >
+            <View
+              accessible
+              role="img"
+              aria-label={`Terminal screen. ${items
+                .map(({ row }) => textOf(row))
+                .join('\n')
+                .trimEnd()}`}
+              style={{ height: viewHeight + range }}
+            />
+          </ScrollView>
+        </View>
+      </GestureDetector>
+      {selection && (
+        <SelectionLayer
+          {...{ screen, grid, top, selection }}
+          onChange={select}
+          onCopy={copy}
+          onPaste={() => {
+            select();
+            void input.pasteClipboard();
+          }}
+        />
+      )}
+      {!isFollowing && (
+        <IconButton
+          icon="vertical-align-bottom"
+          label="Scroll to the end"
+          tone="accent"
+          className="absolute bottom-2 right-4 border border-accent bg-ground"
+          onPress={follow}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,155 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useKeepAwake } from 'expo-keep-awake';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  useSyncExternalStore,
+  type Ref,
+} from 'react';
+import { Platform, View, type TextInput } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/Sheet';
+import { useCoach } from '@/hooks/terminal/use-coach';
+import { useShellStatus } from '@/hooks/terminal/use-shell-status';
+import { useTerminalInput } from '@/hooks/terminal/use-terminal-input';
+import type { DrillId } from '@/lib/terminal/coaching/drills';
+import { KILLED_CODE } from '@/lib/terminal/tabs';
+import type { Terminal } from '@/store/terminal/terminals';
+
+import { AssistStrip } from './AssistStrip';
+import { Buffer, type BufferHandle } from './Buffer';
+import { CoachLine, Line } from './CoachLine';
+import { ContextLine } from './ContextLine';
+import { ExtraKeys } from './ExtraKeys';
+import { HistorySheet } from './HistorySheet';
+import { JobsSheet } from './JobsSheet';
+import { KeyboardField } from './KeyboardField';
+
+/** Android shows no keyboard for a window that a closing sheet still covers. */
+const FOCUS_AFTER_MS = Platform.OS === 'android' ? 150 : 0;
+/** A click in a browser would move the focus to the key that was clicked. */
+const KEEP_FOCUS = Platform.select({ web: { onMouseDown: (event: Event) => event.preventDefault() } });
+
+const KILLED_TEXT =
+  'Android ended this shell, most likely to free memory or because apps had too many processes. ' +
+  'Your files are safe. Fewer real tabs make it rarer.';
+
+export type PaneHandle = { startDrill: (id: DrillId) => void };
+
+type Props = {
+  /** Give the pane a new `key` with a new terminal. */
+  terminal: Terminal;
+  /** The pane takes the keyboard whenever this turns true. */
+  wantsFocus?: boolean;
+  /** Puts the machine back as it was, after `rm -rf /`. */
+  onReset: () => void;
+  /** Given, a first-time user is pointed to the drills. */
+  onDrills?: () => void;
+  ref?: Ref<PaneHandle>;
+};
+
+function KeepAwake() {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+/** One shell with all its controls. It fills its parent. */
+export function TerminalPane({ terminal, wantsFocus = false, onReset, onDrills, ref }: Props) {
+  const { session } = terminal;
+  const isShown = useIsFocused();
+  const exitCode = useSyncExternalStore(session.changes.add, () => session.exitCode);
+  const status = useShellStatus(terminal);
+  const shell = terminal.kind === 'virtual' ? terminal.session.shell : undefined;
+  const { input, pendingPaste, dropPendingPaste } = useTerminalInput(session, isShown);
+  const coach = useCoach(terminal, onDrills !== undefined);
+  const [sheet, setSheet] = useState<'history' | 'jobs'>();
+  const [hasFocus, setHasFocus] = useState(false);
+  const field = useRef<TextInput>(null);
+  const buffer = useRef<BufferHandle>(null);
+  useImperativeHandle(ref, () => ({ startDrill: coach.startDrill }));
+
+  const copy = useCallback(() => buffer.current?.copy(), []);
+  const showKeyboard = useCallback(() => {
+    // Android's back button hides the keyboard and leaves the focus, so focus() alone would do nothing.
+    if (field.current?.isFocused()) KeyboardController.setFocusTo('current');
+    else field.current?.focus();
+  }, []);
+  const refocus = useCallback(() => setTimeout(showKeyboard, FOCUS_AFTER_MS), [showKeyboard]);
+  useEffect(() => {
+    if (!isShown || !wantsFocus) return field.current?.blur();
+    const timer = refocus();
+    return () => clearTimeout(timer);
+  }, [isShown, wantsFocus, refocus]);
+
+  function closeSheet() {
+    setSheet(undefined);
+    dropPendingPaste();
+    refocus();
+  }
+
+  function run(command: string) {
+    shell?.runAside(command);
+    input.noteEdit();
+  }
+
+  function restart() {
+    session.restart();
+    refocus();
+  }
+
+  return (
+    <View className="flex-1">
+      <View className="flex-1" {...KEEP_FOCUS}>
+        <ContextLine isReal={terminal.kind === 'real'} status={status} hasExited={exitCode !== null} />
+        <KeyboardField ref={field} {...{ input, hasFocus }} onFocusChange={setHasFocus} onCopy={copy} />
+        <Buffer ref={buffer} {...{ session, input, isShown, hasFocus }} onTap={showKeyboard} />
+        <CoachLine coach={coach} onRun={run} {...{ onReset, onDrills }} />
+        {exitCode === null ? (
+          <>
+            {isShown && <KeepAwake />}
+            <AssistStrip
+              {...{ input, shell, status }}
+              onHistory={() => setSheet('history')}
+              onJobs={() => setSheet('jobs')}
+            />
+            <ExtraKeys input={input} onSticky={showKeyboard} />
+          </>
+        ) : (
+          <>
+            {exitCode === KILLED_CODE && terminal.kind === 'real' && (
+              <Line icon="warning-amber" tone="warn" text={KILLED_TEXT} />
+            )}
+            <View className="border-t border-border bg-ground p-2">
+              <Button kind="primary" icon="refresh" label="Restart" onPress={restart} />
+            </View>
+          </>
+        )}
+      </View>
+      {sheet === 'history' && (
+        <HistorySheet
+          lines={shell?.history() ?? []}
+          onClose={closeSheet}
+          onPick={(line) => {
+            shell?.offer(line);
+            input.noteEdit();
+          }}
+        />
+      )}
+      {sheet === 'jobs' && <JobsSheet jobs={status?.jobs ?? []} onRun={run} onClose={closeSheet} />}
+      {pendingPaste && (
+        <ConfirmSheet
+          title={`Paste ${pendingPaste.lineCount} lines?`}
+          message="What is running takes each line break as Enter, so these lines may run as they arrive."
+          confirmLabel="Paste anyway"
+          onConfirm={pendingPaste.send}
+          onClose={closeSheet}
+        />
+      )}
+    </View>
+  );
+}

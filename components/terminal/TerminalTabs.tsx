@@ -1,0 +1,74 @@
+import { useRef, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ConfirmSheet } from '@/components/ui/Sheet';
+import { useActiveTerminal } from '@/hooks/terminal/use-active-terminal';
+import type { TerminalTab } from '@/lib/terminal/tabs';
+import { isAtTabLimit, resetSandbox } from '@/store/tabs';
+import { showToast } from '@/store/toast';
+
+import { MenuSheet } from './MenuSheet';
+import { NewTabSheet } from './NewTabSheet';
+import { TabLimitSheet } from './TabLimitSheet';
+import { TabSheet } from './TabSheet';
+import { TabStrip } from './TabStrip';
+import { TerminalPane, type PaneHandle } from './TerminalPane';
+
+function reset() {
+  resetSandbox();
+  showToast('The sandbox is as new');
+}
+
+export function TerminalTabs() {
+  const { isLoaded, tab, terminal } = useActiveTerminal();
+  const [sheet, setSheet] = useState<'new' | 'limit' | 'menu' | 'reset' | TerminalTab>();
+  const pane = useRef<PaneHandle>(null);
+  const close = () => setSheet(undefined);
+  const askForNewTab = () => setSheet(isAtTabLimit() ? 'limit' : 'new');
+  const openMenu = () => setSheet('menu');
+  if (!isLoaded) return null;
+
+  return (
+    <>
+      <TabStrip activeId={tab?.id} onEdit={setSheet} onNew={askForNewTab} onTools={openMenu} />
+      {tab && terminal && (
+        <TerminalPane
+          key={tab.id}
+          ref={pane}
+          terminal={terminal}
+          wantsFocus={sheet === undefined}
+          onReset={reset}
+          onDrills={openMenu}
+        />
+      )}
+      {!tab && (
+        <EmptyState icon="terminal" title="No open tabs" detail="Your sandbox files and history are kept.">
+          <Button kind="primary" icon="add" label="Open a tab" onPress={askForNewTab} />
+        </EmptyState>
+      )}
+      {sheet === 'new' && <NewTabSheet onClose={close} />}
+      {sheet === 'limit' && <TabLimitSheet onClose={close} />}
+      {typeof sheet === 'object' && <TabSheet tab={sheet} onClose={close} />}
+      {sheet === 'menu' && (
+        <MenuSheet
+          tab={tab}
+          onDrill={(id) => pane.current?.startDrill(id)}
+          onEdit={setSheet}
+          onReset={() => setSheet('reset')}
+          onClose={close}
+        />
+      )}
+      {sheet === 'reset' && (
+        <ConfirmSheet
+          title="Reset the sandbox?"
+          message="Every file in the sandbox goes back to how it began, and its jobs end. Your history and real tabs stay."
+          confirmLabel="Reset sandbox"
+          isDestructive
+          onConfirm={reset}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

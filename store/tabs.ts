@@ -1,0 +1,143 @@
+import { create } from 'zustand';
+
+import { lazy } from '@/lib/lazy';
+import { tabsFormat } from '@/lib/terminal/records';
+import * as rules from '@/lib/terminal/tabs';
+import { ptyProvider } from '@/platform/pty';
+
+import { createPersistedStore } from './persisted';
+import { noteDeed } from './progress';
+import { useSettings } from './settings';
+import { useCoaching } from './terminal/coaching';
+import { replaceMachine, saveSandboxSoon, sharedMachine, useSavedSandbox } from './terminal/sandbox';
+import { savedHistory, useShellHistory } from './terminal/shell-history';
+import { openRealTerminal, openVirtualTerminal, type Terminal } from './terminal/terminals';
+
+type Tab = rules.TerminalTab;
+
+export const useTabs = createPersistedStore(tabsFormat);
+
+/** By tab id. A reopened tab gets its shell when it is first shown. */
+export const useTerminals = create<Record<string, Terminal | undefined>>(() => ({}));
+
+/** Resolves once a shell can be started. */
+export const terminalRecordsLoaded = lazy(() =>
+  Promise.all([useTabs, useCoaching, useShellHistory, useSavedSandbox].map((store) => store.hydrated)),
+);
+
+const changeTab = (id: string, changes: Partial<Tab>) =>
+  useTabs.update((record) => ({
+    ...record,
+    tabs: record.tabs.map((tab) => (tab.id === id ? { ...tab, ...changes } : tab)),
+  }));
+
+const noteFirstCommand = lazy(() => noteDeed('virtualCommand'));
+
+function openTerminal({ kind, shell }: Tab): Terminal {
+  if (kind === 'real') {
+    const terminal = openRealTerminal(shell);
+    if (terminal.session.shell && ptyProvider().kind === 'native') noteDeed('realShell');
+    return terminal;
+  }
+  const terminal = openVirtualTerminal(sharedMachine, { savedHistory });
+  terminal.events.add((event) => {
+    if (event.type !== 'finished') return;
+    saveSandboxSoon();
+    noteFirstCommand();
+  });
+  return terminal;
+}
+
+/** The tab's terminal, started if need be. Wait for `terminalRecordsLoaded` first. */
+export function terminalOf(tab: Tab): Terminal {
+  const known = useTerminals.getState()[tab.id];
+  if (known) return known;
+  const terminal = openTerminal(tab);
+  let recorded: number | null = null;
+  const recordExit = () => {
+    const { exitCode } = terminal.session;
+    if (exitCode !== recorded)
+      changeTab(tab.id, { exitCode, state: exitCode === null ? 'running' : 'exited' });
+    recorded = exitCode;
+  };
+  recordExit();
+  terminal.session.changes.add(recordExit);
+  useTerminals.setState({ [tab.id]: terminal });
+  return terminal;
+}
+
+useSettings.subscribe(({ scrollback }, previous) => {
+  if (scrollback === previous.scrollback) return;
+  for (const terminal of Object.values(useTerminals.getState()))
+    terminal?.session.screen.setScrollback(scrollback);
+});
+
+export const isAtTabLimit = () =>
+  useTabs.getState().tabs.length >= rules.tabLimit(useSettings.getState().proUnlocked);
+
+/** Returns undefined at the limit. */
+export function openTab(kind: rules.TabKind, shell = rules.DEFAULT_SHELL): Tab | undefined {
+  if (isAtTabLimit()) return undefined;
+  const tab = rules.newTab(useTabs.getState().tabs, kind, shell);
+  useTabs.update(({ tabs }) => ({ tabs: [...tabs, tab], activeId: tab.id }));
+  return tab;
+}
+
+export const showTab = (activeId: string) => useTabs.update((record) => ({ ...record, activeId }));
+
+export const renameTab = (id: string, title: string) => changeTab(id, { title });
+
+export function closeTabs(shouldClose: (tab: Tab) => boolean) {
+  useTabs.update(({ tabs, activeId }) => {
+    const closed = tabs.filter(shouldClose).map((tab) => tab.id);
+    for (const id of closed) {
+      useTerminals.getState()[id]?.session.close();
+      useTerminals.setState({ [id]: undefined });
+    }
+    return {
+      tabs: tabs.filter((tab) => !closed.includes(tab.id)),
+      activeId: rules.activeAfterClosing(tabs, activeId, closed),
+    };
+  });
+}
+
+export const runsShell = (shell: string) => (tab: Tab) => tab.kind === 'real' && tab.shell === shell;
+
+/** A real shell does not say what it is running, so any that is alive may be busy. */
+export function mayHaveJobs(tab: Tab): boolean {
+  const terminal = useTerminals.getState()[tab.id];
+  if (terminal?.kind !== 'virtual') return terminal?.session.shell !== undefined;
+  const status = terminal.session.shell?.status();
+  return status !== undefined && (status.mode === 'running' || status.jobs.length > 0);
+}
+
+/** Brings back the first files and gives every virtual tab a new shell. History stays. */
+export function resetSandbox() {
+  const sessions = Object.values(useTerminals.getState()).flatMap((terminal) =>
+    terminal?.kind === 'virtual' ? [terminal.session] : [],
+  );
+  sessions.forEach((session) => session.hangUp());
+  replaceMachine();
+  sessions.forEach((session) => session.restart());
+}
+
+let lastExample = '';
+
+/** Types an example at an idle virtual prompt. Resolves to false if that needs a tab past the limit. */
+export async function offerExample(code: string): Promise<boolean> {
+  await terminalRecordsLoaded();
+  const { tabs, activeId } = useTabs.getState();
+  const isIdle = ({ id }: Tab) => {
+    const terminal = useTerminals.getState()[id];
+    if (terminal?.kind !== 'virtual' || !terminal.session.shell) return true;
+    const { mode, line } = terminal.session.shell.status();
+    return mode === 'prompt' && (line === '' || line === lastExample);
+  };
+  const tab = rules.tabForExample(tabs, activeId, isIdle) ?? openTab('virtual');
+  const terminal = tab && terminalOf(tab);
+  if (terminal?.kind !== 'virtual') return false;
+  if (!terminal.session.shell) terminal.session.restart();
+  terminal.session.shell?.offer((lastExample = code.trimEnd()));
+  showTab(tab!.id);
+  return true;
+}

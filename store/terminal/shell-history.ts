@@ -1,0 +1,17 @@
+import { shellHistoryFormat } from '@/lib/terminal/records';
+import { savedHistoryOver } from '@/lib/terminal/saved-history';
+import { files } from '@/platform/files';
+
+import { createPersistedStore } from '../persisted';
+
+export const useShellHistory = createPersistedStore(shellHistoryFormat, files);
+
+export const savedHistory = savedHistoryOver(
+  () => useShellHistory.getState().lines,
+  (lines, isForgetting) => {
+    useShellHistory.update(() => ({ lines }));
+    // A record is kept in two copies, so forgetting takes a second write.
+    if (isForgetting)
+      void useShellHistory.flush().then(() => useShellHistory.update((record) => ({ ...record })));
+  },
+);

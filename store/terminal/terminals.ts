@@ -1,0 +1,62 @@
+// Starts shells on screens. A terminal lives outside React, so it runs on while nothing shows it.
+import { AppState } from 'react-native';
+
+import { lazy } from '@/lib/lazy';
+import { spawnVirtualShell, type VirtualShellOptions } from '@/lib/sandbox/interactive/virtual-shell';
+import type { Machine } from '@/lib/sandbox/machine';
+import { Listeners } from '@/lib/terminal/listeners';
+import { OutputPump } from '@/lib/terminal/output-pump';
+import type { Pty } from '@/lib/terminal/pty';
+import { Session, type SessionOptions } from '@/lib/terminal/session';
+import type { ShellEvent, VirtualShell } from '@/lib/terminal/virtual-shell';
+import { host } from '@/platform/host';
+import { ptyProvider } from '@/platform/pty';
+
+import { useSettings } from '../settings';
+
+export type VirtualTerminal = {
+  kind: 'virtual';
+  session: Session<VirtualShell>;
+  events: Listeners<ShellEvent>;
+};
+export type Terminal = VirtualTerminal | { kind: 'real'; session: Session };
+
+const sharedPump = lazy(() => {
+  const pump = new OutputPump(host);
+  AppState.addEventListener('change', (state) => pump.setPaced(state !== 'background'));
+  return pump;
+});
+
+/** A new shell starts at the size that its pane will most likely have. */
+export const lastSize = { cols: 80, rows: 24 };
+
+function openSession<Shell extends Pty>(spawn: SessionOptions<Shell>['spawn']): Session<Shell> {
+  return new Session({
+    ...lastSize,
+    scrollback: useSettings.getState().scrollback,
+    pump: sharedPump(),
+    spawn,
+  });
+}
+
+/** `machine` is asked again at each restart. */
+export function openVirtualTerminal(
+  machine: () => Machine,
+  options: Omit<VirtualShellOptions, 'onEvent'> = {},
+): VirtualTerminal {
+  const events = new Listeners<ShellEvent>();
+  const onEvent = (event: ShellEvent) => events.emit(event);
+  const session = openSession((cols, rows, pty) =>
+    spawnVirtualShell(machine(), cols, rows, pty, { ...options, onEvent }),
+  );
+  return { kind: 'virtual', session, events };
+}
+
+export function openRealTerminal(shell: string): Terminal {
+  const session = openSession((cols, rows, events) => {
+    const provider = ptyProvider();
+    if (provider.kind === 'unavailable') throw new Error(provider.reason);
+    return provider.spawn(shell, cols, rows, events);
+  });
+  return { kind: 'real', session };
+}
