@@ -1,6 +1,7 @@
 import { commandIndex, comparisons, findCommand } from '@/lib/dictionary/catalog';
 import { categories } from '@/lib/dictionary/categories';
 import { allQuestions } from '@/lib/quiz/bank';
+import { allScenarios } from '@/lib/weekly/catalog';
 
 export default () => ({
   categories,
@@ -10,5 +11,5 @@ export default () => ({
     prompt: code === undefined ? prompt : `${prompt}\n${code}`,
   })),
   comparisons: comparisons(),
-  scenarios: [],
+  scenarios: allScenarios(),
 });

@@ -1,0 +1,105 @@
+// The rules of an attempt. No latest-seen date is kept: only marks close a scenario for good, so a clock that
+// strays into the future costs nothing that the learner did not look at.
+import { type DateKey, dateKeyOf } from '@/lib/calendar/date-key';
+
+import type { Attempt, WeeklyRecord } from './record';
+import type { Scenario, WeekId } from './types';
+import { maxMarksOf, openingDay, revealDay, scenarioIdsOf, weekOfScenario } from './weeks';
+
+/** `marking`: closed with an answer that has not been graded yet. */
+export type ScenarioState = 'hidden' | 'open' | 'submitted' | 'marking' | 'revealed';
+
+const UNTOUCHED: Attempt = {
+  draft: null,
+  answer: null,
+  submittedAt: null,
+  hintsUsed: 0,
+  marks: null,
+  isOwed: false,
+  isUnseen: false,
+  isPractised: false,
+};
+
+export const attemptOn = (record: WeeklyRecord, id: string): Attempt => record.attempts[id] ?? UNTOUCHED;
+
+const changed = (record: WeeklyRecord, id: string, change: Partial<Attempt>): WeeklyRecord => ({
+  ...record,
+  attempts: { ...record.attempts, [id]: { ...attemptOn(record, id), ...change } },
+});
+
+export function stateOf(record: WeeklyRecord, id: string, today: DateKey): ScenarioState {
+  const { answer, marks } = attemptOn(record, id);
+  const week = weekOfScenario(id);
+  if (today < openingDay(week)) return 'hidden';
+  if (marks !== null) return 'revealed';
+  if (today < revealDay(week)) return answer === null ? 'open' : 'submitted';
+  return answer === null ? 'revealed' : 'marking';
+}
+
+export const takesAnswers = (state: ScenarioState): boolean => state === 'open' || state === 'submitted';
+
+/** What a right answer earns. */
+export const marksAfterHints = (id: string, hintsUsed: number): number =>
+  Math.max(1, maxMarksOf(id) - hintsUsed);
+
+export function withDraft(record: WeeklyRecord, id: string, text: string): WeeklyRecord {
+  return changed(record, id, { draft: text === (attemptOn(record, id).answer ?? '') ? null : text });
+}
+
+export function withAnswer(record: WeeklyRecord, id: string, answer: string, now: Date): WeeklyRecord {
+  if (!takesAnswers(stateOf(record, id, dateKeyOf(now)))) return record;
+  return changed(record, id, { answer, draft: null, submittedAt: now.getTime() });
+}
+
+export function withNextHint(record: WeeklyRecord, { id, hints }: Scenario, today: DateKey): WeeklyRecord {
+  const { hintsUsed } = attemptOn(record, id);
+  if (hintsUsed >= hints.length || !takesAnswers(stateOf(record, id, today))) return record;
+  return changed(record, id, { hintsUsed: hintsUsed + 1 });
+}
+
+export function withVerdict(record: WeeklyRecord, id: string, isRight: boolean): WeeklyRecord {
+  const marks = isRight ? marksAfterHints(id, attemptOn(record, id).hintsUsed) : 0;
+  return changed(record, id, { marks, isOwed: isRight, isUnseen: true });
+}
+
+export const withPayment = (record: WeeklyRecord, id: string): WeeklyRecord =>
+  changed(record, id, { isOwed: false });
+
+/** The learner has had the solution, a verdict or a free hint, so the scenario can never pay marks again. */
+export function withSecretShown(record: WeeklyRecord, id: string, today: DateKey): WeeklyRecord {
+  const { marks, isUnseen } = attemptOn(record, id);
+  if (stateOf(record, id, today) !== 'revealed' || (marks !== null && !isUnseen)) return record;
+  return changed(record, id, { marks: marks ?? 0, isUnseen: false });
+}
+
+export const withPracticeSolved = (record: WeeklyRecord, id: string): WeeklyRecord =>
+  changed(record, id, { isPractised: true });
+
+const idsWhere = (record: WeeklyRecord, test: (attempt: Attempt, id: string) => boolean) =>
+  Object.keys(record.attempts)
+    .filter((id) => test(attemptOn(record, id), id))
+    .sort();
+
+export const idsToMark = (record: WeeklyRecord, today: DateKey): string[] =>
+  idsWhere(record, ({ marks }, id) => marks === null && stateOf(record, id, today) === 'marking');
+
+export const idsOwed = (record: WeeklyRecord): string[] => idsWhere(record, ({ isOwed }) => isOwed);
+
+export const idsUnseen = (record: WeeklyRecord, today: DateKey): string[] =>
+  idsWhere(record, ({ isUnseen }, id) => isUnseen && stateOf(record, id, today) === 'revealed');
+
+export const firstUnanswered = (record: WeeklyRecord, week: WeekId, today: DateKey): string | undefined =>
+  scenarioIdsOf(week).find((id) => stateOf(record, id, today) === 'open');
+
+const sumOver = (week: WeekId, marksOf: (id: string) => number) =>
+  scenarioIdsOf(week).reduce((sum, id) => sum + marksOf(id), 0);
+
+export function weekMarks(record: WeeklyRecord, week: WeekId, today: DateKey) {
+  const stakeOf = (id: string) =>
+    takesAnswers(stateOf(record, id, today)) ? marksAfterHints(id, attemptOn(record, id).hintsUsed) : 0;
+  return {
+    most: sumOver(week, maxMarksOf),
+    atStake: sumOver(week, stakeOf),
+    earned: sumOver(week, (id) => attemptOn(record, id).marks ?? 0),
+  };
+}

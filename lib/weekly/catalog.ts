@@ -1,0 +1,31 @@
+// Each compiled file is evaluated at its first use. Start-up needs only the list of weeks.
+import type { Scenario, Week, WeekId } from './types';
+import { weekOfScenario } from './weeks';
+
+export type WeekSummary = Pick<Week, 'id' | 'theme'>;
+
+/** Oldest first. */
+export const weekIndex = () => require('@/content/compiled/week-index.json') as WeekSummary[];
+
+export const isBundled = (week: WeekId): boolean => weekIndex().some(({ id }) => id === week);
+
+/** Newest first. */
+export const weeksBefore = (week: WeekId): WeekSummary[] =>
+  weekIndex()
+    .filter(({ id }) => id < week)
+    .reverse();
+
+const parsed = new Map<WeekId, Week>();
+
+export function findWeek(id: WeekId): Week | undefined {
+  if (!parsed.has(id) && isBundled(id)) {
+    const texts = require('@/content/compiled/weeks.json') as Record<WeekId, string>;
+    parsed.set(id, JSON.parse(texts[id]!) as Week);
+  }
+  return parsed.get(id);
+}
+
+export const findScenario = (id: string): Scenario | undefined =>
+  findWeek(weekOfScenario(id))?.scenarios.find((scenario) => scenario.id === id);
+
+export const allScenarios = (): Scenario[] => weekIndex().flatMap(({ id }) => findWeek(id)?.scenarios ?? []);

@@ -1,0 +1,26 @@
+import { gradeAnswer } from '@/lib/command-line/grade';
+import { MAX_LINE_LENGTH, TOO_LONG } from '@/lib/command-line/limits';
+import { tidyTyped } from '@/lib/command-line/tidy';
+import { decodeForDisplay, encode } from '@/lib/sandbox/bytes';
+import { parseLines } from '@/lib/sandbox/shell/syntax/parse';
+
+import { isRun, type Scenario } from '../types';
+
+/** Undoes a phone keyboard's curly quotes and capitals, except in a scenario that is about such characters. */
+export function readAnswer({ acceptedAnswers }: Scenario, typed: string): string {
+  const needsThem = acceptedAnswers.some((answer) => tidyTyped(answer) !== answer);
+  return needsThem ? typed.trim() : tidyTyped(typed);
+}
+
+/** What keeps an answer from being submitted. It never tells whether the answer is right. */
+export function answerProblem(scenario: Scenario, typed: string): string | undefined {
+  if (typed.length > MAX_LINE_LENGTH) return TOO_LONG;
+  if (!isRun(scenario)) {
+    const grade = gradeAnswer([], typed);
+    return grade.verdict === 'invalid' ? grade.message : undefined;
+  }
+  const answer = readAnswer(scenario, typed);
+  if (answer === '') return 'Type a command first.';
+  const { fault } = parseLines(encode(answer));
+  return fault && `Bash cannot read this: ${decodeForDisplay(fault.message).replace(/`([^]*)'$/, '$1')}`;
+}

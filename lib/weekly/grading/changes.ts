@@ -1,0 +1,87 @@
+// What differs between two moments of a machine. Paths and contents are byte strings.
+import { Contents } from '@/lib/sandbox/fs/contents';
+import type { Disk } from '@/lib/sandbox/fs/disk';
+import type { Inode } from '@/lib/sandbox/fs/inode';
+import { DISK_BYTES } from '@/lib/sandbox/fs/limits';
+import { baseName } from '@/lib/sandbox/fs/paths';
+
+/** A link's `contents` is its target. */
+export type FileState = Pick<Inode, 'type' | 'mode' | 'uid' | 'gid'> & { contents: Contents };
+export type Survey = Map<string, FileState>;
+export type FileChange = { before?: FileState; after?: FileState };
+
+export function eachNode(disk: Disk, visit: (path: string, node: Inode) => void): void {
+  const pending: [string, Inode][] = [['', disk.root]];
+  for (const [path, node] of pending) {
+    if (path) visit(path, node);
+    if (node.type === 'directory')
+      node.entries.forEach((child, name) => pending.push([`${path}/${name}`, child]));
+  }
+}
+
+const NOTHING = new Contents();
+
+function contentsOf(node: Inode): Contents {
+  if (node.type === 'file') return node.contents.copy();
+  return node.type === 'symlink' ? new Contents(node.target) : NOTHING;
+}
+
+export function survey(disk: Disk): Survey {
+  const files: Survey = new Map();
+  eachNode(disk, (path, node) => {
+    files.set(path, {
+      type: node.type,
+      mode: node.mode,
+      uid: node.uid,
+      gid: node.gid,
+      contents: contentsOf(node),
+    });
+  });
+  return files;
+}
+
+export function sameContents({ contents: a }: FileState, { contents: b }: FileState): boolean {
+  if (a.size !== b.size) return false;
+  if (a.hole === b.hole) return a.head === b.head && a.tail === b.tail;
+  return a.size <= DISK_BYTES && a.read(0, a.size) === b.read(0, b.size);
+}
+
+export const sameAccess = (a: FileState, b: FileState): boolean =>
+  a.mode === b.mode && a.uid === b.uid && a.gid === b.gid;
+
+export function fileChanges(earlier: Survey, later: Survey): Map<string, FileChange> {
+  const changes = new Map<string, FileChange>();
+  earlier.forEach((before, path) => later.has(path) || changes.set(path, { before }));
+  later.forEach((after, path) => {
+    const before = earlier.get(path);
+    const isSame = before?.type === after.type && sameAccess(before, after) && sameContents(before, after);
+    if (!isSame) changes.set(path, { before, after });
+  });
+  return changes;
+}
+
+export type ProcessState = { pid: number; argv: readonly string[]; isStopped: boolean };
+export type ProcessChange = { fate: 'started' | 'ended' | 'stopped' | 'resumed'; command: string };
+
+/** `bin/job`, `./bin/job` and `bash bin/job` are the same program. */
+function commandOf({ argv }: ProcessState): string {
+  const isScript = argv.length > 1 && /^(ba)?sh$/.test(baseName(argv[0] ?? ''));
+  const [program = '', ...args] = argv.slice(isScript ? 1 : 0);
+  return [baseName(program), ...args].join(' ');
+}
+
+/** Idle loops start and lose `sleep`s all the time, so those do not count. */
+export function processChanges(earlier: ProcessState[], later: ProcessState[]): ProcessChange[] {
+  const changes: ProcessChange[] = [];
+  const note = (fate: ProcessChange['fate'], process: ProcessState) => {
+    const command = commandOf(process);
+    if (!/^sleep\b/.test(command)) changes.push({ fate, command });
+  };
+  for (const before of earlier) {
+    const after = later.find(({ pid }) => pid === before.pid);
+    if (!after) note('ended', before);
+    else if (after.isStopped !== before.isStopped) note(after.isStopped ? 'stopped' : 'resumed', before);
+  }
+  for (const after of later) if (!earlier.some(({ pid }) => pid === after.pid)) note('started', after);
+  return changes;
+}

@@ -1,0 +1,78 @@
+// A trial as the learner reads it.
+import { counted } from '@/lib/wording';
+
+import { type FileChange, sameContents } from './changes';
+import { leftOver } from './compare-text';
+import { ENDING_FAULTS } from './judge';
+import type { Trial } from './trial';
+import { legible, modeOf, ownerOf, shortPath } from './wording';
+
+/** Enough to recognise a result, and few enough to lay out at once. */
+const MAX_LINES = 30;
+const MAX_LINE_BYTES = 200;
+const MAX_CHANGES = 20;
+const MAX_DETAIL_LINES = 4;
+const MAX_READ_BYTES = 64 * 1024;
+
+export type Change = { verb: string; subject: string; detail: string };
+export type Effects = {
+  printed: string;
+  errors: string;
+  /** Set when the run had to be stopped. */
+  stopped?: string;
+  changes: Change[];
+  unlistedChanges: number;
+};
+
+function excerpt(lines: string[], most: number): string[] {
+  const shown = lines
+    .slice(0, most)
+    .map((line) => legible(line.slice(0, MAX_LINE_BYTES)) + (line.length > MAX_LINE_BYTES ? '…' : ''));
+  return lines.length > most ? [...shown, `… ${counted(lines.length - most, 'more line')}`] : shown;
+}
+
+const linesOf = (bytes: string) =>
+  bytes === '' ? [] : bytes.slice(0, MAX_READ_BYTES).replace(/\n$/, '').split('\n');
+
+function contentsDetail({ before, after }: FileChange): string[] {
+  if (!after || (before && sameContents(before, after))) return [];
+  const { head, hole, size } = after.contents;
+  if (after.type === 'symlink') return [`-> ${legible(head)}`];
+  if (hole > 0 || head.includes('\0')) return [counted(size, 'byte')];
+  if (before && size === 0) return ['now empty'];
+  const [earlier, later] = [linesOf(before?.contents.head ?? ''), linesOf(head)];
+  const marked = (mark: string, lines: string[]) =>
+    excerpt(
+      lines.map((line) => `${mark} ${line}`),
+      MAX_DETAIL_LINES,
+    );
+  const edits = [...marked('-', leftOver(earlier, later)), ...marked('+', leftOver(later, earlier))];
+  return before && edits.length === 0 ? excerpt(later, MAX_DETAIL_LINES) : edits;
+}
+
+function describeFile(path: string, change: FileChange): Change {
+  const { before, after } = change;
+  const access = [modeOf, ownerOf].flatMap((read) =>
+    before && after && read(before) !== read(after) ? `${read(before)} -> ${read(after)}` : [],
+  );
+  return {
+    verb: !after ? 'deleted' : before ? 'changed' : 'created',
+    subject: legible(shortPath(path)) + ((after ?? before)?.type === 'directory' ? '/' : ''),
+    detail: [...access, ...contentsDetail(change)].join('\n'),
+  };
+}
+
+export function effectsOf({ stdout, stderr, ending, files, processes }: Trial): Effects {
+  const paths = [...files.keys()].sort().slice(0, MAX_CHANGES);
+  const changes = [
+    ...processes.map(({ fate, command }) => ({ verb: fate, subject: legible(command), detail: '' })),
+    ...paths.map((path) => describeFile(path, files.get(path)!)),
+  ].slice(0, MAX_CHANGES);
+  return {
+    printed: excerpt(linesOf(stdout), MAX_LINES).join('\n'),
+    errors: excerpt(linesOf(stderr), MAX_LINES).join('\n'),
+    stopped: ending === 'exited' ? undefined : ENDING_FAULTS[ending],
+    changes,
+    unlistedChanges: files.size + processes.length - changes.length,
+  };
+}

@@ -1,0 +1,50 @@
+// Runs one answer on a fresh copy of a scenario's machine.
+import { encode } from '@/lib/sandbox/bytes';
+import { type RunResult, Simulation } from '@/lib/sandbox/run-script';
+
+import type { Check } from '../types';
+
+import { type FileChange, fileChanges, type ProcessChange, processChanges, survey } from './changes';
+import { diskOf, RUN_SCRIPT, type Variant } from './variant';
+
+/** Many times what a roundabout answer needs, and a second or two on a phone. */
+export const STEP_LIMIT = 150_000;
+
+/** All that an answer did. Text is in byte strings. */
+export type Trial = Pick<RunResult, 'stdout' | 'stderr' | 'ending' | 'steps'> & {
+  files: Map<string, FileChange>;
+  processes: ProcessChange[];
+  /** What the check's `inspect` script printed afterwards. */
+  inspected: string;
+};
+
+const SCRIPT_PLACE = /^bash: (eval: )?line \d+: /gm;
+
+export function runTrial(variant: Variant, check: Check, answer: string): Trial {
+  const machine = new Simulation((host) => diskOf(variant, host), { startTime: variant.startTime });
+  const run = (script: string) =>
+    machine.run(RUN_SCRIPT, { env: { SCRIPT: encode(script) }, stepLimit: STEP_LIMIT });
+  const living = () =>
+    machine
+      .processes()
+      .filter(({ state }) => state !== 'ended')
+      .map(({ pid, argv, state }) => ({ pid, argv, isStopped: state === 'stopped' }));
+
+  if (variant.boot) run(variant.boot);
+  const [filesBefore, processesBefore, changesBefore] = [
+    survey(machine.disk),
+    living(),
+    machine.disk.changes,
+  ];
+  const { stdout, stderr, ending, steps } = run(answer);
+  const isUntouched = machine.disk.changes === changesBefore;
+  return {
+    stdout,
+    stderr: stderr.replace(SCRIPT_PLACE, 'bash: '),
+    ending,
+    steps,
+    files: isUntouched ? new Map() : fileChanges(filesBefore, survey(machine.disk)),
+    processes: processChanges(processesBefore, living()),
+    inspected: check.inspect && ending === 'exited' ? run(check.inspect.run).stdout : '',
+  };
+}

@@ -1,0 +1,54 @@
+// One version of a scenario's machine, and how it is stored and started.
+import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
+
+import { fromByteArray, toByteArray } from '@/lib/sandbox/bytes';
+import { identityOf, ROOT } from '@/lib/sandbox/fs/accounts';
+import type { Disk, DiskHost } from '@/lib/sandbox/fs/disk';
+import { FileSystem } from '@/lib/sandbox/fs/file-system';
+import { freshDisk } from '@/lib/sandbox/fs/fresh-disk';
+import { plant, type Seed } from '@/lib/sandbox/fs/seed';
+
+export type Variant = {
+  /** What the machine's clock says when it starts, so that ages and dates are the same on every phone. */
+  startTime: number;
+  /** `zeros` counts the zero bytes that follow the content. */
+  seeds: (Seed & { zeros?: number })[];
+  /** Each further name of a file, after the name that it was planted under. */
+  hardLinks: [string, string][];
+  /** A script that starts the scenario's processes. */
+  boot?: string;
+};
+
+/** The first is the one that the learner sees. */
+export type Variants = [Variant, ...Variant[]];
+
+export function diskOf({ seeds, hardLinks, startTime }: Variant, host: DiskHost): Disk {
+  const disk = freshDisk(host, { home: false, createdAt: startTime });
+  const whole = seeds.map((seed) =>
+    seed.zeros ? { ...seed, content: (seed.content ?? '') + '\0'.repeat(seed.zeros) } : seed,
+  );
+  plant(disk, '/', whole);
+  const files = new FileSystem(disk, { identity: identityOf(ROOT), cwd: '/', umask: 0 });
+  for (const [existing, added] of hardLinks) files.link(existing, added);
+  return disk;
+}
+
+/** Runs the script in $SCRIPT. As an argument it would show in `ps`, and `pkill -f` would kill its own shell. */
+export const RUN_SCRIPT = 'eval "unset SCRIPT; $SCRIPT"';
+
+// Variants are nearly alike, so together they shrink to a fraction.
+export const packVariants = (variants: Variants): string =>
+  btoa(fromByteArray(deflateSync(strToU8(JSON.stringify(variants)), { level: 9 })));
+
+const unpackVariants = (packed: string) =>
+  JSON.parse(strFromU8(inflateSync(toByteArray(atob(packed))))) as Variants;
+
+let latest: { id: string; variants: Variants } | undefined;
+
+export function bundledVariants(id: string): Variants {
+  if (latest?.id !== id) {
+    const packed = require('@/content/compiled/week-machines.json') as Record<string, string>;
+    latest = { id, variants: unpackVariants(packed[id]!) };
+  }
+  return latest.variants;
+}

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+import type { RecordFormat } from '@/lib/storage/format';
+
+const count = z.number().int().min(0);
+
+const attempt = z.object({
+  /** What the answer field holds, where that is not the submitted answer. */
+  draft: z.string().nullable(),
+  answer: z.string().nullable(),
+  submittedAt: z.number().nullable(),
+  hintsUsed: count,
+  /** Once set, the scenario is closed whatever the clock says. */
+  marks: count.nullable(),
+  /** The marks have yet to reach the XP ledger. */
+  isOwed: z.boolean(),
+  isUnseen: z.boolean(),
+  isPractised: z.boolean(),
+});
+
+const weeklyRecord = z.object({
+  /** By scenario id. */
+  attempts: z.record(z.string(), attempt),
+  lastWeekSeen: z.string().nullable(),
+});
+
+export type Attempt = z.infer<typeof attempt>;
+export type WeeklyRecord = z.infer<typeof weeklyRecord>;
+
+export const weeklyFormat: RecordFormat<WeeklyRecord> = {
+  name: 'weekly',
+  schema: weeklyRecord,
+  initial: { attempts: {}, lastWeekSeen: null },
+};
