@@ -38,7 +38,9 @@ const loadTerminal = lazy(() => {
     scope.navigator.userAgent ??= '';
     scope.navigator.platform ??= '';
   }
-  return (require('@xterm/headless') as typeof import('@xterm/headless')).Terminal;
+  // By its path, because the package's "module" field names a file that it does not ship.
+  return (require('@xterm/headless/lib-headless/xterm-headless.js') as typeof import('@xterm/headless'))
+    .Terminal;
 });
 
 export function openXterm(cols: number, rows: number, scrollback: number) {
