@@ -88,7 +88,7 @@ test.each([
   ['ls -la', 'ls -l', 'Your line lacks the flag -a.'],
   ['ls -l', 'ls -lh', 'Leave out the flag -h.'],
   ['ls -r', 'ls -R', 'Upper and lower case differ: expected -r, but you typed -R.'],
-  ['head -n 5 f', 'head -n6 f', 'The flag is right but its value is not: expected -n 5, but you typed -n 6.'],
+  ['head -n 5 f', 'head -n6 f', 'The flag is right but its value is not: expected -n 5, but you typed -n6.'],
   ['cp a b', 'cp b a', 'Order matters here: a comes before b.'],
   ['cp a b', 'mv a b', 'The command differs: expected cp, but you typed mv.'],
   ['sort f | uniq', 'sort f', 'Your line lacks the command uniq.'],
@@ -122,9 +122,7 @@ describe('properties', () => {
     fc.assert(
       fc.property(fc.string({ minLength: 1 }), (text) => {
         const single = `printf %s '${text.replaceAll("'", "'\\''")}'`;
-        expect(verdict(single, `printf %s "${text.replace(/["$`\\]/g, '\\$&')}" x`.slice(0, -2))).toBe(
-          'right',
-        );
+        expect(verdict(single, `printf %s "${text.replace(/["$`\\]/g, '\\$&')}"`)).toBe('right');
         expect(verdict(single, `printf %s ${text.replace(/\W/g, '\\$&')};`)).toBe('right');
         expect(verdict(single, `${single}x`)).toBe('wrong');
       }),

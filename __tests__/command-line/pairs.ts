@@ -26,6 +26,9 @@ sed 's/Linux/GNU/g' notes.txt ## sed -e s/Linux/GNU/g notes.txt ## sed 's|Linux|
 sed -n 2p notes.txt ## sed -ne '2p' notes.txt ## sed --quiet 2p notes.txt
 awk -F, '{print $2, $3}' data.csv ## awk -F ',' '{ print $2,$3; }' data.csv ## awk -F, "{print \$2, \$3}" data.csv
 awk '$9 == 404 {print $7}' access.log ## awk '$9==404{print $7}' access.log
+seq 5 ## seq 1 5 ## seq 1 1 5
+comm -12 fruits.txt basket.txt ## comm -2 -1 fruits.txt basket.txt
+grep -rl --include='*.c' main . ## grep -rl -r main . --include=*.c
 echo hello world ## echo 'hello world' ## echo "hello"   world
 echo "$HOME" ## echo $HOME ## echo ~ ## echo "${'$'}{HOME}"
 echo "$(wc -l < notes.txt)" ## echo "$( wc --lines <notes.txt )" ## echo "${'`'}wc -l < notes.txt${'`'}"
@@ -57,6 +60,8 @@ cd ## cd ~ ## cd $HOME ## cd ~/
 ls ~/docs ## ls $HOME/docs ## ls "$HOME/docs"
 tar -czf site.tgz site ## tar cfz site.tgz site ## tar --create --gzip --file=site.tgz site ## tar -cz site -f site.tgz ## tar -czfsite.tgz site
 tar -xzf a.tgz -C /srv ## tar -C /srv -xzf a.tgz ## tar xzfC a.tgz /srv/
+tail -f -n 20 log ## tail -20f log
+lsof -i :80 ## lsof -i:80
 ps aux ## ps axu
 ps -ef ## ps -f -A
 kill -9 42 ## kill -KILL 42 ## kill -s SIGKILL 42 ## kill -SIGKILL 42 ## kill -n 9 42
@@ -70,7 +75,8 @@ git commit -a -m 'Fix it' ## git commit -am "Fix it" ## git commit --message='Fi
 git log -n 5 --oneline ## git log --oneline -5
 sudo apt install -y curl ## sudo apt -y install curl ## sudo apt install curl --yes
 docker run -it --rm debian ls -la ## docker run --rm -ti debian ls -al
-ip -br address ## ip -brief a
+ip -br address ## ip -brief a ## ip -br addr show
+systemctl restart nginx ## systemctl restart nginx.service
 dd if=a of=b bs=1M ## dd bs=1M of=b if=a
 gunzip a.gz ## gzip -d a.gz
 source .bashrc ## . .bashrc
@@ -143,6 +149,7 @@ tar -cf a.tar -C dir f ## tar -cf a.tar f -C dir
 ffmpeg -ss 5 -i a.mp4 b.mp4 ## ffmpeg -i a.mp4 -ss 5 b.mp4
 chmod +x f ## chmod -x f ## chmod f +x
 chmod 644 f ## chmod 464 f ## chmod u+rw,go+r f
+seq 1 2 9 ## seq 2 9 ## seq 2 1 9
 ps -ef ## ps ef
 kill -9 42 ## kill 9 42 ## kill -42 9 ## kill 42 -9
 dd if=a of=b ## dd if=b of=a
@@ -152,4 +159,5 @@ apt install ./a.deb ## apt install a.deb
 A=1 cmd ## cmd A=1 ## A=1; cmd
 mkfs.ext4 /dev/sdb1 ## mkfs.ext3 /dev/sdb1 ## mke2fs /dev/sdb1
 frob -x 1 -y 2 ## frob -y 1 -x 2
+frob -x a b ## frob a -x b
 `);

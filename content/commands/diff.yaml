@@ -11,7 +11,7 @@ description: >-
   directories too.
 package: diffutils
 flags:
-- {flag: -u, meaning: 'Use the unified layout, with three lines of context'}
+- {flag: '-u, --unified', meaning: 'Use the unified layout, with three lines of context'}
 - {flag: '-y, --side-by-side', meaning: Show the files in two columns}
 - {flag: '-q, --brief', meaning: Say only whether the files are different}
 - {flag: '-r, --recursive', meaning: Compare subdirectories too}

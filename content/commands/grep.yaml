@@ -32,6 +32,8 @@ flags:
 - {flag: '-h, --no-filename', meaning: Leave file names out of the results}
 - {flag: '-q, --quiet, --silent', meaning: Print nothing and answer by exit status}
 - {flag: --include, value: GLOB, meaning: Search only files whose names fit this wildcard}
+- {flag: --exclude-dir, value: GLOB, meaning: Stay out of directories whose names match}
+- {flag: '--color, --colour', value: '[WHEN]', meaning: Highlight each match}
 examples:
 - code: grep ERROR app.log
   explain: Show the lines of app.log that contain ERROR

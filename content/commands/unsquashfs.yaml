@@ -23,3 +23,4 @@ examples:
 tips:
 - Run it as root for a system image, or owners and device files are lost.
 related: [mksquashfs, mount, 7z]
+twins: [7z]

@@ -106,6 +106,10 @@ function readArguments(
     const flags = !flagsEnded && readFlags(command, word, table, rest);
     if (flags) {
       args.push(...flags);
+      // lsof alone lets an optional value stand apart from its flag.
+      const last = flags[flags.length - 1];
+      if (command === 'lsof' && last?.spelling === '-i' && /^(?:[:@]|tcp|udp)/i.test(rest[0]?.key ?? ''))
+        last.values.push(...rest.splice(0, 1));
       // What follows the module's name or the archive belongs to that program.
       if (/^(?:python -m|java -jar)$/.test(`${command} ${flags[0]?.spelling}`)) flagsEnded = true;
       continue;

@@ -98,6 +98,7 @@ function explainItems(line: Item[], lookup: Lookup): LinePart[] {
   }
 
   function callParts(call: Call): LinePart[] {
+    const byPath = call.name?.key.includes('/') ? 'Run the program or script at this path' : undefined;
     const scope = call.name ? ' for this command only' : '';
     // file{,.bak} is several arguments, but one part.
     const args = call.args.filter((arg, at) => {
@@ -113,26 +114,26 @@ function explainItems(line: Item[], lookup: Lookup): LinePart[] {
       ...call.assignments.flatMap((word) =>
         wordParts(word, 'assignment', `Set the variable ${word.text.replace(/\+?=[^]*/, '')}${scope}`),
       ),
-      ...(call.name ? [part(call.name.text, 'command', call.entry?.summary, call.entry)] : []),
+      ...(call.name ? [part(call.name.text, 'command', call.entry?.summary ?? byPath, call.entry)] : []),
       ...args.flatMap((arg) => argumentParts(arg, call)),
       ...call.redirections.flatMap(redirectionParts),
     ];
   }
 
-  function syntaxParts(text: string): LinePart[] {
+  function syntaxParts(text: string, before: Item | undefined): LinePart[] {
     if (text === '\n') return [];
     if (PIPES.has(text)) return [part(text, 'pipe', PIPES.get(text))];
     if (OPERATORS.has(text)) return [part(text, 'operator', OPERATORS.get(text))];
-    const test = lookup('test');
+    const owner = lookup(before?.kind === 'syntax' && before.text === 'time' ? 'time' : 'test');
     if (text.startsWith('-'))
-      return [part(text, 'flag', flagTable(test?.flags ?? []).get(text)?.meaning, test)];
+      return [part(text, 'flag', flagTable(owner?.flags ?? []).get(text)?.meaning, owner)];
     const entry = lookup(text);
     return [part(text, 'keyword', KEYWORDS.get(text) ?? entry?.summary, entry)];
   }
 
-  return line.flatMap((item) => {
+  return line.flatMap((item, at) => {
     if (item.kind === 'call') return callParts(item);
-    if (item.kind === 'syntax') return syntaxParts(item.text);
+    if (item.kind === 'syntax') return syntaxParts(item.text, line[at - 1]);
     if (item.kind === 'word') return wordParts(item.word, 'operand', 'A word for the shell itself');
     if (item.kind === 'comment') return [part(item.text, 'comment', 'A comment, which the shell ignores')];
     return item.redirections.flatMap(redirectionParts);

@@ -1,8 +1,8 @@
 // A command's flags, each under one name, in an order that keeps only what matters.
 import { type Fact, sortedBy } from './facts';
 import { spellingsOf } from './flags';
-import { byName, SENDS_SIGNALS } from './habits';
-import { fieldListKey, pathKey, sedScriptKey, signalKey } from './operands';
+import { byName, IGNORES_REPEATS, SENDS_SIGNALS } from './habits';
+import { fieldListKey, pathKey, sedScriptKey, signalKey, unitKey } from './operands';
 import type { FlagUse, Word } from './types';
 
 /** Flags that override or build on each other, so their order among themselves counts. */
@@ -65,8 +65,17 @@ function signalOf(command: string, use: FlagUse, keys: string[]): string | undef
 function valueKey(command: string, use: FlagUse, key: string): string {
   if (command === 'cut' && isSpelled(use, ['-f', '-c', '-b'])) return fieldListKey(key);
   if (command === 'sed' && isSpelled(use, ['-e'])) return sedScriptKey(key);
+  if (command === 'journalctl' && isSpelled(use, ['-u'])) return unitKey(key);
   if (command === 'awk' && isSpelled(use, ['-F']) && key === '\t') return '\\t';
   return PATH_PLACEHOLDER.test(use.flag?.value ?? '') ? pathKey(key) : key;
+}
+
+function flagText({ word, spelling, values }: FlagUse): string {
+  const isWholeWord = word.key === spelling + (values[0]?.key ?? '');
+  const hasEquals = word.key.startsWith(`${spelling}=`);
+  return values.length === 1 && (isWholeWord || hasEquals)
+    ? word.text
+    : [spelling, ...values.map(({ text }) => text)].join(' ');
 }
 
 export function flagFacts(command: string, flags: PlacedFlag[], keyOf: (word: Word) => string): Fact[] {
@@ -83,14 +92,12 @@ export function flagFacts(command: string, flags: PlacedFlag[], keyOf: (word: Wo
     const place = anchored?.test(name) ? `@${operandsBefore + inputsBefore}` : '';
     if (command === 'ffmpeg' && name === '-i') inputsBefore += 1;
     const key = [name + place, ...(signal ? [signal] : keys)].join('\n');
-    const separator = use.spelling.endsWith('=') || use.flag?.value?.startsWith('[') ? '' : ' ';
-    const valueText = use.values.map(({ text }) => text).join(' ');
-    const text = valueText
-      ? use.spelling + (separator || (use.spelling.startsWith('--') ? '=' : '')) + valueText
-      : use.spelling;
     const group = ORDERED_GROUPS.get(command)?.find((spellings) => isSpelled(use, spellings.split(' ')));
     const isUnordered = !group && (command === 'grep' || /^--exclude/.test(name));
-    return { fact: { role: 'flag' as const, name, key, text }, rank: isUnordered ? key : (group ?? name) };
+    return {
+      fact: { role: 'flag' as const, name, key, text: flagText(use) },
+      rank: isUnordered ? key : (group ?? name),
+    };
   });
 
   const needed = ranked.filter(
@@ -98,5 +105,6 @@ export function flagFacts(command: string, flags: PlacedFlag[], keyOf: (word: Wo
       !DEFAULTS.includes(`${command} ${fact.key}`) ||
       ranked.some((other) => other.fact !== fact && other.rank === rank),
   );
-  return sortedBy(needed, ({ rank }) => rank).map(({ fact }) => fact);
+  const facts = sortedBy(needed, ({ rank }) => rank).map(({ fact }) => fact);
+  return facts.filter(({ key }, at) => !IGNORES_REPEATS.has(command) || key !== facts[at - 1]?.key);
 }

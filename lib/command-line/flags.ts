@@ -3,7 +3,7 @@ import type { Flag } from '@/lib/dictionary/types';
 
 import { BARE_NUMBER_MEANS, NEVER_BUNDLES, SENDS_SIGNALS, TAKES_NEGATIVE_NUMBERS } from './habits';
 import type { FlagUse, Word } from './types';
-import { wordFrom } from './words';
+import { literalWord, wordFrom } from './words';
 
 export type FlagTable = Map<string, Flag>;
 
@@ -92,14 +92,16 @@ export function readFlags(
   ) {
     return [flagUse(word, key, undefined, rest)];
   }
-  if (/^-\d+$/.test(key)) {
+  const [, digits, letters] = /^-(\d+)([A-Za-z]*)$/.exec(key) ?? [];
+  if (digits) {
     if (TAKES_NEGATIVE_NUMBERS.has(command)) return undefined;
     const meant = BARE_NUMBER_MEANS.get(command);
-    return [
-      meant
-        ? flagUse(word, meant, table.get(meant), rest, wordFrom(word, 1))
-        : flagUse(word, key, undefined, rest),
-    ];
+    if (meant) {
+      const count = flagUse(word, meant, table.get(meant), rest, literalWord(digits));
+      return [count, ...readBundle({ ...word, key: `-${letters}` }, table, rest)];
+    }
+    const isBundle = letters || [...digits].every((digit) => table.has(`-${digit}`));
+    if (!isBundle) return [flagUse(word, key, undefined, rest)];
   }
   return readSingleDash(command, word, table, rest);
 }

@@ -65,3 +65,11 @@ export const BARE_NUMBER_MEANS = new Map([
 export const DASHLESS_LETTERS = nameSet('tar jar');
 
 export const SENDS_SIGNALS = nameSet('kill pkill killall');
+
+/** For these, "--" does more than end the flags: git checkout -- main is about a file, not a branch. */
+export const DASHES_DIVIDE_OPERANDS = nameSet('git set npm cargo');
+
+/** Giving one of their flags twice is giving it once. Elsewhere, as in ssh -vv, it may count. */
+export const IGNORES_REPEATS = nameSet(
+  'cat chmod chown cp df du grep head ln ls mkdir mv rm sort tail touch uniq wc',
+);

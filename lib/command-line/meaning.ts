@@ -4,7 +4,7 @@ import { type Fact, keyOfFacts, sortedBy } from './facts';
 import { findFacts } from './find-facts';
 import { flagFacts, type PlacedFlag } from './flag-facts';
 import { spellingsOf } from './flags';
-import { ORDER_ALWAYS_MATTERS } from './habits';
+import { DASHES_DIVIDE_OPERANDS, ORDER_ALWAYS_MATTERS } from './habits';
 import { operandKey } from './operands';
 import { redirectionFacts } from './redirections';
 import { patternOperands, rewriteCall, rewritePipes } from './rewrite';
@@ -12,19 +12,34 @@ import type { Argument, Call, Item, Lookup, Word } from './types';
 import { SUBSTITUTION } from './words';
 
 /**
- * An unlisted flag may or may not take a value. Where flags come again after the next word, that word
- * probably is one, and keeping the two together means that a value cannot slip to another flag.
+ * An unlisted flag may or may not take a value. Unless such flags all stand before or after the operands,
+ * each keeps the word that follows it, so that a value cannot slip to another flag unnoticed.
  */
 function withGuessedValues(args: Argument[]): Argument[] {
   const isUnsure = (arg: Argument | undefined) =>
     arg?.kind === 'flag' && !arg.flag && arg.values.length === 0;
   const takesNext = (at: number) => isUnsure(args[at]) && args[at + 1]?.kind === 'operand';
-  if (!args.some((_, at) => takesNext(at) && args.slice(at + 2).some(isUnsure))) return args;
+  const isInMiddle = (at: number) =>
+    args.slice(at + 2).some(isUnsure) || args.slice(0, at).some(({ kind }) => kind === 'operand');
+  if (!args.some((_, at) => takesNext(at) && isInMiddle(at))) return args;
   return args.flatMap((arg, at): Argument[] => {
     const next = args[at + 1];
     if (arg.kind === 'flag' && next?.kind === 'operand' && takesNext(at))
       return [{ ...arg, values: [next.word] }];
     return takesNext(at - 1) ? [] : [arg];
+  });
+}
+
+/** A semicolon or a line break says something only between two commands. */
+function withoutIdleSemicolons(facts: Fact[]): Fact[] {
+  const syntaxOf = (fact: Fact) => (fact.role === 'syntax' ? fact.key : '');
+  const single = facts.filter(
+    (fact, at) => syntaxOf(fact) !== ';' || syntaxOf(facts[at - 1] ?? fact) !== ';',
+  );
+  return single.filter((fact, at) => {
+    const [before, after] = [single[at - 1], single[at + 1]];
+    const endsCommand = before && /^(?:done|fi|esac|[)}]|\]\])?$/.test(syntaxOf(before));
+    return syntaxOf(fact) !== ';' || (endsCommand && after && syntaxOf(after) !== ')');
   });
 }
 
@@ -59,7 +74,7 @@ export function lineFacts(line: Item[], lookup: Lookup): Fact[] {
     for (const arg of args) {
       if (arg.kind === 'flag') flags.push({ use: arg, operandsBefore: operands });
       else if (arg.kind === 'subcommand') {
-        // Flags of the command itself may stand on either side, except where the subcommand has its own.
+        // A tool's own flags may stand on either side of its subcommand, except with git and ip.
         const own = flags.filter(({ use }) => command === 'git' || command === 'ip' || !use.flag);
         const shared = flags.splice(0).filter((each) => !own.includes(each));
         head.push(
@@ -78,8 +93,7 @@ export function lineFacts(line: Item[], lookup: Lookup): Fact[] {
         operands += 1;
       } else if (arg.kind === 'call') tail.push(...factsOf([arg.call]));
       else if (arg.kind === 'script') tail.push(...scriptFacts(arg.items));
-      else if (command === 'git' || command === 'set' || command === 'npm' || command === 'cargo')
-        tail.push(wordFact('operand', arg.word));
+      else if (DASHES_DIVIDE_OPERANDS.has(command)) tail.push(wordFact('operand', arg.word));
     }
     return [...head, ...flagFacts(command, flags, keyOf), ...tail];
   }
@@ -124,16 +138,7 @@ export function lineFacts(line: Item[], lookup: Lookup): Fact[] {
       if (item.kind === 'redirections') return redirectionFacts(item.redirections, keyOf);
       return item.kind === 'syntax' ? [syntax(item.text.replace('\n', ';').replace(/^==$/, '='))] : [];
     });
-    // A semicolon says something only between two commands.
-    return facts.filter((fact, at) => {
-      const [before, after] = [facts[at - 1], facts[at + 1]];
-      const follows = before && (before.role !== 'syntax' || /^(?:done|fi|esac|[)}]|\]\])$/.test(before.key));
-      return (
-        fact.role !== 'syntax' ||
-        fact.key !== ';' ||
-        (follows && after && !(after.role === 'syntax' && after.key === ')'))
-      );
-    });
+    return withoutIdleSemicolons(facts);
   }
 
   return factsOf(line);

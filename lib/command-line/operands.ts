@@ -38,6 +38,8 @@ export function pathKey(key: string, slashMatters = false): string {
   return path === `${HOME}/` ? HOME : path.replace(/((?:^|\/)(?:\.{1,2}|\.?[\w -]+(?:\.d)?))\/$/, '$1');
 }
 
+export const unitKey = (unit: string) => unit.replace(/\.service$/, '');
+
 /** cut prints its fields in the file's order, so 3,1,2 is 1-3. */
 export function fieldListKey(list: string): string {
   const fields = list.split(',').flatMap((item) => {
@@ -96,6 +98,7 @@ export function sedScriptKey(script: string): string {
 
 /** `position` counts operands from 0, with a pattern given by a flag as the first. */
 export function operandKey(command: string, key: string, position: number, isLast: boolean): string {
+  if (command === 'systemctl') return unitKey(key);
   if (position === 0) {
     if (command === 'chmod') return modeKey(key);
     if (command === 'ps' && /^[a-z]+$/i.test(key) && !/[opUtk]/.test(key)) return [...key].sort().join('');

@@ -91,6 +91,20 @@ function withDefaultOperand(call: Call): Call {
   return { ...call, args: [...call.args, operand({ ...literalWord(key), text: key === HOME ? '~' : key })] };
 }
 
+/** Operands that only say what the command would assume: seq 1 5 is seq 5, and ip route show is ip route. */
+function withoutAssumedOperands(call: Call): Call {
+  const command = commandOf(call);
+  const words = operandsOf(call);
+  const isAssumed = (word: Word) =>
+    command === 'seq'
+      ? word.key === '1' &&
+        (words.length === 2
+          ? word === words[0]
+          : words.length === 3 && (word === words[1] || (word === words[0] && words[1]?.key === '1')))
+      : command === 'ip' && word === words[0] && /^(?:show|list|ls)$/.test(word.key);
+  return { ...call, args: call.args.filter((arg) => arg.kind !== 'operand' || !isAssumed(arg.word)) };
+}
+
 /** echo puts one space between its words. */
 function withEchoJoined(call: Call): Call {
   const words = operandsOf(call);
@@ -127,7 +141,13 @@ function withInputAsOperand(call: Call): Call {
 }
 
 export function rewriteCall(call: Call, lookup: Lookup): Call {
-  const steps = [withPatternAsOperand, withDefaultOperand, withEchoJoined, withInputAsOperand];
+  const steps = [
+    withPatternAsOperand,
+    withDefaultOperand,
+    withoutAssumedOperands,
+    withEchoJoined,
+    withInputAsOperand,
+  ];
   return steps.reduce((current, step) => step(current), renamed(call, lookup));
 }
 

@@ -38,8 +38,8 @@ export function wordFrom(word: Word, start: number): Word {
 /** `splits` is false where the shell never splits an expansion: in assignments, here-strings and [[ ]]. */
 export function readWord(word: ShellWord, readScript: ReadScript, splits = true): Word {
   const substitutions: Item[][] = [];
-  // No file matches a URL, so the shell leaves its ? and * alone.
-  const isUrl = /^\w+:\/\//.test(word.value);
+  // No file matches a URL or --include=*.c, so the shell leaves their ? and * alone.
+  const matchesNoFile = /^(?:\w+:\/\/|--[\w-]+=)/.test(word.value);
 
   const keyOf = (part: WordPart, quoted: boolean): string => {
     const expansion = (text: string, isOneWord: boolean) =>
@@ -65,7 +65,7 @@ export function readWord(word: ShellWord, readScript: ReadScript, splits = true)
       case 'ArithmeticExpansion':
         return expands(`$${arithmeticKey(part.text.slice(1))}`);
       default:
-        return isUrl && part.type === 'Glob' ? part.text : expands(part.text);
+        return matchesNoFile && part.type === 'Glob' ? part.text : expands(part.text);
     }
   };
 

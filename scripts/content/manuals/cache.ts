@@ -30,13 +30,3 @@ export async function cachedFolder(name: string, fill: (folder: string) => Promi
   }
   return folder;
 }
-
-/** Shares one promise among all who ask for the same key. */
-export function once<T>(load: (key: string) => Promise<T>): (key: string) => Promise<T> {
-  const started = new Map<string, Promise<T>>();
-  return (key) => {
-    const promise = started.get(key) ?? load(key);
-    started.set(key, promise);
-    return promise;
-  };
-}

@@ -1,4 +1,4 @@
-// Picks flag names out of a manual: from its synopsis and its definitions, not from its prose or examples.
+// Picks flag names out of a manual: from its synopsis and the starts of lines, where flags are defined.
 
 const DEFINITION = /^[\s|o*[{]*(?:[A-Za-z]{1,2}, +)?[-+][-\w?#@[%:.!<$*/~^&]/;
 const SYNOPSIS_HEADING = /^\s*(?:\w+ )?(?:synopsis|syntax|usage)\b/i;

@@ -2,7 +2,10 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { CACHE, cachedFolder, once, run } from './cache';
+import { lazy } from '@/lib/lazy';
+
+import { remembered } from '../remembered';
+import { CACHE, cachedFolder, run } from './cache';
 
 export type Unpacked = { name: string; version: string; root: string; files: string[] };
 
@@ -25,7 +28,7 @@ async function listFiles(root: string, ...folders: string[]): Promise<string[]> 
   return (await run('find', [...present, '!', '-type', 'd'], root)).split('\n').sort();
 }
 
-export const debianPackage = once(async (name): Promise<Unpacked> => {
+export const debianPackage = remembered(async (name: string): Promise<Unpacked> => {
   const folder = await cachedFolder(`debian/${name}`, async (draft) => {
     const record = await run('apt-cache', ['show', name]).catch(() => '');
     if (!record) throw new Error(`Debian has no package called ${name}`);
@@ -43,7 +46,7 @@ export const debianPackage = once(async (name): Promise<Unpacked> => {
   return { name, version, root, files: await listFiles(root, '.') };
 });
 
-export const condaPackage = once(async (name): Promise<Unpacked> => {
+export const condaPackage = remembered(async (name: string): Promise<Unpacked> => {
   // An environment holds its own path, so it cannot be built elsewhere and moved.
   const root = path.join(CACHE, 'conda', name);
   const records = path.join(root, 'conda-meta');
@@ -54,15 +57,15 @@ export const condaPackage = once(async (name): Promise<Unpacked> => {
   return { name: `conda:${name}`, version, root, files: await listFiles(root, './bin', './share/man') };
 });
 
-const pageIndex = once(async (pattern) => {
+const pageIndex = lazy(async () => {
   const folder = await cachedFolder('index', async (draft) =>
-    fs.writeFileSync(path.join(draft, 'pages'), await run('apt-file', ['search', '-x', pattern])),
+    fs.writeFileSync(path.join(draft, 'pages'), await run('apt-file', ['search', '-x', '/man/man[168]/'])),
   );
   return fs.readFileSync(path.join(folder, 'pages'), 'utf8').split('\n');
 });
 
 /** The Debian packages that hold a command's manual page, by apt-file's local index. */
 export async function packagesWithPage(name: string): Promise<string[]> {
-  const rows = (await pageIndex('/man/man[168]/')).filter((row) => row.includes(`/${name}.`) && pageName(row) === name);
+  const rows = (await pageIndex()).filter((row) => row.includes(`/${name}.`) && pageName(row) === name);
   return [...new Set(rows.map((row) => row.slice(0, row.indexOf(':'))))];
 }

@@ -41,10 +41,13 @@ export function commandQuestions(subject: Subject): Draft[] {
   ];
 }
 
-export function descriptionQuestion(subject: Subject): Draft[] {
-  const { entry } = subject;
-  const description = entry.description.replace(wholeWord(entry.name), GAP);
-  return namingQuestion(subject, 'described', `Which command fits this description? ${description}`);
+export function proseQuestions(subject: Subject): Draft[] {
+  const { name, description, tips } = subject.entry;
+  const masked = (text = '') => text.replace(wholeWord(name), GAP);
+  return [
+    ...namingQuestion(subject, 'described', `Which command fits this description? ${masked(description)}`),
+    ...namingQuestion(subject, 'tip', `Which command is this advice about? ${masked(tips[0])}`),
+  ];
 }
 
 export function subcommandQuestions({ entry }: Subject): Draft[] {

@@ -1,7 +1,9 @@
 // Chooses each command's questions.
+import { sortedBy } from '@/lib/command-line/facts';
+
 import type { CommandSource } from '../command-schema';
 import { lookupIn } from '../lookup';
-import { commandQuestions, descriptionQuestion, subcommandQuestions } from './about-command';
+import { commandQuestions, proseQuestions, subcommandQuestions } from './about-command';
 import { flagQuestions } from './about-flags';
 import type { Draft, Subject } from './draft';
 import { exampleLines } from './example-line';
@@ -21,23 +23,31 @@ const MOST = {
 };
 
 function questionsAbout(subject: Subject): Draft[] {
-  const lines = exampleLines(subject.entry, subject.lookup);
+  // Taken in the order of their tags, so that reordering an entry's examples keeps the same questions.
+  const lines = sortedBy(exampleLines(subject.entry, subject.lookup), ({ tag }) => tag);
   const most = MOST[subject.entry.tier];
-  const sorts: [Draft[], number][] = [
-    [commandQuestions(subject), Infinity],
-    [subcommandQuestions(subject), most.subcommands],
-    [flagQuestions(subject), most.flags],
-    [readingQuestions(subject, lines), most.readings],
-    [flagGapQuestions(subject, lines), most.gaps],
-    [typedQuestions(subject, lines), most.typed],
-    [flagPairQuestions(subject, lines), most.pairs],
-    [commandGapQuestions(subject, lines), 0],
-    [descriptionQuestion(subject), 0],
+  // In order of preference. Those allowed none serve only to bring a command up to the least.
+  const sorts: [make: () => Draft[], count: number][] = [
+    [() => commandQuestions(subject), Infinity],
+    [() => subcommandQuestions(subject), most.subcommands],
+    [() => flagQuestions(subject), most.flags],
+    [() => readingQuestions(subject, lines), most.readings],
+    [() => flagGapQuestions(subject, lines), most.gaps],
+    
+    [() => flagPairQuestions(subject, lines), most.pairs],
+    [() => commandGapQuestions(subject, lines), 0],
+    [() => flagQuestions(subject, subject.neighbours.slice(0, 2).flatMap(({ flags }) => flags)), 0],
+    [() => proseQuestions(subject), 0],
+[() => typedQuestions(subject, lines), most.typed],
   ];
-  const isFair = (draft: Draft) => !isGivenAway(draft);
-  const chosen = sorts.flatMap(([drafts, count]) => drafts.filter(isFair).slice(0, count));
-  const spare = sorts.flatMap(([drafts]) => drafts).filter((draft) => isFair(draft) && !chosen.includes(draft));
-  return [...chosen, ...spare.slice(0, Math.max(0, LEAST_QUESTIONS - chosen.length))];
+  const chosen: Draft[] = [];
+  const take = (make: () => Draft[], count: number) => {
+    const isNew = (draft: Draft) => !chosen.some(({ name }) => name === draft.name);
+    if (count > 0) chosen.push(...make().filter((draft) => isNew(draft) && !isGivenAway(draft)).slice(0, count));
+  };
+  for (const [make, count] of sorts) take(make, count);
+  for (const [make] of sorts) take(make, LEAST_QUESTIONS - chosen.length);
+  return chosen;
 }
 
 /** Each command's derived questions, by its name. */

@@ -27,5 +27,5 @@ export type Subject = {
 export const WRONG_CHOICES = 3;
 export const GAP = '___';
 
-/** Hard questions ask for more thought about a known command, never for an obscure one. */
+/** Hard questions are never about an obscure tool. */
 export const isWorthKnowing = ({ tier }: CommandSource) => tier <= 2;

@@ -6,8 +6,10 @@ import type { Call, FlagUse, Item, Lookup, Word } from '@/lib/command-line/types
 import { hashText } from '@/lib/random';
 
 import type { CommandSource } from '../command-schema';
+import { remembered } from '../remembered';
 import { spelledOut } from './about-flags';
-import { inSentence } from './wording';
+import { isWorthKnowing } from './draft';
+import { inSentence, listed } from './wording';
 
 export type ExampleLine = {
   /** Follows the code alone, so that rewording or reordering examples keeps their ids. */
@@ -30,7 +32,7 @@ export function valuesOf(call: Call): Word[] {
   return [...call.assignments, ...values, ...call.redirections.filter(({ operator }) => !operator.endsWith('&')).map(({ target }) => target)];
 }
 
-export function exampleLines(entry: CommandSource, lookup: Lookup): ExampleLine[] {
+export const exampleLines = remembered((entry: CommandSource, lookup: Lookup): ExampleLine[] => {
   return entry.examples.map(({ code, explain, also }) => {
     const { items } = parseLine(code, lookup);
     const calls = callsIn(items).filter((call) => entry.name === 'sudo' || commandOf(call) !== 'sudo' || flagsOf(call).length > 0);
@@ -39,17 +41,28 @@ export function exampleLines(entry: CommandSource, lookup: Lookup): ExampleLine[
     const own = calls.find((call) => commandOf(call) === entry.name);
     return { tag: hashText(code).toString(36), code, explain, answers: [...new Set([code, ...also, ...asRoot])], items, calls, own };
   });
-}
+});
+
+/** How many flags, subcommands, redirections and further commands a learner has to choose. */
+export const decisionsIn = ({ calls }: ExampleLine) =>
+  calls.length - 1 + calls.flatMap(({ args, redirections }) => [...redirections, ...args.filter(({ kind }) => kind === 'flag' || kind === 'subcommand')]).length;
+
+/** Hard takes more than one recalled fact: two decisions, or one that has values to put in their places. */
+export const isHard = (entry: CommandSource, line: ExampleLine) =>
+  isWorthKnowing(entry) && decisionsIn(line) + Math.min(2, line.calls.flatMap(valuesOf).length) >= 2;
 
 export const doesTheJob = (line: ExampleLine, code: string, lookup: Lookup) => gradeAnswer(line.answers, code, lookup).verdict === 'right';
 
-/** One sentence on what each flag, or failing that each command, adds to the line. */
-export function whyItWorks({ calls }: ExampleLine): string {
-  const clauses = calls.flatMap((call) => {
-    const subcommands = call.args.flatMap((arg) => (arg.kind === 'subcommand' ? `${arg.word.text} to ${inSentence(arg.subcommand.meaning)}` : []));
-    const flags = flagsOf(call).flatMap(({ flag, spelling }) => (flag ? `${calls.length > 1 ? `${call.name?.text} ${spelling}` : spelledOut(flag, spelling)} to ${inSentence(flag.meaning.replace(/; .*/, ''))}` : []));
-    const parts = [...subcommands, ...flags];
-    return parts.length > 0 || !call.entry ? parts : [`${call.name?.text} to ${inSentence(call.entry.summary)}`];
+/** What each flag adds to the line. Where it has none, the entry's own account of how the command works. */
+export function whyItWorks(entry: CommandSource, { calls }: ExampleLine): string {
+  const gloss = (text: string, meaning: string) => `${text} means "${inSentence(meaning.replace(/; .*/, ''))}"`;
+  const clauses = calls.flatMap(({ args, name, entry: known }) => {
+    const owner = calls.length > 1 ? `${name?.text} ` : '';
+    const parts = args.flatMap((arg) => {
+      if (arg.kind === 'subcommand') return gloss(owner + arg.word.text, arg.subcommand.meaning);
+      return arg.kind === 'flag' && arg.flag ? gloss(owner ? owner + arg.spelling : spelledOut(arg.flag, arg.spelling), arg.flag.meaning) : [];
+    });
+    return parts.length === 0 && owner && known ? gloss(owner.trim(), known.summary) : parts;
   });
-  return `It uses ${[...new Set(clauses)].join('; ').replace(/; (?!.*; )/, '; and ')}.`;
+  return clauses.length > 0 ? `Here ${listed([...new Set(clauses)])}.` : `${entry.name}: ${entry.description}`;
 }

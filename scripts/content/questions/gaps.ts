@@ -5,8 +5,8 @@ import type { Flag } from '@/lib/dictionary/types';
 
 import { namingQuestion } from './about-command';
 import { rivalFlags, spelledOut } from './about-flags';
-import { type Draft, GAP, isWorthKnowing, type Subject } from './draft';
-import { doesTheJob, type ExampleLine, flagsOf } from './example-line';
+import { type Draft, GAP, type Subject } from './draft';
+import { doesTheJob, type ExampleLine, flagsOf, isHard } from './example-line';
 import { choiceQuestion, inSentence, mixed, wholeWord } from './wording';
 
 /** Longer lines wrap too much to be read at a glance on a phone. */
@@ -42,16 +42,16 @@ function flagGap({ entry, lookup }: Subject, line: ExampleLine, own: Call, use: 
     const same = spellingsOf(other.flag).find((each) => shapeOf(each) === shapeOf(spelling));
     return same && !doesTheJob(line, code.replace(GAP, same), lookup) ? { other, same } : [];
   });
-  const contrast = rivals[0] && `, while ${rivals[0].same} would ${inSentence(rivals[0].other.meaning)}`;
+  const contrast = rivals[0] && `, while ${rivals[0].same} means "${inSentence(rivals[0].other.meaning)}"`;
   return choiceQuestion({
     name: `gap:${line.tag}`,
-    hard: isWorthKnowing(entry),
+    hard: isHard(entry, line),
     prompt: `${line.explain}. Which flag fills the gap?`,
     code,
     answers: [spelling],
     wrong: rivals.map(({ same }) => same),
     choicesAreCode: true,
-    explanation: `${spelledOut(flag, spelling)} tells ${entry.name} to ${inSentence(flag.meaning)}${contrast}.`,
+    explanation: `${spelledOut(flag, spelling)} means "${inSentence(flag.meaning)}"${contrast}.`,
   });
 }
 

@@ -1,16 +1,15 @@
 // What does this line do. Every choice speaks of the same files and numbers, so that only the command tells them apart.
-import type { Lookup } from '@/lib/command-line/types';
 import { isLiteral } from '@/lib/command-line/words';
 
-import type { CommandSource } from '../command-schema';
+import { remembered } from '../remembered';
 import { rivalFlags, shortSpelling } from './about-flags';
-import { type Draft, isWorthKnowing, type Subject } from './draft';
-import { doesTheJob, type ExampleLine, exampleLines, flagsOf, valuesOf, whyItWorks } from './example-line';
+import { type Draft, isWorthKnowing, type Subject, WRONG_CHOICES } from './draft';
+import { doesTheJob, type ExampleLine, exampleLines, flagsOf, isHard, valuesOf, whyItWorks } from './example-line';
 import { flagsOpenTo, MAX_SHOWN_CODE } from './gaps';
 import { choiceQuestion, likeness, listed, mixed, stemsOf, wholeWord } from './wording';
 
 /** Two explanations that share this much, apart from their values, may describe the same result. */
-const SAME_RESULT = 0.75;
+const SAME_RESULT = { sameCommand: 0.75, otherCommand: 0.5 };
 /** Two meanings, one under the other, must still fit a choice's button. */
 const MAX_PAIRED_MEANING = 64;
 
@@ -25,12 +24,13 @@ const SORTS = [
   /^(?:alice|bob|learner|www-data)$/,
   /^(?:project|site|docs|logs|photos|backups|downloads)$/,
 ];
-const sortOf = (value: string) => String(SORTS.find((sort) => sort.test(value)) ?? value);
+const PARTICULARS = /\d+|[\w/]*[./]\w+|\b(?:alice|bob|[A-Z]{4,})\b/g;
+const sortOf = remembered((value: string) => String(SORTS.find((sort) => sort.test(value)) ?? value));
 
-function namedValues({ calls, explain }: ExampleLine): string[] {
+const namedValues = remembered(({ calls, explain }: ExampleLine): string[] => {
   const values = calls.flatMap(valuesOf).filter(isLiteral).map(({ key }) => key.replace(/(?<=.)\/$/, ''));
   return [...new Set(values)].filter((value) => value && wholeWord(value).test(explain)).sort((a, b) => sortOf(a).localeCompare(sortOf(b)));
-}
+});
 
 /** Another example, told with this line's values. */
 function retold(other: ExampleLine, values: string[]): { code: string; explain: string } | undefined {
@@ -43,43 +43,53 @@ function retold(other: ExampleLine, values: string[]): { code: string; explain: 
   return { code: swap(other.code), explain: swap(other.explain) };
 }
 
-const shapeOf = ({ calls }: ExampleLine) => calls.flatMap((call) => [call.name?.key, ...call.args.map((arg) => (arg.kind === 'flag' ? arg.flag?.flag : arg.kind === 'subcommand' ? arg.subcommand.name : ''))]).filter(Boolean);
+/** What a line is made of, apart from the values that its explanation names. */
+function shapeOf(line: ExampleLine): string[] {
+  const named = namedValues(line);
+  const unnamed = line.calls.flatMap(valuesOf).map(({ key }) => key).filter((key) => !named.includes(key));
+  const parts = line.calls.flatMap(({ name, args }) => [
+    name?.key ?? '',
+    ...args.flatMap((arg) => (arg.kind === 'flag' ? (arg.flag?.flag ?? arg.spelling) : arg.kind === 'subcommand' ? arg.subcommand.name : [])),
+  ]);
+  return [...parts, ...unnamed];
+}
 
-function readingQuestion({ entry, lookup }: Subject, line: ExampleLine, pool: ExampleLine[][]): Draft[] {
+function readingQuestion({ entry, lookup }: Subject, line: ExampleLine, siblings: ExampleLine[], strangers: ExampleLine[][]): Draft[] {
   const values = namedValues(line);
   const valueStems = stemsOf(values.join(' '));
   const gist = (explain: string) => new Set([...stemsOf(explain)].filter((stem) => !valueStems.has(stem)));
   const shape = shapeOf(line);
-  const wrong = pool
-    .flatMap((lines) => mixed(lines, line.tag, ({ tag }) => tag))
-    .flatMap((other) => {
+  // A choice that names what the line does not is plainly wrong, and one of a single word is too vague to be.
+  const isBelievable = (explain: string) =>
+    gist(explain).size > 1 && (explain.match(PARTICULARS) ?? []).every((name) => `${line.code} ${line.explain}`.includes(name));
+
+  const wrongChoices = (others: ExampleLine[], sameResult: number) =>
+    mixed(others, line.tag, ({ tag }) => tag).flatMap((other) => {
+      const told = retold(other, values);
+      if (!told || !isBelievable(told.explain) || likeness(gist(told.explain), gist(line.explain)) >= sameResult) return [];
       // A line that does all that another does would make the other's explanation true as well.
       const isPartOfIt = shapeOf(other).every((part) => shape.includes(part));
-      const told = !isPartOfIt && retold(other, values);
-      const isFair = told && likeness(gist(told.explain), gist(line.explain)) < SAME_RESULT && !doesTheJob(line, told.code, lookup);
-      return isFair ? told.explain : [];
+      return isPartOfIt || doesTheJob(line, told.code, lookup) ? [] : told.explain;
     });
+
+  const wrong = wrongChoices(siblings, SAME_RESULT.sameCommand);
+  const hard = isHard(entry, line) && wrong.length > 1;
+  for (const others of strangers) if (wrong.length < WRONG_CHOICES) wrong.push(...wrongChoices(others, SAME_RESULT.otherCommand));
   return choiceQuestion({
     name: `read:${line.tag}`,
-    hard: isWorthKnowing(entry) && shape.length > 1,
+    hard,
     prompt: 'What does this line do?',
     code: line.code,
     answers: [line.explain],
     wrong,
-    explanation: whyItWorks(line),
+    explanation: whyItWorks(entry, line),
   });
 }
 
-const parsed = new WeakMap<CommandSource, ExampleLine[]>();
-
-function linesOf(entry: CommandSource, lookup: Lookup): ExampleLine[] {
-  if (!parsed.has(entry)) parsed.set(entry, exampleLines(entry, lookup));
-  return parsed.get(entry) ?? [];
-}
-
 export function readingQuestions(subject: Subject, lines: ExampleLine[]): Draft[] {
-  const pool = [lines, ...subject.neighbours.map((entry) => linesOf(entry, subject.lookup))];
-  return lines.filter(({ code, own }) => own && code.length <= MAX_SHOWN_CODE && code !== subject.entry.name).flatMap((line) => readingQuestion(subject, line, pool));
+  const strangers = subject.neighbours.map((entry) => exampleLines(entry, subject.lookup));
+  return lines.filter(({ code, own }) => own && code.length <= MAX_SHOWN_CODE && code !== subject.entry.name).flatMap((line) => readingQuestion(subject, line, lines, strangers))
+.sort((a, b) => Number(b.hard) - Number(a.hard));
 }
 
 /** Two flags at once. Each meaning, right or wrong, is in two of the four choices, so counting finds nothing. */

@@ -5,7 +5,7 @@ import type { Call, Word } from '@/lib/command-line/types';
 import { ignoringQuotes } from '@/lib/command-line/words';
 
 import { type Draft, isWorthKnowing, type Subject } from './draft';
-import { type ExampleLine, flagsOf, valuesOf, whyItWorks } from './example-line';
+import { decisionsIn, type ExampleLine, flagsOf, isHard, valuesOf, whyItWorks } from './example-line';
 import { listed } from './wording';
 
 /** Beyond these, a line is a chore on a phone and has too many equals to list. */
@@ -38,7 +38,7 @@ function states(prompt: string, text: string): boolean {
 function isStated(prompt: string, word: Word, call: Call): boolean {
   const text = ignoringQuotes(word.key);
   const command = commandOf(call);
-  if (word.substitutions.length > 0) return text === '\ue002';
+  if (word.substitutions.length > 0) return false;
   if (states(prompt, text) || states(prompt, text.replace(/(?<=.)\/$|^\.\/|^\$HOME\/|^[-+%$]|^\*|\*$/g, ''))) return true;
   if (text.startsWith('$HOME/') && states(prompt, text.replace('$HOME', '~'))) return true;
   const isFirstOperand = call.args.find((arg) => arg.kind === 'operand' && arg.word === word) === call.args.find(({ kind }) => kind === 'operand');
@@ -70,20 +70,20 @@ function isTypeable({ code, explain, items, calls, own }: ExampleLine): boolean 
 export function typedQuestions({ entry }: Subject, lines: ExampleLine[]): Draft[] {
   return lines.filter(isTypeable).flatMap((line) => {
     const { calls, explain, answers } = line;
-    const decisions = calls.length - 1 + calls.flatMap(({ args }) => args).filter(({ kind }) => kind === 'flag' || kind === 'subcommand').length;
     const hasProgram = PATTERN_COMES_FIRST.has(entry.name) && entry.name !== 'grep';
     // Where the tool's name is the whole answer it cannot be told, so every tool that would do must be accepted.
-    const namesTools = decisions > 0 || hasProgram || entry.name === 'chmod';
+    const namesTools = decisionsIn(line) > 0 || hasProgram || entry.name === 'chmod';
     const twinsAreListed = entry.twins.every((twin) => answers.some((answer) => answer.split(' ').includes(twin)));
     if (!namesTools && !(twinsAreListed && isWorthKnowing(entry))) return [];
-    const tools = [...new Set(calls.flatMap((call) => (call.entry && call.name ? call.name.text : [])))].sort();
+    const names = calls.flatMap((call) => (call === line.own || !states(explain, call.name?.text ?? '') ? (call.name?.text ?? []) : []));
+    const tools = [...new Set(names)].sort();
     return {
       name: `type:${line.tag}`,
-      hard: namesTools && isWorthKnowing(entry),
-      prompt: namesTools ? `${explain}. Use ${listed(tools)}.` : `${explain}.`,
+      hard: namesTools && isHard(entry, line),
+      prompt: namesTools ? `${explain}. Command${tools.length > 1 ? 's' : ''} to use: ${listed(tools)}.` : `${explain}.`,
       answers,
       wrong: [],
-      explanation: whyItWorks(line),
+      explanation: whyItWorks(entry, line),
     };
   });
 }

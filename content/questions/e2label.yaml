@@ -1,0 +1,22 @@
+- id: needs-partition
+  type: mistake
+  difficulty: normal
+  goal: name the ext4 filesystem on /dev/sdb1 backup
+  code: sudo e2label backup /dev/sdb1
+  answer: The two arguments are the wrong way round
+  wrong:
+    - A new name has to be given after the -L flag
+    - It works only on ext2 filesystems
+    - The name has to be written in capitals
+  explanation: The device comes first and the new label second.
+- id: only-ext
+  type: mistake
+  difficulty: normal
+  goal: name the FAT32 filesystem on the memory stick /dev/sdc1 PHOTOS
+  code: sudo e2label /dev/sdc1 PHOTOS
+  answer: This tool handles only ext2, ext3 and ext4
+  wrong:
+    - The stick has to be mounted before it is named
+    - The name must be put in quotes
+    - It needs the whole disk, not a partition
+  explanation: Each kind of filesystem has its own labelling tool, and FAT's is fatlabel.
