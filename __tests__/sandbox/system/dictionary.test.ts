@@ -43,7 +43,7 @@ const UNREPEATABLE = new RegExp(
     /\b(sudo|ps|df|du|id|groups|whoami|hostname|uname|date|cal|env|printenv|shuf|mktemp|man|sleep|nohup|timeout)\b/,
     /\b(stat|file|chown|chgrp|which|type|hash|help|times?|ulimit|umask|compgen|shopt|set|declare|export|readonly)\b/,
     /(^|[\s=<>'"])(\/\w|\/$|~|\.\.)|\$\{?(RANDOM|[$!]|USER|PATH|SHELL|BASH|HOST|E?UID|PPID|SECONDS)/,
-    /\bls -\w*[li]|\bsort -R|\bgzip|--version|--help/,
+    /\bls -\w*[li]|\bsort -R|\b(gzip|clear)\b|^sh |^ls \| tee|--version|--help/,
   ]
     .map(({ source }) => source)
     .join('|'),
