@@ -18,7 +18,7 @@ flags:
 - {flag: '-e, --source', value: PROGRAM, meaning: Add program text alongside a program file (GNU)}
 - {flag: '-i, --include', value: FILE, meaning: 'Load a library of functions, or inplace to rewrite files (GNU)'}
 - {flag: '-P, --posix', meaning: 'Allow only the standard language, to test portability (GNU)'}
-- {flag: '-M, --bignum', meaning: Calculate with arbitrary precision (GNU)}
+- {flag: '-S, --sandbox', meaning: Forbid redirections and running other commands (GNU)}
 - {flag: '-V, --version', meaning: Print the release number (GNU)}
 examples:
 - code: awk '{print $1}' access.log
