@@ -36,7 +36,7 @@ export function gradeAnswer(answers: readonly string[], given: string, lookup: L
     const { items, problem } = parseLine(line, lookup);
     return { problem, facts: problem ? [] : lineFacts(items, lookup) };
   };
-  const accepted = answers.map((answer) => read(answer).facts);
+  const accepted = answers.map((answer) => read(answer.trim()).facts);
   const keys = accepted.map(keyOfFacts);
 
   for (const { line, note } of readingsOf(given)) {

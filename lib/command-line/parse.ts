@@ -16,6 +16,9 @@ import { arithmeticKey, expandBraces, literalWord, readWord } from './words';
 
 const SYNTAX_TOKEN = /#.*|;;&?|;&|&&|\|[|&]?|[;&()\n]|[^\s;&|()]+/g;
 
+/** Each level of ssh host 'bash -c ...' parses its text again, and no real line goes deeper. */
+const MAX_SCRIPT_DEPTH = 3;
+
 const PROBLEMS: [RegExp, string][] = [
   [/single quote|ansi/i, "A single quote (') is opened but never closed."],
   [/double quote/i, 'A double quote (") is opened but never closed.'],
@@ -34,7 +37,7 @@ function createReader(context: Context, errors: string[]) {
     const source = script.source ?? outerSource;
     const items: Item[] = [];
     const word = (node: ShellWord, splits = true) =>
-      readWord(node, (inner) => readScript(inner, source), splits);
+      readWord(node, (inner) => (errors.length > 0 ? [] : readScript(inner, source)), splits);
     errors.push(...(script.errors ?? []).map((error) => error.message));
 
     const assignment = ({ text, value }: Assignment): Word => {
@@ -98,9 +101,10 @@ function createReader(context: Context, errors: string[]) {
   return readScript;
 }
 
-export function parseLine(line: string, lookup: Lookup): ParsedLine {
+export function parseLine(line: string, lookup: Lookup, depth = 0): ParsedLine {
   const readText = (text: string) => {
-    const { items, problem } = parseLine(text, lookup);
+    if (depth === MAX_SCRIPT_DEPTH) return undefined;
+    const { items, problem } = parseLine(text, lookup, depth + 1);
     return problem ? undefined : items;
   };
   const errors: string[] = [];

@@ -37,7 +37,8 @@ function flagGap({ entry, lookup }: Subject, line: ExampleLine, own: Call, use: 
   const { flag, spelling } = use;
   const code = withGap(line.code, use);
   if (!flag || !code || doesTheJob(line, code.replace(GAP, ''), lookup)) return [];
-  const unused = flagsOpenTo(own).filter((other) => !flagsOf(own).some((each) => each.flag === other));
+  // A flag that shows everything would show what is asked for too.
+  const unused = flagsOpenTo(own).filter((other) => !other.flag.endsWith('--all') && !flagsOf(own).some((each) => each.flag === other));
   const rivals = rivalFlags(entry.name, flag, unused, line.tag).flatMap((other) => {
     const same = spellingsOf(other.flag).find((each) => shapeOf(each) === shapeOf(spelling));
     return same && !doesTheJob(line, code.replace(GAP, same), lookup) ? { other, same } : [];
