@@ -6,10 +6,13 @@ import { settleQuizAtLaunch } from '@/store/quiz';
 import { useSettings } from '@/store/settings';
 import { useShelf } from '@/store/shelf';
 import { followTheCalendar } from '@/store/today';
+import { useWeekly } from '@/store/weekly';
 
 // Once a process: Android can rebuild the screen without a new launch.
 const launch = lazy(async () => {
-  await Promise.all([useSettings, useProgress, useHistory, useShelf].map((store) => store.hydrated));
+  await Promise.all(
+    [useSettings, useProgress, useHistory, useShelf, useWeekly].map((store) => store.hydrated),
+  );
   settleQuizAtLaunch();
   void rollUpHistory();
 });

@@ -2,8 +2,12 @@ import { Tabs } from 'expo-router';
 
 import { TabBar, TABS } from '@/components/frame/TabBar';
 import { TabScene } from '@/components/frame/TabScene';
+import { useSettlement } from '@/hooks/weekly/use-settlement';
+import { useWeeklyNews } from '@/hooks/weekly/use-weekly-news';
 
 export default function TabsLayout() {
+  const weeklyNews = useWeeklyNews();
+  useSettlement();
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
@@ -11,7 +15,11 @@ export default function TabsLayout() {
       screenOptions={{ headerShown: false }}
     >
       {Object.entries(TABS).map(([name, { title }]) => (
-        <Tabs.Screen key={name} name={name} options={{ title }} />
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{ title, tabBarBadge: name === 'weekly' ? weeklyNews : undefined }}
+        />
       ))}
     </Tabs>
   );

@@ -1,1 +1,12 @@
-export const useOpenWeeklyTask = (): boolean => false;
+import { firstUnanswered } from '@/lib/weekly/attempts';
+import { isBundled } from '@/lib/weekly/catalog';
+import { weekOf } from '@/lib/weekly/weeks';
+import { useToday } from '@/store/today';
+import { useWeekly } from '@/store/weekly';
+
+/** Whether one of this week's scenarios still waits for an answer. */
+export function useOpenWeeklyTask(): boolean {
+  const today = useToday();
+  const week = weekOf(today);
+  return useWeekly((record) => isBundled(week) && firstUnanswered(record, week, today) !== undefined);
+}

@@ -6,9 +6,12 @@ import { parseLines } from '@/lib/sandbox/shell/syntax/parse';
 
 import { isRun, type Scenario } from '../types';
 
-/** Undoes a phone keyboard's curly quotes and capitals, except in a scenario that is about such characters. */
-export function readAnswer({ acceptedAnswers }: Scenario, typed: string): string {
-  const needsThem = acceptedAnswers.some((answer) => tidyTyped(answer) !== answer);
+const TYPOGRAPHY = /[‘’“”–—…]/;
+
+/** Undoes a phone keyboard's curly quotes and long dashes, except in a scenario that is about such characters. */
+export function readAnswer({ task, acceptedAnswers }: Scenario, typed: string): string {
+  const quotedInTask = task.split('`').filter((_, at) => at % 2 === 1);
+  const needsThem = TYPOGRAPHY.test([...quotedInTask, ...acceptedAnswers].join());
   return needsThem ? typed.trim() : tidyTyped(typed);
 }
 

@@ -7,6 +7,7 @@ import type { Disk, DiskHost } from '@/lib/sandbox/fs/disk';
 import { FileSystem } from '@/lib/sandbox/fs/file-system';
 import { freshDisk } from '@/lib/sandbox/fs/fresh-disk';
 import { plant, type Seed } from '@/lib/sandbox/fs/seed';
+import { Base64Decoder, toBase64 } from '@/lib/sandbox/programs/text/support/base64-codec';
 
 export type Variant = {
   /** What the machine's clock says when it starts, so that ages and dates are the same on every phone. */
@@ -38,10 +39,10 @@ export const RUN_SCRIPT = 'eval "unset SCRIPT; $SCRIPT"';
 
 // Variants are nearly alike, so together they shrink to a fraction.
 export const packVariants = (variants: Variants): string =>
-  btoa(fromByteArray(deflateSync(strToU8(JSON.stringify(variants)), { level: 9 })));
+  toBase64(fromByteArray(deflateSync(strToU8(JSON.stringify(variants)), { level: 9 })));
 
 const unpackVariants = (packed: string) =>
-  JSON.parse(strFromU8(inflateSync(toByteArray(atob(packed))))) as Variants;
+  JSON.parse(strFromU8(inflateSync(toByteArray(new Base64Decoder().push(packed))))) as Variants;
 
 let latest: { id: string; variants: Variants } | undefined;
 

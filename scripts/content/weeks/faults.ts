@@ -67,7 +67,7 @@ export function* sandboxFaults(scenario: Scenario, variants?: Variants): Generat
 export async function realBashFaults(scenario: RunScenario, source: ScenarioSource): Promise<string[] | undefined> {
   // Real bash has the real clock, so the files are made afresh for it.
   const variants = buildVariants(scenario.id, source, Date.now() - 60_000);
-  if (!IS_ROOT && variants.some((variant) => needsRoot(scenario, variant))) return undefined;
+  if (!IS_ROOT && needsRoot(scenario, variants)) return undefined;
   const expected = variants.map((variant) => runTrial(variant, scenario.check, scenario.solution));
 
   const firstFault = async (answer: string) => {

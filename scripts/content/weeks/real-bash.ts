@@ -10,7 +10,7 @@ import { lazy } from '@/lib/lazy';
 import { LEARNER } from '@/lib/sandbox/fs/accounts';
 import { fileChanges, processChanges, type ProcessState, type Survey } from '@/lib/weekly/grading/changes';
 import type { Trial } from '@/lib/weekly/grading/trial';
-import { RUN_SCRIPT, type Variant } from '@/lib/weekly/grading/variant';
+import { RUN_SCRIPT, type Variant, type Variants } from '@/lib/weekly/grading/variant';
 import type { RunScenario } from '@/lib/weekly/types';
 
 import { IS_ROOT, readTree, writeTree } from './real-files';
@@ -32,7 +32,8 @@ const NAMESPACES = [
 export const canJail = lazy(() => spawnSync('unshare', [...NAMESPACES, '--mount-proc', 'true']).status === 0);
 
 /** An ordinary user's namespace has one account, so it cannot hold other people's files or sudo. */
-export function needsRoot({ acceptedAnswers, wrong, check }: RunScenario, { seeds, boot }: Variant): boolean {
+export function needsRoot({ acceptedAnswers, wrong, check }: RunScenario, variants: Variants): boolean {
+  const [seeds, { boot }] = [variants.flatMap((variant) => variant.seeds), variants[0]];
   const scripts = [...acceptedAnswers, ...wrong.map(({ answer }) => answer), boot, check.inspect?.run];
   const isForeign = seeds.some(({ owner, group }) => owner !== LEARNER.name || group !== LEARNER.name);
   return isForeign || /\b(sudo|chgrp|chown|id|groups)\b/.test(scripts.join(' '));

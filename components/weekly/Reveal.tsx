@@ -1,0 +1,85 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo } from 'react';
+
+import { LevelUpBanner } from '@/components/progress/LevelUpBanner';
+import { Button } from '@/components/ui/Button';
+import { CodeBlock } from '@/components/ui/Code';
+import { Columns } from '@/components/ui/Columns';
+import { Page, Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { useAttempt } from '@/hooks/weekly/use-attempt';
+import { XP } from '@/lib/progress/xp';
+import { effectsOf } from '@/lib/weekly/grading/effects';
+import { gradeScenario, previewAnswer } from '@/lib/weekly/grading/grade';
+import { isRun, type Scenario } from '@/lib/weekly/types';
+import { marksArithmetic } from '@/lib/weekly/wording';
+import { noteSecretShown } from '@/store/weekly';
+
+import { EffectsView } from './EffectsView';
+import { Lesson } from './Lesson';
+import { openPractice } from './links';
+import { Prose, Sentence } from './Prose';
+import { VerdictPanel } from './VerdictPanel';
+
+function Played({ title, scenario, code }: { title: string; scenario: Scenario; code: string }) {
+  const effects = useMemo(
+    () => isRun(scenario) && effectsOf(previewAnswer(scenario, code)),
+    [scenario, code],
+  );
+  return (
+    <Section title={title}>
+      <CodeBlock code={code.trim()} />
+      {effects && <EffectsView effects={effects} />}
+    </Section>
+  );
+}
+
+export function Reveal({ scenario }: { scenario: Scenario }) {
+  const { id, title, task, solution, wrong } = scenario;
+  const attempt = useAttempt(id);
+  const { answer, draft, marks, isPractised } = attempt;
+  const isWrong = answer !== null && !marks;
+  const fault = useMemo(() => isWrong && gradeScenario(scenario, answer).fault, [scenario, answer, isWrong]);
+  const knownMistake = isWrong && wrong.find((mistake) => mistake.answer === answer.trim())?.why;
+  const own = answer ?? (draft?.trim() ? draft : null);
+  useFocusEffect(useCallback(() => noteSecretShown(id), [id]));
+
+  const solved = <Played title="Solution" scenario={scenario} code={solution} />;
+  return (
+    <Screen title={title}>
+      <Page className="max-w-5xl">
+        <LevelUpBanner />
+        {(answer !== null || !isPractised) && (
+          <VerdictPanel
+            verdict={marks ? 'right' : isWrong ? 'wrong' : 'none'}
+            aside={marks ? `+${marks * XP.weeklyMark} XP` : undefined}
+          >
+            {fault && <Sentence text={fault} />}
+            {knownMistake && <Sentence text={knownMistake} />}
+            <Text tone={marks ? 'text' : 'muted'}>{marksArithmetic(id, attempt)}</Text>
+          </VerdictPanel>
+        )}
+        <Section title="Task">
+          <Prose text={task} variant="small" />
+        </Section>
+        {own === null ? (
+          solved
+        ) : (
+          <Columns
+            first={
+              <Played
+                title={answer === null ? 'Your last try' : 'Your answer'}
+                scenario={scenario}
+                code={own}
+              />
+            }
+            second={solved}
+          />
+        )}
+        <Lesson scenario={scenario} />
+        <Button icon="terminal" label="Practise this scenario" onPress={() => openPractice(id)} />
+      </Page>
+    </Screen>
+  );
+}

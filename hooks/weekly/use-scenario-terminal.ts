@@ -1,0 +1,9 @@
+import { useCallback } from 'react';
+
+import { usePrivateTerminal } from '@/hooks/terminal/use-private-terminal';
+import { liveMachine } from '@/lib/weekly/live-machine';
+import { host } from '@/platform/host';
+
+export function useScenarioTerminal(id: string) {
+  return usePrivateTerminal(useCallback(() => liveMachine(id, host), [id]));
+}
