@@ -20,7 +20,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    'expo-router',
+    // The start-up benchmark exports a second app, of five empty tabs, to compare with.
+    ['expo-router', { root: process.env.ROUTES_FOLDER ?? 'app' }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: SLATE_GROUND }],
     ['expo-image-picker', { photosPermission: false, cameraPermission: false, microphonePermission: false }],
     ['expo-build-properties', { android: { usesCleartextTraffic: false } }],

@@ -30,7 +30,7 @@ export default function PracticeScreen() {
         </Text>
         <RowGroup>
           <Row
-            icon="stairs"
+            icon="trending-up"
             title="Next at my level"
             detail={`${level} commands`}
             onPress={() => beginQuiz({ kind: 'level', level })}

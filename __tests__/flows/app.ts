@@ -21,6 +21,7 @@ function driver(page, origin) {
         await page.context().setOffline(false);
         await page.goto(`${origin}/metadata.json`);
         await page.evaluate((records) => {
+          localStorage.clear();
           for (const [name, data] of Object.entries(records)) {
             localStorage.setItem(
               name,

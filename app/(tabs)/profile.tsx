@@ -44,7 +44,7 @@ export default function ProfileScreen() {
                   onPress={() => router.push('/history')}
                 />
                 <Row
-                  icon="stairs"
+                  icon="trending-up"
                   title="Levels"
                   detail="The ladder and its paths"
                   onPress={() => router.push('/levels')}

@@ -12,6 +12,7 @@ import { TextField } from '@/components/ui/TextField';
 import {
   type Filter,
   groupByFilter,
+  headingAt,
   type ListRow,
   looksLikeCommandLine,
   matchesFor,
@@ -69,6 +70,7 @@ export function CommandList({ selectedId, onOpen }: Props) {
   const bookmarkIds = useBookmarkIds();
   const matches = useMemo(() => matchesFor(query), [query]);
   const groups = useMemo(() => groupByFilter(matches.rows, bookmarkIds), [matches, bookmarkIds]);
+  const rows = groups.get(filter) ?? [];
 
   const list = useRef<FlashListRef<ListRow>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query, filter]);
@@ -92,13 +94,18 @@ export function CommandList({ selectedId, onOpen }: Props) {
       </View>
       <FlashList
         ref={list}
-        data={groups.get(filter) ?? []}
+        data={rows}
         extraData={selectedId}
         keyExtractor={(row) => row.command.id}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => (
-          <CommandRow {...item} isSelected={item.command.id === selectedId} onOpen={onOpen} />
+        renderItem={({ item, index }) => (
+          <CommandRow
+            {...item}
+            heading={query === '' ? headingAt(rows, index) : null}
+            isSelected={item.command.id === selectedId}
+            onOpen={onOpen}
+          />
         )}
         ListHeaderComponent={
           <>

@@ -1,6 +1,8 @@
 import { setStringAsync } from 'expo-clipboard';
+import { useMemo } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { TryExample } from '@/components/terminal/TryExample';
 import { Chip } from '@/components/ui/Chip';
 import { Code } from '@/components/ui/Code';
 import { Icon } from '@/components/ui/Icon';
@@ -8,6 +10,7 @@ import { Panel } from '@/components/ui/Panel';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
 import type { Example } from '@/lib/dictionary/types';
+import { canRunInSandbox } from '@/lib/sandbox/can-run';
 import { showToast } from '@/store/toast';
 
 import { openExplanation } from './links';
@@ -17,6 +20,7 @@ async function copy(code: string) {
 }
 
 export function ExampleCard({ example: { code, explain, destructive } }: { example: Example }) {
+  const canRun = useMemo(() => canRunInSandbox(code), [code]);
   return (
     <Panel>
       <Text variant="small">{explain}</Text>
@@ -32,6 +36,13 @@ export function ExampleCard({ example: { code, explain, destructive } }: { examp
       {destructive && <StatusPill tone="bad" label="Destructive: check before you run it" />}
       <View className="flex-row flex-wrap items-center gap-2">
         <Chip label="Explain" onPress={() => openExplanation(code)} />
+        {canRun ? (
+          <TryExample code={code} />
+        ) : (
+          <Text variant="small" tone="muted" className="shrink">
+            Not in the virtual shell
+          </Text>
+        )}
       </View>
     </Panel>
   );

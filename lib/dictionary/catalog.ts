@@ -32,6 +32,7 @@ export function findCommand(name: string): Command | undefined {
   return opened.get(summary.id);
 }
 
+/** Cards about the most used commands come first. */
 export const comparisons = lazy(() => require('@/content/compiled/comparisons.json') as ComparisonCard[]);
 
 export const comparisonsWith = (commandId: string): ComparisonCard[] =>

@@ -17,6 +17,14 @@ export function matchesFor(query: string): Matches {
   return { ...rest, rows: hits.map(({ id, reason }) => ({ command: findSummary(id)!, reason })) };
 }
 
+const TIER_TITLES = { 1: 'Most used', 2: 'Well known', 3: 'Specialist' };
+
+/** The heading above a row of the unsearched list, where one is due. */
+export function headingAt(rows: ListRow[], index: number): string | null {
+  const tier = rows[index]?.command.tier;
+  return tier && tier !== rows[index - 1]?.command.tier ? TIER_TITLES[tier] : null;
+}
+
 /** The rows behind each chip. */
 export function groupByFilter(rows: ListRow[], bookmarkIds: string[]): Map<Filter, ListRow[]> {
   const bookmarks = new Set(bookmarkIds);

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 
 import type { CommandDetail, CommandSummary, ComparisonCard } from '@/lib/dictionary/types';
+import { sum } from '@/lib/progress/ledger';
 
 import type { CommandSource, ComparisonSource } from '../command-schema';
 import { commandSources, comparisonSources, type Source } from '../sources';
@@ -50,10 +51,12 @@ export default {
   inputs: ['content/commands', 'content/comparisons', 'content/manuals'],
   build() {
     const commands = commandSources().map((source) => source.data);
+    const tiers = new Map(commands.map(({ name, tier }) => [name, tier]));
+    const rarity = ({ commandIds }: ComparisonCard) => sum(commandIds.map((id) => tiers.get(id) ?? 0)) / commandIds.length;
     return {
       'command-index.json': commands.map(toSummary),
       'command-details.json': commands.map((command) => JSON.stringify(toDetail(command))),
-      'comparisons.json': comparisonSources().map(toCard),
+      'comparisons.json': comparisonSources().map(toCard).sort((a, b) => rarity(a) - rarity(b)),
     };
   },
 } satisfies Step;
