@@ -19,10 +19,10 @@ scenarios:
       - After `tar -czf` comes the name of the archive, and then the folder to put in it.
     solution: tar -czf accounts.tar.gz accounts
     steps:
-      - code: tar -czf accounts.tar.gz
-        says: Creates a compressed archive. The name must come straight after the f.
-      - code: .gz accounts
-        says: The word after the archive's name is the folder to pack, with all that is in it.
+      - code: tar -czf
+        says: Creates a compressed archive, whose name must come straight after the f.
+      - code: accounts.tar.gz accounts
+        says: The archive is named first, then the folder to pack with all that is in it.
     alternative: tar -cf - accounts | gzip > accounts.tar.gz
     wrong:
       - answer: tar -cf accounts.tar.gz accounts

@@ -67,7 +67,7 @@ scenarios:
 
   - title: The last backup that had it
     task: |
-      `docs/budget.csv` was deleted some days ago, and nobody noticed. The nightly archives in `backups` are named by date, and the latest ones no longer hold it.
+      `docs/budget.csv` was deleted some days ago, and nobody noticed. The nightly tar archives in `backups` are named by date, and the latest ones no longer hold it.
 
       Restore `docs/budget.csv` from the latest archive, going by name, that contains it. Change nothing else in `docs`.
     setup: |
@@ -75,7 +75,7 @@ scenarios:
       for day in 11 12 13 14 15; do
         put docs/agenda.txt "Agenda for $day October"; roll total 1000 9000
         if ((day <= last)); then put docs/budget.csv item,pounds total,$total; else rm -f docs/budget.csv; fi
-        tar -czf backups/docs-2027-10-$day.tar.gz docs
+        tar -cf backups/docs-2027-10-$day.tar docs
       done
       put docs/agenda.txt 'Agenda for 18 October'
     check: {files: [docs]}
@@ -85,19 +85,19 @@ scenarios:
       - Loop over `$(ls -r backups/*)`, and follow the `tar` command with `&& break`.
     solution: |
       for archive in $(ls -r backups/*); do
-        tar -xzf "$archive" docs/budget.csv 2>/dev/null && break
+        tar -xf "$archive" docs/budget.csv 2>/dev/null && break
       done
     steps:
       - code: $(ls -r backups/*)
         says: Lists the archives in reverse order of name, so the latest comes first.
-      - code: tar -xzf "$archive" docs/budget.csv 2>/dev/null
+      - code: tar -xf "$archive" docs/budget.csv 2>/dev/null
         says: Extracts that one file, or fails quietly.
       - code: "&& break"
         says: Stops at the first success, before an older copy can overwrite it.
-    alternative: for a in backups/*; do tar -tzf "$a" | grep -x docs/budget.csv > /dev/null && found=$a; done; tar -xzOf "$found" docs/budget.csv > docs/budget.csv
+    alternative: for a in backups/*; do tar -tf "$a" | grep -x docs/budget.csv > /dev/null && found=$a; done; tar -xOf "$found" docs/budget.csv > docs/budget.csv
     wrong:
-      - answer: for a in $(ls -r backups/*); do tar -xzf "$a" docs/budget.csv; done
+      - answer: for a in $(ls -r backups/*); do tar -xf "$a" docs/budget.csv; done
         why: With no break, the oldest copy is written last.
-      - answer: for a in backups/*; do tar -xzf "$a"; done
+      - answer: for a in backups/*; do tar -xf "$a"; done
         why: The budget comes back, but the agenda is replaced by an old one.
     commands: [tar, for, break]
