@@ -3,6 +3,19 @@ import type { ExpoConfig } from 'expo/config';
 const APP_ID = 'app.linuxlearning.terminal';
 const SLATE_GROUND = '#0f1720';
 
+/** The project template and the libraries ask for these, or may one day. The app uses none of them. */
+const UNWANTED_PERMISSIONS = [
+  'ACCESS_WIFI_STATE',
+  'CAMERA',
+  'READ_EXTERNAL_STORAGE',
+  'READ_MEDIA_AUDIO',
+  'READ_MEDIA_IMAGES',
+  'READ_MEDIA_VIDEO',
+  'RECORD_AUDIO',
+  'SYSTEM_ALERT_WINDOW',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
 const config: ExpoConfig = {
   name: 'Linux Learning Terminal',
   slug: 'linux-learning-terminal',
@@ -16,6 +29,7 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     allowBackup: false,
+    blockedPermissions: UNWANTED_PERMISSIONS.map((name) => `android.permission.${name}`),
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: SLATE_GROUND },
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
@@ -24,7 +38,11 @@ const config: ExpoConfig = {
     ['expo-router', { root: process.env.ROUTES_FOLDER ?? 'app' }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: SLATE_GROUND }],
     ['expo-image-picker', { photosPermission: false, cameraPermission: false, microphonePermission: false }],
-    ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
+    // The real shell's programs are arm64, and can be run only once Android has unpacked them.
+    [
+      'expo-build-properties',
+      { android: { usesCleartextTraffic: false, useLegacyPackaging: true, buildArchs: ['arm64-v8a'] } },
+    ],
   ],
 };
 

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { BackgroundSettings } from '@/components/settings/BackgroundSettings';
+import { ReminderSettings } from '@/components/settings/ReminderSettings';
 import { ResetProgress } from '@/components/settings/ResetProgress';
 import { TerminalSettings } from '@/components/settings/TerminalSettings';
 import { ThemeSettings } from '@/components/settings/ThemeSettings';
@@ -39,6 +40,7 @@ export default function SettingsScreen() {
           onPress={restoreAppearance}
         />
         <Section title="App">
+          <ReminderSettings />
           <RowGroup>
             <Row
               icon="workspace-premium"

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { lazy } from '@/lib/lazy';
 import { rollUpHistory, useHistory, useProgress } from '@/store/progress';
 import { settleQuizAtLaunch } from '@/store/quiz';
+import { armReminder } from '@/store/reminder';
 import { useSettings } from '@/store/settings';
 import { useShelf } from '@/store/shelf';
 import { followTheCalendar } from '@/store/today';
@@ -14,6 +15,7 @@ const launch = lazy(async () => {
     [useSettings, useProgress, useHistory, useShelf, useWeekly].map((store) => store.hydrated),
   );
   settleQuizAtLaunch();
+  armReminder();
   void rollUpHistory();
 });
 

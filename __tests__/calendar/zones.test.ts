@@ -6,11 +6,14 @@ import fc from 'fast-check';
 
 import { daysBetween, mondayOf, shiftDate } from '@/lib/calendar/date-key';
 import { describeDate } from '@/lib/calendar/wording';
+import { commandIndex } from '@/lib/dictionary/catalog';
 import { commandOfTheDay, dayIndex } from '@/lib/dictionary/command-of-the-day';
+
+import { DAY_VECTORS } from '../support/day-vectors';
 
 const library = buildSync({
   stdin: {
-    contents: `export * from '@/lib/calendar/date-key'; export * from '@/lib/calendar/wording'; export * from '@/lib/progress/streak';`,
+    contents: `export * from '@/lib/calendar/date-key'; export * from '@/lib/calendar/wording'; export * from '@/lib/progress/streak'; export * from '@/lib/dictionary/command-of-the-day';`,
     resolveDir: process.cwd(),
   },
   bundle: true,
@@ -92,4 +95,28 @@ test('the Command of the Day counts days from 2020 and visits every command once
   const cycle = commands.map((day) => commandOfTheDay(commands, shiftDate('2020-01-01', day)));
   expect(cycle).not.toEqual(commands);
   expect(cycle.sort((a, b) => a - b)).toEqual(commands);
+});
+
+test("the day's index follows the local calendar", () => {
+  const indexes = inNode(
+    (lib, vectors) =>
+      vectors.map(([zone, moment]) => {
+        process.env.TZ = zone;
+        return lib.dayIndex(lib.dateKeyOf(new Date(moment)), 800);
+      }),
+    DAY_VECTORS,
+  );
+  expect(indexes).toEqual(DAY_VECTORS.map(([, , index]) => index));
+});
+
+test("the widget's list gives the command that Learn shows, and a link to it", () => {
+  const list = require('@/content/compiled/widget-commands.json');
+  for (let day = 0; day < list.length; day += 37) {
+    const date = shiftDate('2027-01-01', day);
+    const { id, name } = commandOfTheDay(commandIndex(), date);
+    expect(list[dayIndex(date, list.length)]).toMatchObject({
+      name,
+      link: `linuxlearn://command/${encodeURIComponent(id)}`,
+    });
+  }
 });

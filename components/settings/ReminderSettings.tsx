@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { Linking, Switch } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Row, RowGroup } from '@/components/ui/Row';
+import { formatTime, parseTime } from '@/lib/calendar/time-of-day';
+import { hasReminder } from '@/platform/reminder';
+import { useAppearance } from '@/store/appearance';
+import { setReminderTime, switchReminder } from '@/store/reminder';
+import { useSettings } from '@/store/settings';
+
+import { RangeSetting } from './RangeSetting';
+
+const TITLE = 'Daily reminder';
+/** Android may deliver it up to an hour late, so finer steps would promise too much. */
+const MINUTES_OF_THE_DAY = { min: 0, max: 24 * 60 - 15, step: 15 };
+
+export function ReminderSettings() {
+  const { reminderOn, reminderTime } = useSettings();
+  const { accent, border, text } = useAppearance((appearance) => appearance.colours);
+  const [wasRefused, setWasRefused] = useState(false);
+  const { hour, minute } = parseTime(reminderTime);
+  if (!hasReminder) {
+    return (
+      <RowGroup>
+        <Row
+          icon="notifications-off"
+          title={TITLE}
+          detail="Not available here: the reminder and the widget are in the Android app"
+        />
+      </RowGroup>
+    );
+  }
+  return (
+    <>
+      <RowGroup>
+        <Row
+          icon="notifications-none"
+          title={TITLE}
+          detail="It may come up to an hour late"
+          trailing={
+            <Switch
+              aria-label={TITLE}
+              hitSlop={12}
+              value={reminderOn}
+              trackColor={{ false: border, true: accent }}
+              thumbColor={text}
+              onValueChange={async (isWanted) => setWasRefused(!(await switchReminder(isWanted)))}
+            />
+          }
+        />
+        {reminderOn && (
+          <RangeSetting
+            label="Time"
+            range={MINUTES_OF_THE_DAY}
+            value={hour * 60 + minute}
+            describe={formatTime}
+            onChange={(minutes) => setReminderTime(formatTime(minutes))}
+            waitsForRelease
+          />
+        )}
+      </RowGroup>
+      {wasRefused && (
+        <Notice
+          kind="warning"
+          text="The reminder stays off, because this app is not allowed to show notifications."
+        >
+          <Button label="Open the app's settings" onPress={() => Linking.openSettings()} />
+        </Notice>
+      )}
+    </>
+  );
+}
