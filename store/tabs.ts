@@ -11,7 +11,7 @@ import { useSettings } from './settings';
 import { useCoaching } from './terminal/coaching';
 import { replaceMachine, saveSandboxSoon, sharedMachine, useSavedSandbox } from './terminal/sandbox';
 import { savedHistory, useShellHistory } from './terminal/shell-history';
-import { openRealTerminal, openVirtualTerminal, type Terminal } from './terminal/terminals';
+import { openRealTerminal, openVirtualTerminal, virtualShellOf, type Terminal } from './terminal/terminals';
 
 type Tab = rules.TerminalTab;
 
@@ -128,10 +128,10 @@ export async function offerExample(code: string): Promise<boolean> {
   await terminalRecordsLoaded();
   const { tabs, activeId } = useTabs.getState();
   const isIdle = ({ id }: Tab) => {
-    const terminal = useTerminals.getState()[id];
-    if (terminal?.kind !== 'virtual' || !terminal.session.shell) return true;
-    const { mode, line } = terminal.session.shell.status();
-    return mode === 'prompt' && (line === '' || line === lastExample);
+    const shell = virtualShellOf(useTerminals.getState()[id]);
+    if (!shell) return true;
+    const { mode, line } = shell.status();
+    return mode === 'starting' || (mode === 'prompt' && (line === '' || line === lastExample));
   };
   const tab = rules.tabForExample(tabs, activeId, isIdle) ?? openTab('virtual');
   const terminal = tab && terminalOf(tab);

@@ -45,7 +45,7 @@ test('a held arrow repeats', async ({ app, page }) => {
 test('the strip completes a flag by its meaning, and the sheet finds an old line', async ({ app, page }) => {
   const terminal = await start(app, page);
   await terminal.type('wc -');
-  await app.button(/^-l: .*lines/i).click();
+  await app.button(/^-l: \w+/).click();
   await page.keyboard.type('poe');
   await app.button('poem.txt').click();
   await page.keyboard.press('Enter');

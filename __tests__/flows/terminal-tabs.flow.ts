@@ -1,3 +1,4 @@
+import { settingsFormat } from '../../lib/appearance/settings';
 import { terminalOn } from '../../scripts/terminal/page-terminal';
 import { expect, test } from './app';
 
@@ -30,7 +31,9 @@ test('acceptance check 10: the ninth tab meets the limit, which offers Pro', asy
 });
 
 test('Pro allows 16 tabs', async ({ app, page }) => {
-  await app.open('/terminal', { stored: { ...withTabs(15), settings: { proUnlocked: true } } });
+  await app.open('/terminal', {
+    stored: { ...withTabs(15), settings: { ...settingsFormat.initial, proUnlocked: true } },
+  });
   await addTab(app);
   await app.button('New tab').click();
   await expect(app.text(/16 tabs is the most/)).toBeVisible();
@@ -104,4 +107,24 @@ test("an example with no tab to take it gets the limit's message", async ({ app 
   await app.open('/command/whoami', { stored: withTabs(8, 'real') });
   await app.button('Try in virtual shell').first().click();
   await expect(app.text('Tab limit reached')).toBeVisible();
+});
+
+test('nothing of xterm or the sandbox is evaluated before the Terminal is opened', async ({ app, page }) => {
+  // Each is in the top-level code of one module.
+  const markers = ['.Unicode11Addon=class', 'HUP INT QUIT', '[?2004h'];
+  const evaluatedDuring = async (act) => {
+    await page.coverage.startJSCoverage({ resetOnNavigation: false });
+    await act();
+    const scripts = await page.coverage.stopJSCoverage();
+    const { source, functions } = scripts.findLast(({ url }) => url.includes('/entry-'));
+    const ranges = functions.flatMap((each) => each.ranges);
+    return markers.map((marker) => {
+      const at = source.indexOf(marker);
+      const around = ranges.filter(({ startOffset, endOffset }) => startOffset <= at && at < endOffset);
+      return around.sort((a, b) => b.startOffset - a.startOffset)[0].count > 0;
+    });
+  };
+  expect(await evaluatedDuring(() => app.open('/command/ls'))).toEqual([false, false, false]);
+  const openTerminal = () => app.open('/terminal').then(terminalOn(page).idle);
+  expect(await evaluatedDuring(openTerminal)).toEqual([true, true, true]);
 });

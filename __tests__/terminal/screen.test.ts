@@ -100,10 +100,30 @@ describe('the screen', () => {
   });
 
   test('has the rows that xterm has with all its scrollback', async () => {
-    const lines = fc.array(lineOf(['a', 'b', ' ', 'é', '日', '\t', '\x1b[31m']), {
-      minLength: 60,
-      maxLength: 200,
-    });
+    const lines = fc.array(
+      lineOf([
+        'a',
+        'b',
+        ' ',
+        'é',
+        '日',
+        '\t',
+        '\x1b[31m',
+        'plain words',
+        '\u0301',
+        '\r',
+        '\b',
+        '\x1b[3D',
+        '\x1b[4h',
+        '\x1b[4l',
+        '\x1b(0',
+        '\x1b(B',
+      ]),
+      {
+        minLength: 60,
+        maxLength: 200,
+      },
+    );
     await fc.assert(
       fc.asyncProperty(lines, fc.integer({ min: 5, max: 40 }), async (written, cols) => {
         const screen = open(cols, 6, 50_000);

@@ -81,7 +81,7 @@ type Props = {
 
 /** Above the keys: completions, history and jobs at a prompt, and the signal keys while a job runs. */
 export function AssistStrip({ input, shell, status, onHistory, onJobs }: Props) {
-  const isEditing = status?.mode === 'prompt' || status?.mode === 'continuing';
+  const isEditing = status !== undefined && status.mode !== 'running' && status.mode !== 'asking';
   const suggestions = useMemo(() => (status && shell?.suggestions()) ?? [], [shell, status]);
   return (
     <View className="flex-row gap-1 border-t border-border bg-ground p-1">
@@ -107,7 +107,7 @@ export function AssistStrip({ input, shell, status, onHistory, onJobs }: Props) 
               <Tile
                 key={label}
                 {...{ label, meaning }}
-                className="max-w-72"
+                className="max-w-64"
                 onPress={() => {
                   apply();
                   input.noteEdit();

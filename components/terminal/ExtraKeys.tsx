@@ -74,7 +74,10 @@ export const ExtraKeys = memo(function ExtraKeys(props: { input: TerminalInput; 
         {pages.map((_, index) => (
           <View
             key={index}
-            className={cn('w-[5px] rounded-full', index === page ? 'h-3 bg-accent' : 'h-[5px] bg-muted')}
+            className={cn(
+              'h-1.5 w-1.5 rounded-full border',
+              index === page ? 'border-accent bg-accent' : 'border-muted',
+            )}
           />
         ))}
       </Pressable>

@@ -19,7 +19,7 @@ import { useShellStatus } from '@/hooks/terminal/use-shell-status';
 import { useTerminalInput } from '@/hooks/terminal/use-terminal-input';
 import type { DrillId } from '@/lib/terminal/coaching/drills';
 import { KILLED_CODE } from '@/lib/terminal/tabs';
-import type { Terminal } from '@/store/terminal/terminals';
+import { virtualShellOf, type Terminal } from '@/store/terminal/terminals';
 
 import { AssistStrip } from './AssistStrip';
 import { Buffer, type BufferHandle } from './Buffer';
@@ -64,9 +64,9 @@ export function TerminalPane({ terminal, wantsFocus = false, onReset, onDrills, 
   const isShown = useIsFocused();
   const exitCode = useSyncExternalStore(session.changes.add, () => session.exitCode);
   const status = useShellStatus(terminal);
-  const shell = terminal.kind === 'virtual' ? terminal.session.shell : undefined;
+  const shell = useSyncExternalStore(session.changes.add, () => virtualShellOf(terminal));
   const { input, pendingPaste, dropPendingPaste } = useTerminalInput(session, isShown);
-  const coach = useCoach(terminal, onDrills !== undefined);
+  const coach = useCoach(terminal, shell, onDrills !== undefined);
   const [sheet, setSheet] = useState<'history' | 'jobs'>();
   const [hasFocus, setHasFocus] = useState(false);
   const field = useRef<TextInput>(null);

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { findSummary } from '@/lib/dictionary/catalog';
 import { advanceDrill, isFinished, type DrillId, type DrillRun } from '@/lib/terminal/coaching/drills';
 import { noteFor, WELCOME_NOTE, type Note } from '@/lib/terminal/coaching/notes';
+import type { VirtualShell } from '@/lib/terminal/virtual-shell';
 import { haptics } from '@/platform/haptics';
 import { markDrillDone, markNoteSeen, useCoaching } from '@/store/terminal/coaching';
 import type { Terminal } from '@/store/terminal/terminals';
@@ -10,13 +11,21 @@ import type { Terminal } from '@/store/terminal/terminals';
 const entryFor = (name: string) => findSummary(name)?.id;
 
 /** The note or the drill that goes with what the learner does in a virtual shell. */
-export function useCoach(terminal: Terminal, welcomes: boolean) {
+export function useCoach(terminal: Terminal, shell: VirtualShell | undefined, welcomes: boolean) {
   const [note, setNote] = useState<Note | undefined>(() =>
     welcomes && terminal.kind === 'virtual' && !useCoaching.getState().seenNotes.includes('welcome')
       ? WELCOME_NOTE
       : undefined,
   );
   const [drill, setDrill] = useState<DrillRun>();
+
+  // What was said about one shell is not true of the next, after a reset or a restart.
+  const [coachedShell, setCoachedShell] = useState(shell);
+  if (shell !== coachedShell) {
+    setCoachedShell(shell);
+    setNote(undefined);
+    setDrill(undefined);
+  }
 
   useEffect(() => {
     if (terminal.kind !== 'virtual') return undefined;

@@ -1,15 +1,14 @@
 import { useEffect, useState } from 'react';
 
 import type { ShellStatus } from '@/lib/terminal/virtual-shell';
-import type { Terminal } from '@/store/terminal/terminals';
+import { virtualShellOf, type Terminal } from '@/store/terminal/terminals';
 
 /** Lets the echo of a key be drawn first, and hides commands that end at once. */
 const SETTLE_MS = 40;
 /** A background job ends without printing anything. */
 const JOB_CHECK_MS = 500;
 
-const statusOf = (terminal: Terminal) =>
-  terminal.kind === 'virtual' ? terminal.session.shell?.status() : undefined;
+const statusOf = (terminal: Terminal) => virtualShellOf(terminal)?.status();
 
 /** What a virtual shell is doing. Undefined for a real shell, or one that has ended. */
 export function useShellStatus(terminal: Terminal): ShellStatus | undefined {

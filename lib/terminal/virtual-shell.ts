@@ -17,7 +17,7 @@ export type JobSummary = { id: number; command: string; isStopped: boolean };
 
 export type ShellStatus = {
   /** `continuing` is the `> ` prompt, and `asking` a history search or a question about a long list. */
-  mode: 'prompt' | 'continuing' | 'asking' | 'running';
+  mode: 'starting' | 'prompt' | 'continuing' | 'asking' | 'running';
   line: string;
   point: number;
   directory: string;

@@ -13,7 +13,6 @@ export const markNoteSeen = (note: OneTimeNote) =>
   );
 
 export function markDrillDone(drill: DrillId) {
-  if (useCoaching.getState().doneDrills.includes(drill)) return;
-  useCoaching.update((record) => ({ ...record, doneDrills: [...record.doneDrills, drill] }));
+  useCoaching.update((record) => ({ ...record, doneDrills: [...new Set([...record.doneDrills, drill])] }));
   noteDeed('drill');
 }

@@ -21,6 +21,10 @@ export type VirtualTerminal = {
 };
 export type Terminal = VirtualTerminal | { kind: 'real'; session: Session };
 
+/** Absent for a real terminal, and once the shell has ended. */
+export const virtualShellOf = (terminal?: Terminal): VirtualShell | undefined =>
+  terminal?.kind === 'virtual' ? terminal.session.shell : undefined;
+
 const sharedPump = lazy(() => {
   const pump = new OutputPump(host);
   AppState.addEventListener('change', (state) => pump.setPaced(state !== 'background'));

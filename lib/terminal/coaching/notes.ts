@@ -57,7 +57,7 @@ export function noteFor(event: ShellEvent, context: NoteContext): Note | undefin
   }
   if (event.type === 'finished' && event.status === STOPPED_STATUS && !context.seen.includes('suspend')) {
     return {
-      text: 'Ctrl+Z paused the job. fg resumes it; bg lets it run behind the prompt.',
+      text: 'Ctrl+Z paused the job. Resume it with fg or bg.',
       action: { kind: 'run', label: 'fg', command: 'fg' },
       once: 'suspend',
     };

@@ -20,6 +20,8 @@ const COMBINED = 0x200000;
 const CONTENT_MASK = 0x3fffff;
 const WIDTH_SHIFT = 22;
 
+export const firstCellWidth = (line: XtermLine): number => line._data[0]! >>> WIDTH_SHIFT;
+
 /** Lines packed one after another. Each starts in the default style. */
 export class CellPacker {
   bytes = new Uint8Array(0);

@@ -1,5 +1,5 @@
 // Lines that have left xterm. They are kept unwrapped, so a new width means recounting rows, not moving cells.
-import { CellPacker, countRows, unpackRows } from './packed-cells';
+import { CellPacker, countRows, firstCellWidth, unpackRows } from './packed-cells';
 import { BLANK_ROW, type Row, type Run } from './row';
 import type { XtermLine } from './xterm';
 
@@ -51,7 +51,8 @@ export class Scrollback {
   /** The number of the first page's first row, which may be older than `first`. */
   private base = 0;
   private readonly packer = new CellPacker();
-  private canExtendLastLine = false;
+  /** Cells left over in the newest row, which say whether a wrap there would happen again. */
+  private room = Infinity;
   private unpacked?: { page: Page; line: number; rows: Run[][] };
 
   constructor(
@@ -62,7 +63,9 @@ export class Scrollback {
   push(row: XtermLine): void {
     let page = this.pages[this.pages.length - 1];
     const extend =
-      row.isWrapped && this.canExtendLastLine && page!.widths[page!.lineCount - 1]! < CELLS_PER_PIECE;
+      row.isWrapped &&
+      this.room < firstCellWidth(row) &&
+      page!.widths[page!.lineCount - 1]! < CELLS_PER_PIECE;
     if (!page || !extend) page = this.startLine(page, row.isWrapped);
     const line = page.lineCount - 1;
     const { packer } = this;
@@ -74,8 +77,7 @@ export class Scrollback {
     page.offsets[line + 1] = packer.length;
     page.heights[line]!++;
     page.rowCount++;
-    // A wide character that did not fit leaves the last cell of its row empty.
-    this.canExtendLastLine = cells >= this.cols - 1;
+    this.room = this.cols - cells;
     this.unpacked = undefined;
     if (++this.end - this.first > this.limit) this.trim();
   }
@@ -104,7 +106,7 @@ export class Scrollback {
   setWidth(cols: number): void {
     if (cols === this.cols) return;
     this.cols = cols;
-    this.canExtendLastLine = false;
+    this.room = Infinity;
     this.unpacked = undefined;
     this.first = this.end = this.base;
     for (const page of this.pages) {
@@ -123,7 +125,7 @@ export class Scrollback {
   clear(): void {
     this.pages = [];
     this.base = this.first = this.end;
-    this.canExtendLastLine = false;
+    this.room = Infinity;
   }
 
   private startLine(last: Page | undefined, continues: boolean): Page {
