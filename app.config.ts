@@ -32,6 +32,8 @@ const config: ExpoConfig = {
     blockedPermissions: UNWANTED_PERMISSIONS.map((name) => `android.permission.${name}`),
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: SLATE_GROUND },
   },
+  // The HTTPS address of the package host. Without one, a local adapter stands in for it.
+  extra: { packageHost: process.env.PACKAGE_HOST },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     // The start-up benchmark exports a second app, of five empty tabs, to compare with.
@@ -41,7 +43,15 @@ const config: ExpoConfig = {
     // The real shell's programs are arm64, and can be run only once Android has unpacked them.
     [
       'expo-build-properties',
-      { android: { usesCleartextTraffic: false, useLegacyPackaging: true, buildArchs: ['arm64-v8a'] } },
+      {
+        android: {
+          usesCleartextTraffic: false,
+          // Before Android 8, expo-file-system cannot rename a folder, which is how a package is installed.
+          minSdkVersion: 26,
+          useLegacyPackaging: true,
+          buildArchs: ['arm64-v8a'],
+        },
+      },
     ],
   ],
 };

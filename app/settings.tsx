@@ -49,6 +49,12 @@ export default function SettingsScreen() {
               onPress={() => router.push('/pro')}
             />
             <Row
+              icon="inventory-2"
+              title="Packages"
+              detail="More shells and tools for real tabs"
+              onPress={() => router.push('/packages')}
+            />
+            <Row
               icon="info-outline"
               title="About"
               detail="Privacy, content and licences"

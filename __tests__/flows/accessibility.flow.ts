@@ -21,6 +21,7 @@ const PATHS = [
   '/history',
   '/settings',
   '/pro',
+  '/packages',
   '/about',
   '/nowhere',
 ];

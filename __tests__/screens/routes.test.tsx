@@ -17,6 +17,7 @@ require('react-native-reanimated').useReducedMotion = () => true;
 jest.setTimeout(300_000);
 
 async function open(initialUrl) {
+  jest.useFakeTimers({ now: new Date('2027-01-06T12:00') });
   renderRouter('./app', { initialUrl });
   await screen.findAllByRole('button');
 }
@@ -54,6 +55,10 @@ const ROUTES = {
   'levels/index': ['/levels', 'The ladder'],
   'levels/[level]': ['/levels/Novice', 'Novice path'],
   settings: ['/settings', 'Scrollback'],
+  packages: ['/packages', 'zsh'],
+  'weekly/archive': ['/weekly/archive', 'Archive'],
+  'weekly/[id]': ['/weekly/2027-W01-1', 'Hints'],
+  'weekly/practice/[id]': ['/weekly/practice/2026-W50-1', 'Hints'],
   pro: ['/pro', 'Get Pro'],
   about: ['/about', 'Licences'],
   '+not-found': ['/nowhere', 'There is no such page'],

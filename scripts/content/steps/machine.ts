@@ -8,7 +8,7 @@ import { fromByteArray, toByteArray } from '@/lib/sandbox/bytes';
 import { groups, HOST_NAME, LEARNER, users } from '@/lib/sandbox/fs/accounts';
 import type { ImageSeed, MachineImage } from '@/lib/sandbox/fs/fresh-disk';
 import { DEVICES } from '@/lib/sandbox/fs/inode';
-import { archiveEnd, packMember } from '@/lib/sandbox/programs/system/archive/tar-format';
+import { archiveEnd, packMember } from '@/lib/tar-format';
 import { HOST_NAME_FILE } from '@/lib/sandbox/programs/system/common/host-name';
 
 import type { Step } from '../step';

@@ -1,4 +1,5 @@
-// GNU's tar format. nanotar is no use here: it neither writes links nor reads their targets.
+// GNU's tar format, over byte strings. nanotar would not do: it has no links, and it rewrites a name that
+// climbs out of the archive where a package must be refused.
 
 export const BLOCK = 512;
 const RECORD = 20 * BLOCK;

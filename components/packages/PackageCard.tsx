@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Panel } from '@/components/ui/Panel';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { ConfirmSheet } from '@/components/ui/Sheet';
+import { StatusPill } from '@/components/ui/StatusPill';
+import { Text } from '@/components/ui/Text';
+import { describeSize, type Listing } from '@/lib/packages/catalogue';
+import { counted } from '@/lib/wording';
+import { type Activity, installPackage, removePackage, usePackages } from '@/store/packages';
+import { runsShell, useTabs } from '@/store/tabs';
+
+function StatePill({ isInstalled, activity }: { isInstalled: boolean; activity: Activity | undefined }) {
+  if (isInstalled) return <StatusPill tone="good" label="Installed" />;
+  if (!activity) return <StatusPill label="Not installed" />;
+  if (activity.state === 'failed') return <StatusPill tone="bad" label="Failed" />;
+  const label = activity.progress < 1 ? `Downloading ${Math.floor(activity.progress * 100)}%` : 'Unpacking';
+  return <StatusPill tone="accent" label={label} />;
+}
+
+export function PackageCard({ id, summary, entry }: Listing) {
+  const isInstalled = usePackages((packages) => packages.installedIds.includes(id));
+  const activity = usePackages((packages) => packages.activity.get(id));
+  const openTabs = useTabs((record) => record.tabs.filter(runsShell(id)).length);
+  const [isAsking, setIsAsking] = useState(false);
+  const name = entry?.name ?? id;
+  const action = activity?.state === 'failed' ? 'Retry' : 'Install';
+  return (
+    <Panel testID={`package-${id}`}>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="heading" tone="accent" className="shrink">
+          {name}
+        </Text>
+        <StatePill isInstalled={isInstalled} activity={activity} />
+      </View>
+      {summary !== undefined && <Text variant="small">{summary}</Text>}
+      <Text variant="small" tone="muted">
+        {entry ? `${entry.version} · ${describeSize(entry.sizeBytes)}` : 'Size not known yet'}
+      </Text>
+      {activity?.state === 'downloading' && (
+        <ProgressBar label={`Downloading ${name}`} fraction={activity.progress} />
+      )}
+      {activity?.state === 'failed' && (
+        <Text role="alert" variant="small" tone="bad">
+          {activity.reason}
+        </Text>
+      )}
+      <View className="flex-row gap-2">
+        <Button
+          label={action}
+          aria-label={`${action} ${name}`}
+          className="flex-1"
+          disabled={isInstalled || activity?.state === 'downloading'}
+          onPress={() => installPackage(id)}
+        />
+        {isInstalled && (
+          <Button
+            kind="danger"
+            label="Remove"
+            aria-label={`Remove ${name}`}
+            className="flex-1"
+            onPress={() => (openTabs > 0 ? setIsAsking(true) : removePackage(id))}
+          />
+        )}
+      </View>
+      {isAsking && (
+        <ConfirmSheet
+          title={`Remove ${name}?`}
+          message={`This closes ${counted(openTabs, 'open tab')} and ends whatever runs there. Your files stay.`}
+          confirmLabel="Close tabs and remove"
+          isDestructive
+          onConfirm={() => removePackage(id)}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </Panel>
+  );
+}
