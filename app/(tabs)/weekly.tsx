@@ -9,14 +9,17 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { Page, Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
 import { openArchive, openScenario } from '@/components/weekly/links';
 import { ScenarioList } from '@/components/weekly/ScenarioList';
 import { WeekPanel } from '@/components/weekly/WeekPanel';
 import { WeekRules } from '@/components/weekly/WeekRules';
-import { firstUnanswered, idsUnseen } from '@/lib/weekly/attempts';
+import { useBreakpoints } from '@/hooks/use-breakpoints';
+import { useUnseenResults } from '@/hooks/weekly/use-attempt';
+import { firstUnanswered } from '@/lib/weekly/attempts';
 import { findScenario, findWeek, weeksBefore } from '@/lib/weekly/catalog';
 import type { Week } from '@/lib/weekly/types';
-import { weekOf } from '@/lib/weekly/weeks';
+import { weekOf, weekOfScenario } from '@/lib/weekly/weeks';
 import { counted } from '@/lib/wording';
 import { useToday } from '@/store/today';
 import { noteWeekSeen, useWeekly } from '@/store/weekly';
@@ -25,9 +28,9 @@ export { ScreenError as ErrorBoundary } from '@/components/frame/ScreenError';
 
 function Scenarios({ week }: { week: Week }) {
   const today = useToday();
-  const record = useWeekly();
-  const unanswered = firstUnanswered(record, week.id, today);
-  const next = unanswered ?? idsUnseen(record, today)[0];
+  const unanswered = useWeekly((record) => firstUnanswered(record, week.id, today));
+  const unseen = useUnseenResults().find((id) => weekOfScenario(id) === week.id);
+  const next = unanswered ?? unseen;
   return (
     <Section title="Scenarios">
       <ScenarioList scenarios={week.scenarios} />
@@ -43,11 +46,12 @@ function Scenarios({ week }: { week: Week }) {
 }
 
 export default function Weekly() {
-  const today = useToday();
-  const weekId = weekOf(today);
+  const { hasTwoPanes } = useBreakpoints();
+  const weekId = useToday(weekOf);
+  const pastWeeks = weeksBefore(weekId).length;
   const week = findWeek(weekId);
   const [showsRules, setShowsRules] = useState(false);
-  const earlierResults = idsUnseen(useWeekly(), today)
+  const earlierResults = useUnseenResults()
     .flatMap((id) => findScenario(id) ?? [])
     .filter(({ isoWeek }) => isoWeek !== weekId);
   useFocusEffect(useCallback(() => noteWeekSeen(weekId), [weekId]));
@@ -57,7 +61,7 @@ export default function Weekly() {
       <Row
         icon="inventory-2"
         title="Archive"
-        detail={`${counted(weeksBefore(weekId).length, 'past week')} to practise`}
+        detail={pastWeeks > 0 ? `${counted(pastWeeks, 'past week')} to practise` : 'Past weeks will be here'}
         onPress={openArchive}
       />
     </RowGroup>
@@ -78,7 +82,16 @@ export default function Weekly() {
         )}
         {week ? (
           <Columns
-            first={<WeekPanel week={week} />}
+            first={
+              <>
+                <WeekPanel week={week} />
+                {hasTwoPanes && (
+                  <Section title="How it works" className="gap-3">
+                    <WeekRules />
+                  </Section>
+                )}
+              </>
+            }
             second={
               <>
                 <Scenarios week={week} />
@@ -97,7 +110,11 @@ export default function Weekly() {
           </>
         )}
       </Page>
-      {showsRules && <WeekRules onClose={() => setShowsRules(false)} />}
+      {showsRules && (
+        <Sheet title="How weekly tasks work" onClose={() => setShowsRules(false)}>
+          <WeekRules />
+        </Sheet>
+      )}
     </Screen>
   );
 }

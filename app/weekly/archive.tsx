@@ -5,20 +5,20 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { ScenarioList } from '@/components/weekly/ScenarioList';
+import { useWeekMarks } from '@/hooks/weekly/use-attempt';
 import { useSettlement } from '@/hooks/weekly/use-settlement';
-import { weekMarks } from '@/lib/weekly/attempts';
+
 import { findWeek, weeksBefore, type WeekSummary } from '@/lib/weekly/catalog';
 import { weekOf } from '@/lib/weekly/weeks';
 import { describeWeek } from '@/lib/weekly/wording';
 import { useToday } from '@/store/today';
-import { useWeekly } from '@/store/weekly';
 
 export { ScreenError as ErrorBoundary } from '@/components/frame/ScreenError';
 
 const COLUMN = 'w-full max-w-3xl self-center px-4';
 
 function PastWeek({ week: { id, theme } }: { week: WeekSummary }) {
-  const { earned, most } = weekMarks(useWeekly(), id, useToday());
+  const { earned, most } = useWeekMarks(id);
   return (
     <View className={`${COLUMN} gap-2 pb-5`}>
       <View>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
@@ -8,18 +9,13 @@ import { counted } from '@/lib/wording';
 
 const VERB_TONES: Record<string, Token> = { created: 'good', started: 'good', deleted: 'bad', ended: 'bad' };
 
-/** Lines keep their columns, and scroll sideways where they are too long. */
-function Output({ label, text, tone }: { label: string; text: string; tone?: Token }) {
+function Well({ label, children }: { label: string; children: ReactNode }) {
   return (
     <View className="gap-1">
       <Text variant="small" tone="muted">
         {label}
       </Text>
-      <ScrollView horizontal tabIndex={0} className="grow-0 rounded border border-border bg-well">
-        <Text variant="small" tone={tone} selectable className="px-3 py-2">
-          {text}
-        </Text>
-      </ScrollView>
+      <View className="gap-1 rounded border border-border bg-well px-3 py-2">{children}</View>
     </View>
   );
 }
@@ -51,22 +47,32 @@ export function EffectsView({ effects }: { effects: Effects }) {
   return (
     <View className="gap-2">
       {stopped && <Notice kind="warning" text={stopped} />}
-      {printed !== '' && <Output label="Printed" text={printed} />}
-      {errors !== '' && <Output label="Errors" text={errors} tone="bad" />}
-      {changes.length > 0 && (
-        <View className="gap-1">
-          <Text variant="small" tone="muted">
-            Changes
+      {printed !== '' && (
+        <Well label="Printed">
+          {/* Output keeps its columns, so long lines scroll sideways. */}
+          <ScrollView horizontal tabIndex={0}>
+            <Text variant="small" selectable>
+              {printed}
+            </Text>
+          </ScrollView>
+        </Well>
+      )}
+      {errors !== '' && (
+        <Well label="Errors">
+          <Text variant="small" tone="bad" selectable>
+            {errors}
           </Text>
-          <View className="gap-1 rounded border border-border bg-well px-3 py-2">
-            {changes.map((change, at) => (
-              <ChangeLine key={at} change={change} />
-            ))}
-            {unlistedChanges > 0 && (
-              <Text variant="small" tone="muted">{`… ${counted(unlistedChanges, 'more change')}`}</Text>
-            )}
-          </View>
-        </View>
+        </Well>
+      )}
+      {changes.length > 0 && (
+        <Well label="Changes">
+          {changes.map((change, at) => (
+            <ChangeLine key={at} change={change} />
+          ))}
+          {unlistedChanges > 0 && (
+            <Text variant="small" tone="muted">{`… ${counted(unlistedChanges, 'more change')}`}</Text>
+          )}
+        </Well>
       )}
       {absent.length > 0 && <Text variant="small" tone="muted">{`It ${absent.join(' and ')}.`}</Text>}
     </View>

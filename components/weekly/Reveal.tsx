@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { LevelUpBanner } from '@/components/progress/LevelUpBanner';
 import { Button } from '@/components/ui/Button';
@@ -10,11 +10,12 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useAttempt } from '@/hooks/weekly/use-attempt';
 import { XP } from '@/lib/progress/xp';
+import { attemptOn } from '@/lib/weekly/attempts';
 import { effectsOf } from '@/lib/weekly/grading/effects';
 import { gradeScenario, previewAnswer } from '@/lib/weekly/grading/grade';
 import { isRun, type Scenario } from '@/lib/weekly/types';
 import { marksArithmetic } from '@/lib/weekly/wording';
-import { noteSecretShown } from '@/store/weekly';
+import { noteSecretShown, useWeekly } from '@/store/weekly';
 
 import { EffectsView } from './EffectsView';
 import { Lesson } from './Lesson';
@@ -38,12 +39,19 @@ function Played({ title, scenario, code }: { title: string; scenario: Scenario; 
 export function Reveal({ scenario }: { scenario: Scenario }) {
   const { id, title, task, solution, wrong } = scenario;
   const attempt = useAttempt(id);
-  const { answer, draft, marks, isPractised } = attempt;
+  const { answer, marks, isPractised } = attempt;
   const isWrong = answer !== null && !marks;
   const fault = useMemo(() => isWrong && gradeScenario(scenario, answer).fault, [scenario, answer, isWrong]);
   const knownMistake = isWrong && wrong.find((mistake) => mistake.answer === answer.trim())?.why;
-  const own = answer ?? (draft?.trim() ? draft : null);
-  useFocusEffect(useCallback(() => noteSecretShown(id), [id]));
+  // Read on arrival only: a practice screen on top of this one changes the draft with every key.
+  const [lastTry, setLastTry] = useState(attempt.draft);
+  useFocusEffect(
+    useCallback(() => {
+      noteSecretShown(id);
+      setLastTry(attemptOn(useWeekly.getState(), id).draft);
+    }, [id]),
+  );
+  const own = answer ?? (lastTry?.trim() ? lastTry : null);
 
   const solved = <Played title="Solution" scenario={scenario} code={solution} />;
   return (

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useAnswerText } from '@/hooks/weekly/use-attempt';
 import { answerProblem, readAnswer } from '@/lib/weekly/grading/answer';
 import { type Effects, effectsOf } from '@/lib/weekly/grading/effects';
-import { previewAnswer } from '@/lib/weekly/grading/grade';
+import { previewAnswer, sendingProblem } from '@/lib/weekly/grading/grade';
 import { isRun, type Scenario } from '@/lib/weekly/types';
 import { haptics } from '@/platform/haptics';
 import { saveDraft } from '@/store/weekly';
@@ -20,7 +20,7 @@ import { EffectsView } from './EffectsView';
 import { Prose } from './Prose';
 
 const HOW_IT_IS_RUN =
-  'It runs on a fresh copy of the machine, and on hidden copies with other data, so do not copy names or numbers from what you found.';
+  'It runs on a fresh copy of the machine, and on hidden copies with other data, so let it work out the names and numbers itself.';
 const HOW_IT_IS_MATCHED =
   'This one has no machine. Your command is compared with the right ones, in any flag order.';
 
@@ -64,8 +64,7 @@ export function TaskForm({
   const answerTop = useRef(0);
   const showAnswer = () => page.current?.scrollTo({ y: answerTop.current });
 
-  function whenReadable(act: () => void) {
-    const problem = answerProblem(scenario, text);
+  function unless(problem: string | undefined, act: () => void) {
     setPreview(undefined);
     showAnswer();
     if (problem) {
@@ -81,7 +80,7 @@ export function TaskForm({
       kind="primary"
       label={sendLabel}
       disabled={!canSend}
-      onPress={() => whenReadable(() => onSend(text))}
+      onPress={() => unless(sendingProblem(scenario, text), () => onSend(text))}
       className="grow"
     />
   );
@@ -118,7 +117,11 @@ export function TaskForm({
             <Button
               label="Preview"
               icon="play-arrow"
-              onPress={() => whenReadable(() => setPreview(effectsOf(previewAnswer(scenario, text))))}
+              onPress={() =>
+                unless(answerProblem(scenario, text), () =>
+                  setPreview(effectsOf(previewAnswer(scenario, text))),
+                )
+              }
             />
           )}
           {send}

@@ -5,13 +5,13 @@ import { Icon } from '@/components/ui/Icon';
 import { Panel } from '@/components/ui/Panel';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
+import { useWeekMarks } from '@/hooks/weekly/use-attempt';
 import { daysBetween, shiftDate } from '@/lib/calendar/date-key';
-import { weekMarks } from '@/lib/weekly/attempts';
+
 import type { Week } from '@/lib/weekly/types';
 import { openingDay, revealDay } from '@/lib/weekly/weeks';
 import { describeWeek } from '@/lib/weekly/wording';
 import { useToday } from '@/store/today';
-import { useWeekly } from '@/store/weekly';
 
 import { Countdown } from './Countdown';
 import { Sentence } from './Prose';
@@ -43,7 +43,7 @@ function DayStrip({ dayIndex }: { dayIndex: number }) {
 
 export function WeekPanel({ week }: { week: Week }) {
   const today = useToday();
-  const { most, atStake, earned } = weekMarks(useWeekly(), week.id, today);
+  const { most, atStake, earned } = useWeekMarks(week.id);
   const sunday = revealDay(week.id);
   const isOpen = today < sunday;
   return (

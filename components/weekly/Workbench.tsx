@@ -23,7 +23,7 @@ type Props = { scenario: Scenario; children: ReactNode };
 
 function PaneTabs({ pane, onChange }: { pane: Pane; onChange: (pane: Pane) => void }) {
   return (
-    <View role="tablist" className="flex-row self-stretch">
+    <View role="tablist" className="flex-row">
       {PANES.map((name) => (
         <Pressable
           key={name}
@@ -31,7 +31,7 @@ function PaneTabs({ pane, onChange }: { pane: Pane; onChange: (pane: Pane) => vo
           aria-selected={name === pane}
           onPress={() => onChange(name)}
           className={cn(
-            'justify-center border-b-2 px-4 active:bg-tint',
+            'min-h-[52px] justify-center border-b-2 px-4 active:bg-tint',
             name === pane ? 'border-accent' : 'border-transparent',
           )}
         >
@@ -84,7 +84,7 @@ function WithTerminal({ scenario, children }: Props) {
   return (
     <Screen title={scenario.title} actions={actions}>
       {!hasTwoPanes && (
-        <View className="min-h-[52px] flex-row flex-wrap items-center justify-between border-b border-border pr-2">
+        <View className="flex-row flex-wrap items-center justify-between border-b border-border pr-2">
           <PaneTabs pane={pane} onChange={setPane} />
           {showsTerminal && pick}
         </View>

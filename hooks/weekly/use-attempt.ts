@@ -1,4 +1,7 @@
-import { attemptOn, stateOf } from '@/lib/weekly/attempts';
+import { useShallow } from 'zustand/react/shallow';
+
+import { attemptOn, idsUnseen, stateOf, weekMarks } from '@/lib/weekly/attempts';
+import type { WeekId } from '@/lib/weekly/types';
 import { useToday } from '@/store/today';
 import { useWeekly } from '@/store/weekly';
 
@@ -13,4 +16,14 @@ export function useScenarioState(id: string) {
 export function useAnswerText(id: string): string {
   const { draft, answer } = useAttempt(id);
   return draft ?? answer ?? '';
+}
+
+export function useWeekMarks(week: WeekId) {
+  const today = useToday();
+  return useWeekly(useShallow((record) => weekMarks(record, week, today)));
+}
+
+export function useUnseenResults(): string[] {
+  const today = useToday();
+  return useWeekly(useShallow((record) => idsUnseen(record, today)));
 }

@@ -15,7 +15,7 @@ export function readAnswer({ task, acceptedAnswers }: Scenario, typed: string): 
   return needsThem ? typed.trim() : tidyTyped(typed);
 }
 
-/** What keeps an answer from being submitted. It never tells whether the answer is right. */
+/** What keeps an answer from being run or matched at all. It never tells whether the answer is right. */
 export function answerProblem(scenario: Scenario, typed: string): string | undefined {
   if (typed.length > MAX_LINE_LENGTH) return TOO_LONG;
   if (!isRun(scenario)) {

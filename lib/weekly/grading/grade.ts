@@ -6,6 +6,7 @@ import { answerProblem, readAnswer } from './answer';
 import { judge } from './judge';
 import { runTrial, type Trial } from './trial';
 import { bundledVariants, type Variants } from './variant';
+import { legible } from './wording';
 
 export type Verdict = {
   /** Why the answer is wrong. A right answer has none. */
@@ -50,3 +51,14 @@ export function gradeScenario(scenario: Scenario, typed: string, variants?: Vari
 /** What an answer does on the visible files, with no verdict. */
 export const previewAnswer = (scenario: RunScenario, typed: string): Trial =>
   runTrial(bundledVariants(scenario.id)[0], scenario.check, readAnswer(scenario, typed));
+
+/** What keeps an answer from being sent: it could only fail for a reason that says nothing about the task. */
+export function sendingProblem(scenario: Scenario, typed: string): string | undefined {
+  const problem = answerProblem(scenario, typed);
+  if (problem || !isRun(scenario)) return problem;
+  const { missingCommand } = previewAnswer(scenario, typed);
+  return (
+    missingCommand &&
+    `This machine has no command called ${legible(missingCommand)}. Check the spelling, or use another tool.`
+  );
+}

@@ -85,9 +85,16 @@ function filesFault(expected: Trial, actual: Trial, check: Check): string | unde
   return undefined;
 }
 
-function processesFault(expected: ProcessChange[], actual: ProcessChange[]): string | undefined {
+/** What an answer leaves running of its own is no damage, so it counts only where the check asks. */
+function processesFault(
+  expected: ProcessChange[],
+  actual: ProcessChange[],
+  check: Check,
+): string | undefined {
   const [wanted = [], given = []] = [expected, actual].map((changes) =>
-    changes.map(({ fate, command }) => `${fate} \`${command}\``),
+    changes
+      .filter(({ fate }) => check.processes || fate !== 'started')
+      .map(({ fate, command }) => `${fate} \`${command}\``),
   );
   const [[missing], [extra]] = [leftOver(wanted, given), leftOver(given, wanted)];
   if (extra) return `It should not have ${extra}.`;
@@ -99,7 +106,8 @@ export function judge(expected: Trial, actual: Trial, check: Check): string | un
   if (actual.ending !== 'exited') return ENDING_FAULTS[actual.ending];
   const printed = check.output && textFault(expected.stdout, actual.stdout, check.output);
   if (printed) return `The output ${printed}.`;
-  const fault = filesFault(expected, actual, check) ?? processesFault(expected.processes, actual.processes);
+  const fault =
+    filesFault(expected, actual, check) ?? processesFault(expected.processes, actual.processes, check);
   if (fault || !check.inspect) return fault;
   const inspected = textFault(expected.inspected, actual.inspected, 'ordered');
   return inspected && `The check on ${check.inspect.shows} ${inspected}.`;

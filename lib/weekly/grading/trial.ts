@@ -7,8 +7,8 @@ import type { Check } from '../types';
 import { type FileChange, fileChanges, type ProcessChange, processChanges, survey } from './changes';
 import { diskOf, RUN_SCRIPT, type Variant } from './variant';
 
-/** Many times what a roundabout answer needs, and a second or two on a phone. */
-export const STEP_LIMIT = 150_000;
+/** Many times what a roundabout answer needs, and a few seconds on a phone. */
+const STEP_LIMIT = 500_000;
 
 /** All that an answer did. Text is in byte strings. */
 export type Trial = Pick<RunResult, 'stdout' | 'stderr' | 'ending' | 'steps'> & {
@@ -16,6 +16,8 @@ export type Trial = Pick<RunResult, 'stdout' | 'stderr' | 'ending' | 'steps'> & 
   processes: ProcessChange[];
   /** What the check's `inspect` script printed afterwards. */
   inspected: string;
+  /** A command that it called and the sandbox lacks. */
+  missingCommand?: string;
 };
 
 const SCRIPT_PLACE = /^bash: (eval: )?line \d+: /gm;
@@ -36,13 +38,19 @@ export function runTrial(variant: Variant, check: Check, answer: string): Trial 
     living(),
     machine.disk.changes,
   ];
+  let missingCommand: string | undefined;
+  const stopListening = machine.kernel.listen((event) => {
+    if (event.type === 'command-missing') missingCommand ??= event.name;
+  });
   const { stdout, stderr, ending, steps } = run(answer);
+  stopListening();
   const isUntouched = machine.disk.changes === changesBefore;
   return {
     stdout,
     stderr: stderr.replace(SCRIPT_PLACE, 'bash: '),
     ending,
     steps,
+    missingCommand,
     files: isUntouched ? new Map() : fileChanges(filesBefore, survey(machine.disk)),
     processes: processChanges(processesBefore, living()),
     inspected: check.inspect && ending === 'exited' ? run(check.inspect.run).stdout : '',

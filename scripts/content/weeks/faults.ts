@@ -4,7 +4,7 @@ import fs from 'node:fs';
 import { decodeForDisplay } from '@/lib/sandbox/bytes';
 import { gradeScenario } from '@/lib/weekly/grading/grade';
 import { judge, pathsWithin } from '@/lib/weekly/grading/judge';
-import { runTrial, STEP_LIMIT, type Trial } from '@/lib/weekly/grading/trial';
+import { runTrial, type Trial } from '@/lib/weekly/grading/trial';
 import type { Variants } from '@/lib/weekly/grading/variant';
 import { isRun, type RunScenario, type Scenario } from '@/lib/weekly/types';
 
@@ -13,8 +13,8 @@ import { needsRoot, runRealTrial } from './real-bash';
 import { IS_ROOT } from './real-files';
 import type { ScenarioSource } from './schema';
 
-/** Leaves a learner's clumsier answer five times the room that a listed one needs. */
-const LISTED_STEP_LIMIT = STEP_LIMIT / 5;
+/** Keeps grading quick on a phone, and leaves a learner's clumsier answer many times the room. */
+const LISTED_STEP_LIMIT = 30_000;
 
 const oneLine = (answer: string) => answer.replaceAll('\n', ' ⏎ ');
 const errorsOf = ({ stderr }: Trial) => (stderr ? ` (stderr: ${oneLine(decodeForDisplay(stderr).slice(0, 200))})` : '');

@@ -89,13 +89,13 @@ async function runJail(scratch: string, scripts: Record<string, string | undefin
   });
   let complaints = '';
   jail.stderr.on('data', (chunk) => (complaints += chunk));
-  const closed = once(jail, 'close');
+  
   const surveys: Survey[] = [];
-  for await (const _pause of readline.createInterface({ input: jail.stdout })) {
+  readline.createInterface({ input: jail.stdout }).on('line', () => {
     surveys.push(readTree(path.join(scratch, 'root')));
     jail.stdin.write('\n');
-  }
-  await closed;
+  });
+  await once(jail, 'close');
   if (surveys.length === 0) throw new Error(`The jail did not start: ${complaints}`);
   return surveys;
 }

@@ -1,0 +1,46 @@
+// Every bundled scenario, in the sandbox and in real bash.
+import { describe, expect, test } from '@jest/globals';
+
+import { allScenarios, weekIndex } from '@/lib/weekly/catalog';
+import { bundledVariants } from '@/lib/weekly/grading/variant';
+import { isRun } from '@/lib/weekly/types';
+import { shiftDate } from '@/lib/calendar/date-key';
+import { openingDay, weekOf } from '@/lib/weekly/weeks';
+
+import { readWeek } from '../../scripts/content/weeks/compile';
+import { realBashFaults, sandboxFaults } from '../../scripts/content/weeks/faults';
+import { canJail, needsRoot } from '../../scripts/content/weeks/real-bash';
+import { IS_ROOT } from '../../scripts/content/weeks/real-files';
+
+const scenarios = allScenarios();
+
+test('the weeks follow each other without a gap, from 2026-W50 to the end of 2027 at least', () => {
+  const weeks = weekIndex().map(({ id }) => id);
+  expect(weeks).toEqual(weeks.map((_, at) => weekOf(shiftDate(openingDay('2026-W50'), at * 7))));
+  expect(weeks).toContain('2027-W52');
+});
+
+test('no two scenarios share a title or a solution, and at least 85% are graded by running', () => {
+  for (const field of ['title', 'solution']) {
+    const values = scenarios.map((scenario) => scenario[field]);
+    expect(values.filter((value, at) => values.indexOf(value) !== at)).toEqual([]);
+  }
+  expect(scenarios.filter(isRun).length / scenarios.length).toBeGreaterThanOrEqual(0.85);
+});
+
+describe('in the sandbox, right answers pass, and wrong ones and printed output fail', () => {
+  test.each(scenarios)('$id', (scenario) => {
+    expect([...sandboxFaults(scenario, scenario.check && bundledVariants(scenario.id))]).toEqual([]);
+  });
+});
+
+describe('real bash agrees', () => {
+  for (const scenario of scenarios.filter(isRun)) {
+    const { id, isoWeek } = scenario;
+    const canRun = canJail() && (IS_ROOT || !needsRoot(scenario, bundledVariants(id)));
+    (canRun ? test.concurrent : test.skip)(id, async () => {
+      const source = readWeek(isoWeek).data.scenarios[Number(id.at(-1)) - 1];
+      expect(await realBashFaults(scenario, source)).toEqual([]);
+    });
+  }
+});
