@@ -146,3 +146,14 @@ test('the terminal passes an accessibility scan', async ({ app, page }) => {
   const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
   expect(violations.map(({ id, nodes }) => [id, nodes[0].html])).toEqual([]);
 });
+
+test('dragging scrolls a full-screen program', async ({ app, page }) => {
+  const terminal = await start(app, page);
+  await terminal.run('seq 500 | less');
+  await terminal.shows(/^1\n2\n/);
+  await page.mouse.move(200, 500);
+  await page.mouse.down();
+  await page.mouse.move(200, 200, { steps: 20 });
+  await page.mouse.up();
+  await terminal.shows(/^1\d\n/);
+});

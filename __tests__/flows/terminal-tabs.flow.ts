@@ -111,7 +111,7 @@ test("an example with no tab to take it gets the limit's message", async ({ app 
 
 test('nothing of xterm or the sandbox is evaluated before the Terminal is opened', async ({ app, page }) => {
   // Each is in the top-level code of one module.
-  const markers = ['.Unicode11Addon=class', 'HUP INT QUIT', '[?2004h'];
+  const markers = ['Macintosh","MacIntel', 'HUP INT QUIT', 'if then elif else while until do time sudo'];
   const evaluatedDuring = async (act) => {
     await page.coverage.startJSCoverage({ resetOnNavigation: false });
     await act();
@@ -120,6 +120,7 @@ test('nothing of xterm or the sandbox is evaluated before the Terminal is opened
     const ranges = functions.flatMap((each) => each.ranges);
     return markers.map((marker) => {
       const at = source.indexOf(marker);
+      expect(at, marker).toBeGreaterThan(0);
       const around = ranges.filter(({ startOffset, endOffset }) => startOffset <= at && at < endOffset);
       return around.sort((a, b) => b.startOffset - a.startOffset)[0].count > 0;
     });

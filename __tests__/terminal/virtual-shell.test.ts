@@ -131,6 +131,14 @@ describe('the shell stays usable', () => {
     expect(open().type('seq 3000; exit 4\r', 500)).toMatch(/\n2999\n3000\nexit\n\[exited code 4\]$/);
   });
 
+  test('less comes back where it was after Ctrl+Z and fg', () => {
+    const { type } = open();
+    const page = type('seq 100 | less\r', ' ');
+    expect(type(Z)).toMatch(/Stopped +seq 100 \| less\n\$$/);
+    expect(type('fg\r')).toBe(page);
+    expect(type('q', 'echo $?\r')).toMatch(/\n0\n\$$/);
+  });
+
   test('a broken prompt can be mended', () => {
     expect(open().type("PS1='$((1/0))> '\r", "PS1='ok> '\r")).toMatch(/division by 0[^]*\nok>$/);
   });

@@ -107,7 +107,8 @@ export function AssistStrip({ input, shell, status, onHistory, onJobs }: Props) 
               <Tile
                 key={label}
                 {...{ label, meaning }}
-                className="max-w-64"
+                // A flag is chosen by its meaning. A name speaks for itself, and more of them should fit.
+                className={meaning && !label.startsWith('-') ? 'max-w-32' : 'max-w-56'}
                 onPress={() => {
                   apply();
                   input.noteEdit();

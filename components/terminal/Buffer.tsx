@@ -1,14 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import { setStringAsync } from 'expo-clipboard';
-import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
+import { memo, useCallback, useEffect, useImperativeHandle, useState, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { useBufferGestures } from '@/hooks/terminal/use-buffer-gestures';
 import { useFrame } from '@/hooks/terminal/use-frame';
+import { useRows, type NumberedRow } from '@/hooks/terminal/use-rows';
 import { useScrollback } from '@/hooks/terminal/use-scrollback';
 import type { TerminalInput } from '@/lib/terminal/input/terminal-input';
-import { textOf, type Row } from '@/lib/terminal/screen/row';
+import { textOf } from '@/lib/terminal/screen/row';
 import { selectedText, selectWord, type Selection } from '@/lib/terminal/screen/selection';
 import type { Session } from '@/lib/terminal/session';
 import { haptics } from '@/platform/haptics';
@@ -21,7 +23,6 @@ import { GUTTER } from './grid';
 import { SelectionLayer } from './SelectionLayer';
 import { useGrid } from './use-grid';
 
-type Item = { number: number; row: Row };
 export type BufferHandle = { copy: () => void };
 
 type Props = {
@@ -33,13 +34,13 @@ type Props = {
   ref: Ref<BufferHandle>;
 };
 
-const keyOf = (item: Item) => String(item.number);
+const keyOf = (item: NumberedRow) => String(item.number);
 const NO_ANCHOR = { disabled: true };
 
 /** The terminal's rows, with scrolling and selection. */
-export function Buffer({ session, input, isShown, hasFocus, onTap, ref }: Props) {
+export const Buffer = memo(function Buffer({ session, input, isShown, hasFocus, onTap, ref }: Props) {
   const { screen } = session;
-  const frame = useFrame(session, isShown);
+  useFrame(session, isShown);
   const surface = useAppearance((appearance) => appearance.palette.surface);
   const { grid, viewHeight, ruler, onLayout } = useGrid(session);
   const { cellWidth, rowHeight } = grid;
@@ -63,47 +64,24 @@ export function Buffer({ session, input, isShown, hasFocus, onTap, ref }: Props)
   useImperativeHandle(ref, () => ({ copy }));
 
   const firstRow = Math.floor(top);
-  const items = useMemo(
-    () =>
-      Array.from({ length: screen.rows + 1 }, (_, i) => ({
-        number: firstRow + i,
-        row: screen.rowAt(firstRow + i),
-      })),
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- the screen is mutable, and `frame` counts its changes
-    [screen, firstRow, frame],
-  );
+  const items = useRows(screen, firstRow);
   const renderItem = useCallback(
-    ({ item }: { item: Item }) => <BufferRow row={item.row} grid={grid} />,
+    ({ item }: { item: NumberedRow }) => <BufferRow row={item.row} grid={grid} />,
     [grid],
   );
 
-  const draggedRows = useRef(0);
-  const gestures = Gesture.Race(
-    // A full-screen program does its own scrolling, by the arrow keys.
-    Gesture.Pan()
-      .runOnJS(true)
-      .enabled(screen.isAlternate)
-      .onBegin(() => (draggedRows.current = 0))
-      .onUpdate(({ translationY }) => {
-        const steps = Math.trunc(translationY / rowHeight) - draggedRows.current;
-        for (let done = 0; done < Math.abs(steps); done++)
-          input.press({ key: steps > 0 ? 'ArrowUp' : 'ArrowDown' });
-        draggedRows.current += steps;
-      }),
-    Gesture.LongPress()
-      .runOnJS(true)
-      .onStart(({ x, y }) => {
-        const column = Math.max(0, Math.min(screen.cols - 1, Math.floor((x - GUTTER) / cellWidth)));
-        haptics.tap();
-        select(
-          selectWord(screen, { row: Math.min(screen.endRow - 1, Math.floor(top + y / rowHeight)), column }),
-        );
-      }),
-    Gesture.Tap()
-      .runOnJS(true)
-      .maxDistance(rowHeight)
-      .onStart(() => (selection ? select() : onTap())),
-  );
+  const gestures = useBufferGestures({
+    input,
+    rowHeight,
+    dragsArrows: screen.isAlternate,
+    onTap: () => (selection ? select() : onTap()),
+    onLongPress(x, y) {
+      const row = Math.min(screen.endRow - 1, Math.floor(top + y / rowHeight));
+      const column = Math.max(0, Math.min(screen.cols - 1, Math.floor((x - GUTTER) / cellWidth)));
+      haptics.tap();
+      select(selectWord(screen, { row, column }));
+    },
+  });
 
   const listHeight = items.length * rowHeight;
   return (
@@ -183,4 +161,4 @@ export function Buffer({ session, input, isShown, hasFocus, onTap, ref }: Props)
       )}
     </View>
   );
-}
+});

@@ -2,7 +2,7 @@ import { Fragment, memo } from 'react';
 import { Text, View } from 'react-native';
 
 import { FONT_FAMILY } from '@/components/ui/fonts';
-import { looksTheSame, type Row } from '@/lib/terminal/screen/row';
+import type { Row } from '@/lib/terminal/screen/row';
 import { styleOf, type RunStyle } from '@/lib/terminal/screen/style';
 
 import { fixedText, type Grid } from './grid';
@@ -53,4 +53,4 @@ function RowOfRuns({ row, grid }: { row: Row; grid: Grid }) {
   );
 }
 
-export const BufferRow = memo(RowOfRuns, (a, b) => a.grid === b.grid && looksTheSame(a.row, b.row));
+export const BufferRow = memo(RowOfRuns);

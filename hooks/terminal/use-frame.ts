@@ -6,8 +6,8 @@ import type { Session } from '@/lib/terminal/session';
 const FLOOD_FRAME_MS = 50;
 
 /** Renders again after the session changes, at most once a frame, and never while it is out of sight. */
-export function useFrame(session: Session, isShown: boolean): number {
-  const [frame, nextFrame] = useReducer((count: number) => count + 1, 0);
+export function useFrame(session: Session, isShown: boolean): void {
+  const [, nextFrame] = useReducer((count: number) => count + 1, 0);
   useEffect(() => {
     if (!isShown) return undefined;
     const { screen } = session;
@@ -28,5 +28,4 @@ export function useFrame(session: Session, isShown: boolean): number {
       if (request !== undefined) cancelAnimationFrame(request);
     };
   }, [session, isShown]);
-  return frame;
 }

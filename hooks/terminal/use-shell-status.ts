@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 import type { ShellStatus } from '@/lib/terminal/virtual-shell';
 import { virtualShellOf, type Terminal } from '@/store/terminal/terminals';
@@ -18,7 +18,10 @@ export function useShellStatus(terminal: Terminal): ShellStatus | undefined {
     let jobCheck: typeof settling;
     const read = () => {
       const next = statusOf(terminal);
-      setStatus((last) => (JSON.stringify(last) === JSON.stringify(next) ? last : next));
+      // As a transition, so that drawing the suggestions gives way to the next key.
+      startTransition(() =>
+        setStatus((last) => (JSON.stringify(last) === JSON.stringify(next) ? last : next)),
+      );
       clearTimeout(jobCheck);
       settling = undefined;
       if (next?.jobs.length) jobCheck = setTimeout(read, JOB_CHECK_MS);
