@@ -1,9 +1,8 @@
-import { z } from 'zod';
 import { create } from 'zustand';
 
 import { lazy } from '@/lib/lazy';
 import { unpack } from '@/lib/packages/archive';
-import { type CatalogueEntry, catalogueSchema } from '@/lib/packages/catalogue';
+import { type CatalogueEntry, catalogueFormat } from '@/lib/packages/catalogue';
 import { download, fetchCatalogue } from '@/lib/packages/client';
 import { PackageFailure, Unreachable } from '@/lib/packages/failure';
 import { findInstalled, install, uninstall } from '@/lib/packages/install';
@@ -19,12 +18,7 @@ const OFFLINE = 'Connect to download packages';
 
 export type Activity = { state: 'downloading'; progress: number } | { state: 'failed'; reason: string };
 
-/** The last catalogue seen, for when the host is out of reach. */
-export const useCatalogue = createPersistedStore<{ entries: CatalogueEntry[] | null }>({
-  name: 'catalogue',
-  schema: z.object({ entries: catalogueSchema.nullable() }),
-  initial: { entries: null },
-});
+export const useCatalogue = createPersistedStore(catalogueFormat);
 
 type Packages = {
   installedIds: string[];

@@ -19,7 +19,7 @@ const entry = {
   sha256: 'a'.repeat(64),
   url: 'zsh.tgz',
 };
-const press = (label) => act(async () => fireEvent.press(screen.getByLabelText(label)));
+const press = (label) => act(async () => void fireEvent.press(screen.getByLabelText(label)));
 
 test('a download shows its percentage, a failure its reason and Retry, and an unreachable host changes nothing', async () => {
   let fail;

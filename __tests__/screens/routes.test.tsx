@@ -40,7 +40,7 @@ function finishedSession() {
 const ROUTES = {
   '(tabs)/index': ['/', 'Next step'],
   '(tabs)/dictionary': ['/dictionary', 'Explain a line'],
-  '(tabs)/terminal': ['/terminal', 'Esc'],
+  '(tabs)/terminal': ['/terminal', 'Ready'],
   '(tabs)/weekly': ['/weekly', 'Archive'],
   '(tabs)/profile': ['/profile', 'Badges'],
   'command/[id]': ['/command/git', 'Subcommands'],

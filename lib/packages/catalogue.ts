@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { RecordFormat } from '@/lib/storage/format';
+
 /** Of an archive, packed or unpacked. It is held in memory on a phone. */
 export const MOST_PACKAGE_BYTES = 100_000_000;
 
@@ -20,6 +22,13 @@ export const catalogueSchema = z
   .refine((entries) => new Set(entries.map(({ id }) => id)).size === entries.length);
 
 export type CatalogueEntry = z.infer<typeof entry>;
+
+/** The last catalogue seen, for when the host is out of reach. */
+export const catalogueFormat: RecordFormat<{ entries: CatalogueEntry[] | null }> = {
+  name: 'catalogue',
+  schema: z.object({ entries: catalogueSchema.nullable() }),
+  initial: { entries: null },
+};
 
 /** Names the packages before the first contact with a host, and says which are shells. */
 export const KNOWN_PACKAGES = [
