@@ -3,7 +3,8 @@ category: containers-cloud
 level: Advanced
 tier: 2
 summary: Configure machines by running a YAML file of tasks
-keywords: [provision servers, deploy, automation, configuration management, idempotent, dry run]
+keywords: [provision servers, deploy, automation, configuration management, idempotent, dry run,
+  run tasks in a playbook, custom inventory, extra variables, only some tags, start at a task]
 syntax: ansible-playbook [OPTION]... PLAYBOOK...
 description: >-
   Works through a list of desired states on each host and changes only what differs, so a

@@ -3,7 +3,8 @@ category: containers-cloud
 level: Intermediate
 tier: 2
 summary: Run one ad hoc task on many machines over SSH
-keywords: [run command on all servers, automation, fleet, module, configuration management]
+keywords: [run command on all servers, automation, fleet, module, configuration management,
+  manage groups of computers remotely, ping all hosts, gather facts, execute a command on a group of hosts]
 syntax: ansible PATTERN [-m MODULE] [-a ARGUMENTS] [OPTION]...
 description: >-
   Runs a single module on every inventory host that matches a pattern. The hosts need only SSH and

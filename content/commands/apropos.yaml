@@ -3,7 +3,8 @@ category: basic-linux
 level: Novice
 tier: 2
 summary: Search manual descriptions for a keyword
-keywords: [which command does, forgot command name, discover commands, topic, find a tool]
+keywords: [which command does, forgot command name, discover commands, topic, find a tool,
+  search names and descriptions of manual pages, pages with all the keywords]
 syntax: apropos [OPTION]... KEYWORD...
 description: >-
   Lists every manual page whose name or one-line description mentions your word. Use it when you

@@ -3,7 +3,8 @@ category: package-management
 level: Novice
 tier: 1
 summary: Query Debian's package catalogue for versions and dependencies
-keywords: [find package, available versions, which repository, depends on, candidate, search]
+keywords: [find package, available versions, which repository, depends on, candidate, search,
+  search for a package, is a package installed and up to date, reverse dependencies]
 syntax: apt-cache [OPTION]... SUBCOMMAND [PACKAGE]...
 description: >-
   Answers questions from the catalogue already on disk, so it needs neither root nor a connection.

@@ -3,7 +3,8 @@ category: package-management
 level: Intermediate
 tier: 2
 summary: Hold a Debian package or mark it as manually installed
-keywords: [pin version, prevent upgrade, freeze package, keep from autoremove, unhold]
+keywords: [pin version, prevent upgrade, freeze package, keep from autoremove, unhold, list held packages,
+  stop a package being upgraded]
 syntax: apt-mark SUBCOMMAND [PACKAGE]...
 description: >-
   Sets the markers that decide whether a package may be upgraded and whether autoremove may take it.

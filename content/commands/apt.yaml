@@ -3,16 +3,9 @@ category: package-management
 level: Beginner
 tier: 1
 summary: Install, upgrade and remove software on Debian and Ubuntu
-keywords:
-  [
-    install program,
-    update system,
-    uninstall,
-    package manager,
-    software,
-    upgrade packages,
-    search packages
-  ]
+keywords: [install program, update system, uninstall, package manager, software, upgrade packages,
+  search packages, refresh the package list, search for a package, remove or purge a package,
+  list installed packages, upgrade everything, files of a package]
 syntax: apt [OPTION]... SUBCOMMAND [PACKAGE]...
 description: >-
   The everyday package manager of Debian and its relatives. It downloads software from signed

@@ -3,7 +3,8 @@ category: system-administration
 level: Novice
 tier: 2
 summary: Schedule a command to run once, later
-keywords: [schedule once, one-off job, delay, tomorrow, reminder]
+keywords: [schedule once, one-off job, delay, tomorrow, reminder, execute commands at a later time,
+  run a script at a set time, queue a job]
 syntax: at [OPTION]... TIME
 description: >-
   Reads commands from standard input and runs them once at the time you give, even if you have

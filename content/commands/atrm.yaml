@@ -3,7 +3,8 @@ category: system-administration
 level: Novice
 tier: 2
 summary: Cancel a queued one-off job
-keywords: [remove scheduled job, delete from queue, unschedule, cancel task, abort pending job]
+keywords: [remove scheduled job, delete from queue, unschedule, cancel task, abort pending job,
+  remove jobs scheduled by at or batch, remove a job by number]
 syntax: atrm JOB...
 description: >-
   Deletes waiting jobs by the numbers that atq shows.

@@ -4,7 +4,9 @@ level: Intermediate
 tier: 1
 summary: Pick, filter and total the columns of text with a small program
 aliases: [gawk, mawk]
-keywords: [print column, fields, sum a column, average, report, rows where, whitespace separated]
+keywords: [print column, fields, sum a column, average, report, rows where, whitespace separated,
+  text processing language, print the nth field, last column, field separator, lines matching a condition,
+  every nth line, add up values, text between two patterns]
 syntax: awk [OPTION]... 'PATTERN { ACTION }' [FILE]...
 description: >-
   Splits each line into fields called $1, $2 and so on, then runs your action on the lines that fit

@@ -3,7 +3,8 @@ category: containers-cloud
 level: Intermediate
 tier: 2
 summary: Manage Microsoft Azure from the terminal
-keywords: [azure cli, resource group, subscription, virtual machines, aks, microsoft cloud]
+keywords: [azure cli, resource group, subscription, virtual machines, aks, microsoft cloud, log in to Azure,
+  manage subscriptions, list virtual machines and disks]
 syntax: az GROUP... COMMAND [OPTION]...
 description: >-
   Creates and inspects Azure resources, which live in resource groups within a subscription. Replies

@@ -3,7 +3,8 @@ category: basic-linux
 level: Novice
 tier: 1
 summary: Strip the directories from a path, leaving the last part
-keywords: [filename only, remove extension, suffix, name from path, without folder]
+keywords: [filename only, remove extension, suffix, name from path, without folder, last component of a path,
+  remove leading directories, name of the final folder]
 syntax: basename NAME [SUFFIX]
 description: >-
   Keeps what follows the last slash of a path, and can drop an ending such as .txt too. It only

@@ -3,7 +3,9 @@ category: bash-shell
 level: Novice
 tier: 1
 summary: Start the standard GNU shell, or run a script with it
-keywords: [run script, interpreter, bourne again, debug script, subshell, command line]
+keywords: [run script, interpreter, bourne again, debug script, subshell, command line,
+  interactive shell session, execute a command string, skip startup files, trace each command,
+  stop at the first error, read commands from input, restricted shell]
 syntax: bash [OPTION]... [SCRIPT [ARGUMENT]...]
 description: >-
   The program that reads your commands on most Linux systems. Give it a file to run that script,

@@ -3,7 +3,8 @@ category: scripting
 level: Intermediate
 tier: 2
 summary: Calculate with decimals to any precision
-keywords: [calculator, maths, floating point, divide, square root, convert base]
+keywords: [calculator, maths, floating point, divide, square root, convert base,
+  arbitrary precision calculator, calculate an expression, decimal scale, 'sine, cosine and logarithm']
 syntax: bc [OPTION]... [FILE]...
 description: >-
   Works out the sums that you type or pipe in. The shell's own arithmetic stops at whole numbers, so

@@ -3,7 +3,8 @@ category: disks-hardware
 level: Intermediate
 tier: 1
 summary: Print the UUID, label and filesystem type of partitions
-keywords: [uuid, identify partition, fstab, volume id, which filesystem]
+keywords: [uuid, identify partition, fstab, volume id, which filesystem,
+  list partitions with their identifiers, block device attributes]
 syntax: blkid [OPTION]... [DEVICE]...
 description: >-
   Reads the signature on a device to tell what it holds. Its usual job is to supply the UUID for a

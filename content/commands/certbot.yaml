@@ -3,7 +3,8 @@ category: web-security
 level: Intermediate
 tier: 2
 summary: Get and renew free HTTPS certificates from Let's Encrypt
-keywords: [ssl certificate, letsencrypt, acme, enable https, renewal, tls]
+keywords: [ssl certificate, letsencrypt, acme, enable https, renewal, tls, obtain a certificate,
+  renew all certificates, 'webroot, nginx or apache plugin', dry run]
 syntax: certbot [COMMAND] [OPTION]...
 description: >-
   Proves to a certificate authority that you control a domain, fetches a certificate and can edit

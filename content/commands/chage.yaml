@@ -3,7 +3,8 @@ category: system-administration
 level: Intermediate
 tier: 2
 summary: View or set when a password or account expires
-keywords: [password ageing, expiry, force change, rotation policy, temporary account]
+keywords: [password ageing, expiry, force change, rotation policy, temporary account, account expiry date,
+  force a password change at next login, days until a password expires]
 syntax: chage [OPTION]... LOGIN
 description: >-
   Controls how long a password lasts, how much warning is given and the day on which the account

@@ -3,7 +3,8 @@ category: filesystem-permissions
 level: Advanced
 tier: 2
 summary: Make a file immutable or append-only
-keywords: [protect from deletion, lock file, even root, file attributes, undeletable]
+keywords: [protect from deletion, lock file, even root, file attributes, undeletable, change file attributes,
+  make a file mutable again]
 syntax: chattr [OPTION]... {+|-|=}ATTRIBUTES FILE...
 description: >-
   Sets filesystem flags that outrank permissions. With i nobody, not even root, can change, rename

@@ -3,7 +3,8 @@ category: filesystem-permissions
 level: Novice
 tier: 1
 summary: Change the group that files belong to
-keywords: [group ownership, share with team, assign group, shared folder, gid]
+keywords: [group ownership, share with team, assign group, shared folder, gid,
+  change the owning group of a file or folder, recursively change group, 'match a reference file''s group']
 syntax: chgrp [OPTION]... GROUP FILE...
 description: >-
   Assigns files to another group, whose members then get the group permissions. You need no root

@@ -3,7 +3,9 @@ category: filesystem-permissions
 level: Beginner
 tier: 1
 summary: Change who may read, write or run a file
-keywords: [permissions, make executable, mode, '755', read only, permission denied, access rights]
+keywords: [permissions, make executable, mode, '755', read only, permission denied, access rights,
+  add or remove execute permission, give the owner write access, take rights away from group or others,
+  let everyone read, set permissions recursively, octal or symbolic mode, setuid and sticky bit]
 syntax: chmod [OPTION]... MODE FILE...
 description: >-
   Sets the rights of a file's owner (u), its group (g) and others (o). Adjust them with letters, as

@@ -3,7 +3,9 @@ category: filesystem-permissions
 level: Novice
 tier: 1
 summary: Change the owner of files
-keywords: [ownership, give file to user, take ownership, user and group, belongs to root]
+keywords: [ownership, give file to user, take ownership, user and group, belongs to root,
+  change user and group ownership, set the owner of a folder recursively, owner of a symbolic link,
+  'match a reference file''s owner', hand over to another user]
 syntax: chown [OPTION]... [OWNER][:GROUP] FILE...
 description: >-
   Hands a file to another user, and optionally another group in the same step. Only root may give

@@ -3,7 +3,8 @@ category: system-administration
 level: Novice
 tier: 2
 summary: Change your login shell
-keywords: [default shell, switch to zsh, use fish, set bash, preferred shell]
+keywords: [default shell, switch to zsh, use fish, set bash, preferred shell, 'set a user''s login shell',
+  list available shells]
 syntax: chsh [-s SHELL] [LOGIN]
 description: >-
   Sets which shell starts when you log in. Ordinary users may choose only from /etc/shells.

@@ -3,7 +3,8 @@ category: text-processing
 level: Intermediate
 tier: 2
 summary: Show which lines two sorted files share and which they do not
-keywords: [common lines, intersection, set difference, only in one list, compare lists]
+keywords: [common lines, intersection, set difference, only in one list, compare lists,
+  lines common to both files, lines found only in the first file, compare sorted files]
 syntax: comm [OPTION]... FILE1 FILE2
 description: >-
   Prints three columns: lines only in the first file, lines only in the second, and lines in both.

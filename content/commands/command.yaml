@@ -3,7 +3,8 @@ category: bash-shell
 level: Intermediate
 tier: 1
 summary: Run a name while bypassing functions, or check that it exists
-keywords: [is it installed, skip alias, real program, portable which, dependency check]
+keywords: [is it installed, skip alias, real program, portable which, dependency check,
+  ignore an alias or function of the same name, execute the real program, path of an executable]
 syntax: command [-pVv] NAME [ARGUMENT]...
 description: >-
   Runs the builtin or program of that name even when a function or alias hides it. Its -v form is

@@ -3,7 +3,9 @@ category: basic-linux
 level: Beginner
 tier: 1
 summary: Copy files or directories
-keywords: [duplicate, clone, make a copy, folder, replicate, copy paste]
+keywords: [duplicate, clone, make a copy, folder, replicate, copy paste, copy a file to another place,
+  copy a folder recursively, copy into a directory, confirm before overwriting, preserve attributes,
+  follow symbolic links when copying, verbose copy]
 syntax: cp [OPTION]... SOURCE... DEST
 description: >-
   Makes a second, independent copy under a new name or inside another directory. With several

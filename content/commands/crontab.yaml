@@ -4,7 +4,9 @@ level: Novice
 tier: 1
 summary: Schedule commands to run repeatedly at set times
 aliases: [cron]
-keywords: [scheduled task, every day, recurring job, automate, nightly, timer, cron job]
+keywords: [scheduled task, every day, recurring job, automate, nightly, timer, cron job, edit my cron jobs,
+  list scheduled jobs, remove all cron jobs, 'another user''s schedule', run at intervals,
+  replace the table from a file]
 syntax: crontab [-u USER] -e | -l | -r | FILE
 description: >-
   Manages your table of recurring jobs. Each line has five time fields (minute, hour, day of month,

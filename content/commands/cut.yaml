@@ -3,7 +3,9 @@ category: text-processing
 level: Novice
 tier: 1
 summary: Keep chosen fields or character positions of each line
-keywords: [extract column, delimiter, csv column, slice, substring, first characters]
+keywords: [extract column, delimiter, csv column, slice, substring, first characters,
+  pick fields from each line, range of characters, split on a separator, remove sections of lines,
+  select bytes]
 syntax: cut OPTION... [FILE]...
 description: >-
   Takes a vertical slice of a file, either fields between delimiters or fixed positions. A list can

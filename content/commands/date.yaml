@@ -3,7 +3,9 @@ category: basic-linux
 level: Beginner
 tier: 1
 summary: Print or format the current day and time
-keywords: [clock, today, now, timestamp, epoch, unix time, yesterday, what time is it]
+keywords: [clock, today, now, timestamp, epoch, unix time, yesterday, what time is it, set the system date,
+  current time in UTC, ISO 8601 or RFC 3339 format, convert a Unix timestamp, week number,
+  custom date format]
 syntax: date [OPTION]... [+FORMAT]
 description: >-
   Shows the present moment, or any other that you describe, in the layout you choose. In a format,

@@ -3,7 +3,9 @@ category: networking
 level: Intermediate
 tier: 1
 summary: Query DNS and show the server's full answer
-keywords: [dns lookup, domain records, mx record, resolve name, reverse lookup, name server, ttl, ip of domain]
+keywords: [dns lookup, domain records, mx record, resolve name, reverse lookup, name server, ttl,
+  ip of domain, 'look up a host''s IP addresses', query a record type, use another DNS server,
+  trace the delegation, PTR record, authoritative name servers]
 syntax: dig [@SERVER] [OPTION]... NAME [TYPE] [+QUERY_OPTION]...
 description: >-
   Asks a name server a question and prints the reply exactly as it came, with its status, records

@@ -3,7 +3,8 @@ category: web-security
 level: Intermediate
 tier: 3
 summary: Search a site recursively for common hidden paths
-keywords: [directory scanner, content discovery, admin page, wordlist, penetration test]
+keywords: [directory scanner, content discovery, admin page, wordlist, penetration test,
+  brute force directories of a website]
 syntax: dirb URL [WORDLIST] [OPTION]...
 description: >-
   Requests names from a bundled word list and descends into each directory that it finds. It is slow

@@ -3,7 +3,8 @@ category: basic-linux
 level: Novice
 tier: 1
 summary: Print the directory part of a path
-keywords: [parent folder, containing directory, strip filename, script location, folder from path]
+keywords: [parent folder, containing directory, strip filename, script location, folder from path,
+  remove the last component of a path, parent directory of a file]
 syntax: dirname [OPTION] NAME...
 description: >-
   Removes the last part of a path and prints what is left, or a dot if there was no slash. Scripts

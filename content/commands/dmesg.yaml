@@ -3,7 +3,8 @@ category: system-administration
 level: Novice
 tier: 2
 summary: Print the kernel's recent messages
-keywords: [kernel log, boot messages, hardware errors, usb plugged in, driver problem, oom]
+keywords: [kernel log, boot messages, hardware errors, usb plugged in, driver problem, oom,
+  kernel ring buffer, kernel errors, follow new kernel messages, readable timestamps]
 syntax: dmesg [OPTION]...
 description: >-
   Shows what the kernel has reported about devices, drivers, disks and memory. Look here when

@@ -3,7 +3,9 @@ category: containers-cloud
 level: Intermediate
 tier: 1
 summary: Build images and run containers through a daemon
-keywords: [container, image, dockerfile, run app isolated, container logs, shell in container, registry, prune]
+keywords: [container, image, dockerfile, run app isolated, container logs, shell in container, registry,
+  prune, list containers, start or stop a container, pull an image, list downloaded images,
+  remove containers, run a command inside a container]
 syntax: docker [OPTION]... COMMAND [ARGUMENT]...
 description: >-
   Packs an application with everything it needs into an image, and runs images as isolated

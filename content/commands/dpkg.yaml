@@ -3,7 +3,8 @@ category: package-management
 level: Novice
 tier: 1
 summary: Install a .deb file or inspect installed Debian packages
-keywords: [deb file, which package owns file, list installed, package contents, interrupted install]
+keywords: [deb file, which package owns file, list installed, package contents, interrupted install,
+  Debian package manager, remove or purge a package, files installed by a package, contents of a local deb]
 syntax: dpkg ACTION [PACKAGE|FILE]...
 description: >-
   The low-level tool beneath apt. It unpacks and records packages but never downloads, so it cannot

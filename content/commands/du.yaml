@@ -3,7 +3,9 @@ category: disks-hardware
 level: Beginner
 tier: 1
 summary: Measure how much disk space files and folders take up
-keywords: [folder size, directory size, biggest folders, what is using space, disk usage, how large]
+keywords: [folder size, directory size, biggest folders, what is using space, disk usage, how large,
+  estimate space used by files, size of each subdirectory, total size of a folder, human-readable units,
+  limit the depth]
 syntax: du [OPTION]... [FILE]...
 description: >-
   Walks through folders and adds up the space that their contents occupy. Use it to learn how big a

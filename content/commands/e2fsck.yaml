@@ -4,7 +4,8 @@ level: Advanced
 tier: 2
 summary: Check and repair an ext2, ext3 or ext4 filesystem
 aliases: [fsck.ext4]
-keywords: [ext4 errors, superblock, corrupted, journal, lost+found]
+keywords: [ext4 errors, superblock, corrupted, journal, lost+found, check an ext filesystem,
+  repair automatically, check for bad blocks]
 syntax: e2fsck [OPTION]... DEVICE
 description: >-
   Verifies the structures of an unmounted ext filesystem and mends them, putting orphaned files in

@@ -3,7 +3,9 @@ category: basic-linux
 level: Beginner
 tier: 1
 summary: Print a line of text
-keywords: [say, display message, write to file, append text, show variable, output string]
+keywords: [say, display message, write to file, append text, show variable, output string,
+  print a message or its arguments, write text to the terminal, no trailing newline,
+  interpret backslash escapes, print an environment variable, exit status of the last command]
 syntax: echo [-neE] [TEXT]...
 description: >-
   Writes its arguments with spaces between them and a line break at the end. Use it to show a

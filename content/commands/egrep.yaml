@@ -3,7 +3,8 @@ category: text-processing
 level: Novice
 tier: 1
 summary: Search lines with an extended regular expression
-keywords: [alternation, either word, ERE, multiple patterns, old grep]
+keywords: [alternation, either word, ERE, multiple patterns, old grep, extended regex search,
+  search files for a pattern]
 syntax: egrep [OPTION]... PATTERN [FILE]...
 description: >-
   The old name for grep -E, in which |, +, ? and round brackets are special without a backslash. You

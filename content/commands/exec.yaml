@@ -3,7 +3,8 @@ category: bash-shell
 level: Advanced
 tier: 1
 summary: Replace the shell with a program, or redirect it for good
-keywords: [file descriptor, restart shell, wrapper script, entrypoint, redirect all output]
+keywords: [file descriptor, restart shell, wrapper script, entrypoint, redirect all output,
+  execute without creating a child process, replace the current process, run with an empty environment]
 syntax: exec [-cl] [-a NAME] [COMMAND [ARGUMENT]...] [REDIRECTION]...
 description: >-
   Turns the shell's own process into another program, so nothing after it runs. Given only

@@ -3,7 +3,7 @@ category: text-processing
 level: Intermediate
 tier: 3
 summary: Turn tabs into spaces
-keywords: [untabify, indentation, tab width, replace tabs, soft tabs]
+keywords: [untabify, indentation, tab width, replace tabs, soft tabs, tab stops, only leading tabs]
 syntax: expand [OPTION]... [FILE]...
 description: >-
   Replaces each tab with just enough spaces to reach the next tab stop, so that the text looks the

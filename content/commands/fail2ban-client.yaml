@@ -4,7 +4,8 @@ level: Intermediate
 tier: 2
 summary: See and change which addresses are banned for failed logins
 aliases: [fail2ban]
-keywords: [unban ip, brute force protection, jail, block attackers, ssh attacks]
+keywords: [unban ip, brute force protection, jail, block attackers, ssh attacks, status of a jail,
+  ban or unban an address, is the server alive]
 syntax: fail2ban-client [OPTION]... COMMAND
 description: >-
   Controls the service that watches logs and blocks addresses which fail too often. Each watched

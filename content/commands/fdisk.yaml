@@ -3,7 +3,8 @@ category: disks-hardware
 level: Intermediate
 tier: 1
 summary: List or edit a disk's partitions through letter-key prompts
-keywords: [partition table, create partition, mbr, gpt, new disk, delete partition]
+keywords: [partition table, create partition, mbr, gpt, new disk, delete partition, list partitions,
+  interactive partitioning of a drive]
 syntax: fdisk [OPTION]... DEVICE | -l [DEVICE]...
 description: >-
   The classic partition editor, for both GPT and MBR disks. At its prompt, p prints the table, n

@@ -3,7 +3,9 @@ category: development-git
 level: Intermediate
 tier: 2
 summary: Convert, cut and resize video and audio
-keywords: [video converter, extract audio, mp4, mp3, compress video, trim clip, gif, transcode]
+keywords: [video converter, extract audio, mp4, mp3, compress video, trim clip, gif, transcode,
+  video conversion, save frames as images, combine images into a video, change codec or bitrate, remux,
+  scale a video]
 syntax: ffmpeg [OPTION]... -i INPUT [OPTION]... OUTPUT
 description: >-
   Reads almost any media format and writes almost any other, choosing from the output's extension.

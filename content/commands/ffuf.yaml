@@ -3,7 +3,8 @@ category: web-security
 level: Advanced
 tier: 2
 summary: Fuzz any part of an HTTP request at high speed
-keywords: [web fuzzer, content discovery, parameters, wordlist, penetration test]
+keywords: [web fuzzer, content discovery, parameters, wordlist, penetration test,
+  brute force directories of a website, fuzz headers or POST data]
 syntax: ffuf -w WORDLIST -u URL [OPTION]...
 description: >-
   Replaces the word FUZZ in a URL, header or body with each line of a list and shows the replies

@@ -3,7 +3,8 @@ category: basic-linux
 level: Novice
 tier: 1
 summary: Identify a format by looking at the contents
-keywords: [file type, what kind of file, mime type, detect encoding, binary or text, magic]
+keywords: [file type, what kind of file, mime type, detect encoding, binary or text, magic,
+  determine the type of a file, describe a file, look inside compressed files, special or device files]
 syntax: file [OPTION]... FILE...
 description: >-
   Reads the opening bytes and tells you what they are: text, an image, an archive, a program. The

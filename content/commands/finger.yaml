@@ -3,7 +3,8 @@ category: system-administration
 level: Novice
 tier: 3
 summary: Show a user's real name, shell and login status
-keywords: [user information, profile, plan file, full name, contact]
+keywords: [user information, profile, plan file, full name, contact, look up user information,
+  details of logged-in users]
 syntax: finger [OPTION]... [USER]...
 description: >-
   Prints a small profile of an account, including the text of its .plan file. It dates from shared

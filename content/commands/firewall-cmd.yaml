@@ -4,7 +4,8 @@ level: Intermediate
 tier: 2
 summary: Manage the zone-based firewall of Fedora and Red Hat
 aliases: [firewalld]
-keywords: [open port, allow service, zones, permanent rule, centos firewall, rhel]
+keywords: [open port, allow service, zones, permanent rule, centos firewall, rhel, list zones and rules,
+  add or remove a service or port, reload the firewall, move an interface to a zone]
 syntax: firewall-cmd [OPTION]...
 description: >-
   Controls firewalld, which puts each interface in a zone and opens named services or ports for that

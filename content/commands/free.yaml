@@ -3,7 +3,8 @@ category: processes-monitoring
 level: Beginner
 tier: 1
 summary: Show how much memory and swap is used and available
-keywords: [ram, memory usage, out of memory, how much ram, swap usage, cache]
+keywords: [ram, memory usage, out of memory, how much ram, swap usage, cache,
+  system memory in megabytes or gigabytes, unused RAM, refresh every few seconds]
 syntax: free [OPTION]...
 description: >-
   Summarises RAM and swap in two rows. It is the quickest way to learn whether a machine is short of

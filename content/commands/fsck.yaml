@@ -3,7 +3,8 @@ category: disks-hardware
 level: Intermediate
 tier: 1
 summary: Check and repair a filesystem of any type
-keywords: [corrupted disk, fix errors, chkdsk, power cut, disk check, unclean]
+keywords: [corrupted disk, fix errors, chkdsk, power cut, disk check, unclean, check filesystem integrity,
+  repair damaged blocks automatically or interactively]
 syntax: fsck [OPTION]... [DEVICE]... [FS-OPTIONS]
 description: >-
   Detects the kind of filesystem and runs the matching checker. Use it after a crash or when the

@@ -3,7 +3,8 @@ category: text-processing
 level: Intermediate
 tier: 2
 summary: Pick from a list by typing a few letters of what you want
-keywords: [fuzzy finder, interactive filter, choose file, search history, selector]
+keywords: [fuzzy finder, interactive filter, choose file, search history, selector, fuzzy search,
+  select several items, start with a query]
 syntax: fzf [OPTION]...
 description: >-
   Shows the lines that you pipe in, or the files under the current directory, and narrows them as

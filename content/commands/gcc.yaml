@@ -4,7 +4,9 @@ level: Novice
 tier: 2
 summary: Compile C source into a program with the GNU compiler
 aliases: [cc, gcc-12]
-keywords: [c compiler, build executable, compile code, link, warnings]
+keywords: [c compiler, build executable, compile code, link, warnings,
+  'preprocess, compile, assemble and link', several source files into an executable, debug symbols, optimise,
+  output assembly, object file without linking]
 syntax: gcc [OPTION]... FILE...
 description: >-
   Preprocesses, compiles and links C files. The result is called a.out unless you name it.

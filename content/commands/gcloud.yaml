@@ -3,7 +3,8 @@ category: containers-cloud
 level: Intermediate
 tier: 2
 summary: Manage Google Cloud from the terminal
-keywords: [gcp, compute engine, gke, project, cloud run, google login]
+keywords: [gcp, compute engine, gke, project, cloud run, google login, log in to a Google account,
+  set the active project, SSH into an instance, cluster credentials]
 syntax: gcloud GROUP... COMMAND [OPTION]...
 description: >-
   Controls Google Cloud's services through nested command groups. Nearly everything happens within a

@@ -3,7 +3,9 @@ category: system-administration
 level: Intermediate
 tier: 1
 summary: Look up users, groups or hosts the way the system does
-keywords: [does user exist, list all users, group members, nss, ldap, resolve name]
+keywords: [does user exist, list all users, group members, nss, ldap, resolve name,
+  entries of Name Service Switch databases, list all groups, members of a group, look up a service or port,
+  find a user by ID]
 syntax: getent [OPTION]... DATABASE [KEY]...
 description: >-
   Queries the system's name databases through every configured source, so it finds network accounts

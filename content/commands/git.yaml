@@ -3,17 +3,9 @@ category: development-git
 level: Beginner
 tier: 1
 summary: Track changes to a project and share them with others
-keywords:
-  [
-    version control,
-    commit,
-    branch,
-    clone repository,
-    undo changes,
-    source history,
-    merge,
-    push
-  ]
+keywords: [version control, commit, branch, clone repository, undo changes, source history, merge, push,
+  distributed version control, stage files, pull and push commits, discard changes, commit history,
+  repository status, who changed each line]
 syntax: git [OPTION]... SUBCOMMAND [ARG]...
 description: >-
   Records snapshots of a folder so that you can compare, undo, branch and combine work. The daily

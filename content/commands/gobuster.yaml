@@ -3,7 +3,8 @@ category: web-security
 level: Intermediate
 tier: 2
 summary: Discover unlisted paths or subdomains from a word list
-keywords: [hidden directories, content discovery, enumerate, virtual hosts, penetration test]
+keywords: [hidden directories, content discovery, enumerate, virtual hosts, penetration test,
+  brute force directories of a website, brute force DNS subdomains]
 syntax: gobuster MODE [OPTION]...
 description: >-
   Tries each word of a list as a path, subdomain or virtual host and reports those that exist. It

@@ -3,7 +3,11 @@ category: text-processing
 level: Beginner
 tier: 1
 summary: Print the lines that match a pattern
-keywords: [search text in files, find word, contains, filter lines, regex, look for string, occurrences]
+keywords: [search text in files, find word, contains, filter lines, regex, look for string, occurrences,
+  search files for a pattern, exact string, ignore case, search a folder recursively,
+  context lines around a match, invert the match, file name and line number of matches,
+  print only the matched text, filter piped input, skip binary files, which files contain a word,
+  count matching lines]
 syntax: grep [OPTION]... PATTERN [FILE]...
 description: >-
   Reads files or piped text and keeps the lines in which a pattern occurs. The pattern is a regular

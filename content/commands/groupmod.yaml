@@ -3,7 +3,8 @@ category: system-administration
 level: Intermediate
 tier: 2
 summary: Rename a group or change its numeric ID
-keywords: [rename group, change gid, modify group, renumber, edit team]
+keywords: [rename group, change gid, modify group, renumber, edit team, 'change a group''s name',
+  'change a group''s ID']
 syntax: groupmod [OPTION]... GROUP
 description: >-
   Alters an existing group while keeping its members.

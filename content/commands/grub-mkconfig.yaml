@@ -4,7 +4,8 @@ level: Advanced
 tier: 2
 summary: Generate a GRUB menu and print it or save it to any path
 aliases: [grub2-mkconfig]
-keywords: [grub.cfg, boot menu, kernel parameters, detect systems, bootloader configuration]
+keywords: [grub.cfg, boot menu, kernel parameters, detect systems, bootloader configuration,
+  generate the GRUB configuration file]
 syntax: grub-mkconfig [-o FILE]
 description: >-
   Builds the boot menu from /etc/default/grub, the scripts in /etc/grub.d and the kernels that it

@@ -3,7 +3,8 @@ category: archives-backup
 level: Novice
 tier: 1
 summary: Compress a file into the .gz format
-keywords: [shrink, make smaller, save space, deflate, compress log]
+keywords: [shrink, make smaller, save space, deflate, compress log, decompress a gz file, keep the original,
+  compression level, write to another file name, compression ratio]
 syntax: gzip [OPTION]... [FILE]...
 description: >-
   Replaces each file with a smaller one ending in .gz. It is quick and understood everywhere, but

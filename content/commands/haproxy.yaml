@@ -3,7 +3,8 @@ category: servers
 level: Advanced
 tier: 2
 summary: Balance TCP and HTTP traffic across several servers
-keywords: [load balancer, reverse proxy, high availability, health check, failover]
+keywords: [load balancer, reverse proxy, high availability, health check, failover,
+  check a configuration file]
 syntax: haproxy -f FILE [OPTION]...
 description: >-
   Accepts connections and spreads them over a pool of back ends, leaving out any that fail a health

@@ -4,7 +4,8 @@ level: Intermediate
 tier: 3
 summary: Display a file's bytes in a layout that you can customise
 aliases: [hd]
-keywords: [hexadecimal, view binary, canonical dump, raw bytes, magic number]
+keywords: [hexadecimal, view binary, canonical dump, raw bytes, magic number,
+  'dump a file in hexadecimal, decimal, octal or ASCII']
 syntax: hexdump [OPTION]... [FILE]...
 description: >-
   Prints the bytes of a file or device as numbers. Nearly everyone uses its canonical layout, which

@@ -3,7 +3,9 @@ category: bash-shell
 level: Beginner
 tier: 1
 summary: List the commands you have typed before
-keywords: [previous commands, recall, recent, past, repeat last command, forget]
+keywords: [previous commands, recall, recent, past, repeat last command, forget, command line history,
+  last few commands entered, clear the history, delete a history entry, rerun an earlier command,
+  history with timestamps, what I typed earlier]
 syntax: history [OPTION]... [COUNT]
 description: >-
   Shows your earlier command lines with a number beside each. !42 reruns number 42, !! reruns the

@@ -3,7 +3,8 @@ category: networking
 level: Novice
 tier: 1
 summary: Turn a name into addresses, or back, in short sentences
-keywords: [dns lookup, resolve domain, ip of website, reverse lookup, mail server]
+keywords: [dns lookup, resolve domain, ip of website, reverse lookup, mail server,
+  'look up A, AAAA and MX records', query another DNS server, name of an IP address]
 syntax: host [OPTION]... NAME [SERVER]
 description: >-
   Looks a name up in DNS and reports its addresses and mail servers in one plain line each. Given an

@@ -3,7 +3,8 @@ category: processes-monitoring
 level: Beginner
 tier: 2
 summary: Browse and signal processes in a colourful, scrollable view
-keywords: [task manager, cpu usage, memory usage, interactive monitor, per core meters]
+keywords: [task manager, cpu usage, memory usage, interactive monitor, per core meters,
+  interactive process viewer, processes of one user, sort by a column, tree view]
 syntax: htop [OPTION]...
 description: >-
   A friendlier live process viewer with a meter for each core, mouse support, searching and a tree

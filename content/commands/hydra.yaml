@@ -3,7 +3,8 @@ category: network-security
 level: Advanced
 tier: 2
 summary: Test a network login against a list of weak passwords
-keywords: [password audit, brute force, dictionary attack, default credentials, penetration test]
+keywords: [password audit, brute force, dictionary attack, default credentials, penetration test,
+  guess passwords for SSH or FTP]
 syntax: hydra [OPTION]... SERVICE://HOST
 description: >-
   Tries user names and passwords against a live service, to show whether weak ones are accepted and

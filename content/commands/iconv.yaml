@@ -3,7 +3,8 @@ category: text-processing
 level: Intermediate
 tier: 1
 summary: Convert text from one character encoding to another
-keywords: [utf-8, latin1, charset, garbled accents, mojibake, utf-16]
+keywords: [utf-8, latin1, charset, garbled accents, mojibake, utf-16, 'convert a file''s encoding',
+  list supported encodings, transliterate to ASCII]
 syntax: iconv [-f FROM] [-t TO] [OPTION]... [FILE]...
 description: >-
   Re-encodes a file, most often from an old Windows or Latin character set to UTF-8. It is the cure

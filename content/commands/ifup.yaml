@@ -3,7 +3,8 @@ category: networking
 level: Intermediate
 tier: 2
 summary: Start an interface as /etc/network/interfaces describes it
-keywords: [enable network, bring up interface, activate, start networking, debian network]
+keywords: [enable network, bring up interface, activate, start networking, debian network,
+  enable all automatic interfaces]
 syntax: ifup [OPTION]... -a|INTERFACE...
 description: >-
   Switches an interface on and applies its saved configuration: address or DHCP, routes and hook

@@ -4,7 +4,8 @@ level: Advanced
 tier: 2
 summary: Switch the system to another run level
 aliases: [telinit]
-keywords: [runlevel, single user mode, pid 1, rescue mode, sysvinit]
+keywords: [runlevel, single user mode, pid 1, rescue mode, sysvinit, change the run level,
+  halt or reboot through SysV]
 syntax: init RUNLEVEL
 description: >-
   As process 1 it starts everything else. Typed as a command it asks for another run level, which

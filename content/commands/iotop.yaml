@@ -3,7 +3,8 @@ category: processes-monitoring
 level: Intermediate
 tier: 2
 summary: Watch which processes are reading and writing the disk
-keywords: [disk hog, io usage, per process, disk activity, busy drive]
+keywords: [disk hog, io usage, per process, disk activity, busy drive, I/O usage by process or thread,
+  accumulated I/O]
 syntax: iotop [OPTION]...
 description: >-
   Ranks processes live by their disk traffic. Use it once you know that a drive is busy and want the

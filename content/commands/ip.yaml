@@ -3,7 +3,9 @@ category: networking
 level: Intermediate
 tier: 1
 summary: Show and change addresses, interfaces and routes
-keywords: [my ip address, network interface, default gateway, routing table, mac address, network card, subnet, bring up]
+keywords: [my ip address, network interface, default gateway, routing table, mac address, network card,
+  subnet, bring up, list interfaces and their details, enable or disable an interface,
+  add or delete an address, add a default route, ARP neighbours, link layer, tunnels and policy rules]
 syntax: ip [OPTION]... OBJECT [COMMAND] [ARGUMENT]...
 description: >-
   The standard tool for the kernel's network settings. You name an object, such as address, link or

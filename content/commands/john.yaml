@@ -3,7 +3,8 @@ category: network-security
 level: Advanced
 tier: 2
 summary: Audit password hashes offline with John the Ripper
-keywords: [crack password, weak passwords, shadow file, wordlist, password recovery]
+keywords: [crack password, weak passwords, shadow file, wordlist, password recovery, crack password hashes,
+  show cracked passwords]
 syntax: john [OPTION]... HASH_FILE...
 description: >-
   Guesses passwords on the CPU and compares them with stored hashes, to find the ones that would not

@@ -3,7 +3,8 @@ category: text-processing
 level: Advanced
 tier: 1
 summary: Merge the lines of two sorted files that share a key
-keywords: [match by id, lookup, combine tables, common field, vlookup, relational]
+keywords: [match by id, lookup, combine tables, common field, vlookup, relational, join two files on a field,
+  field separator, include unpairable lines]
 syntax: join [OPTION]... FILE1 FILE2
 description: >-
   Pairs up lines whose first field is the same and prints them as one, as a database does with two

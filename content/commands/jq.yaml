@@ -3,7 +3,8 @@ category: text-processing
 level: Intermediate
 tier: 2
 summary: Query and reshape JSON
-keywords: [pretty print json, parse api response, extract field, filter array, format]
+keywords: [pretty print json, parse api response, extract field, filter array, format, JSON processor,
+  'get a key''s value', elements of an array, add or delete keys, pull a value out of JSON]
 syntax: jq [OPTION]... FILTER [FILE]...
 description: >-
   Passes JSON through a filter and prints the result neatly. A dot is the whole input, .name picks a

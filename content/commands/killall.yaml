@@ -3,7 +3,8 @@ category: processes-monitoring
 level: Novice
 tier: 2
 summary: Signal all processes that have an exact name
-keywords: [kill by name, stop every instance, force quit, terminate program, close all]
+keywords: [kill by name, stop every instance, force quit, terminate program, close all,
+  confirm before killing, 'kill all of a user''s processes']
 syntax: killall [OPTION]... NAME...
 description: >-
   Ends every running copy of a program. Unlike pkill it wants the whole name, so it is less likely

@@ -3,7 +3,9 @@ category: containers-cloud
 level: Intermediate
 tier: 2
 summary: Inspect and change what runs in a Kubernetes cluster
-keywords: [kubernetes, k8s, pods, deployment, pod logs, apply manifest, scale, namespace]
+keywords: [kubernetes, k8s, pods, deployment, pod logs, apply manifest, scale, namespace,
+  run commands against a cluster, list or describe resources, execute a command in a pod, label a pod,
+  resource usage of nodes]
 syntax: kubectl COMMAND [TYPE] [NAME] [OPTION]...
 description: >-
   The standard client for Kubernetes. You declare what should run in YAML files and apply them, then

@@ -3,7 +3,8 @@ category: system-administration
 level: Novice
 tier: 2
 summary: Show the history of logins and reboots
-keywords: [who logged in, login history, past sessions, wtmp, reboot history]
+keywords: [who logged in, login history, past sessions, wtmp, reboot history, recently logged-in users,
+  login records of one user, last reboot or shutdown, session durations]
 syntax: last [OPTION]... [USER]...
 description: >-
   Lists past sessions, newest first, with where they came from and how long they lasted.

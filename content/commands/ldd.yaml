@@ -3,7 +3,8 @@ category: development-git
 level: Intermediate
 tier: 1
 summary: List the shared libraries that a program needs
-keywords: [dependencies of binary, missing library, dynamic linking, so files, not found]
+keywords: [dependencies of binary, missing library, dynamic linking, so files, not found,
+  shared library dependencies, unused dependencies, libraries a binary links against]
 syntax: ldd [OPTION]... FILE...
 description: >-
   Shows each library that a program loads and the file that would supply it. A line saying "not

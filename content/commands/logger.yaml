@@ -3,7 +3,8 @@ category: system-administration
 level: Intermediate
 tier: 1
 summary: Write a message to the system log
-keywords: [syslog, log from script, journal entry, record event, audit note]
+keywords: [syslog, log from script, journal entry, record event, audit note, add a message to syslog,
+  log with a tag or priority, send to a remote syslog server]
 syntax: logger [OPTION]... [MESSAGE]
 description: >-
   Sends a line, or everything on standard input, to the system log, where it gains a timestamp and

@@ -3,7 +3,8 @@ category: filesystem-permissions
 level: Advanced
 tier: 2
 summary: List filesystem flags such as immutable and append-only
-keywords: [file attributes, cannot delete as root, operation not permitted, locked file, ext4 flags]
+keywords: [file attributes, cannot delete as root, operation not permitted, locked file, ext4 flags,
+  list file attributes]
 syntax: lsattr [OPTION]... [FILE]...
 description: >-
   Shows the flags set by chattr as a row of letters. Look here when root is told "Operation not

@@ -3,7 +3,8 @@ category: disks-hardware
 level: Beginner
 tier: 1
 summary: List disks and their partitions as a tree
-keywords: [drives, block devices, find usb stick, storage, disk names, ssd or hdd]
+keywords: [drives, block devices, find usb stick, storage, disk names, ssd or hdd,
+  information about storage devices, filesystems on each device, disk topology, choose columns]
 syntax: lsblk [OPTION]... [DEVICE]...
 description: >-
   Shows each drive with its partitions, sizes and mount points. It needs no special rights and

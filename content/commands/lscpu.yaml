@@ -3,7 +3,8 @@ category: disks-hardware
 level: Beginner
 tier: 2
 summary: Describe the processor's model, cores and features
-keywords: [cpu info, architecture, how many cores, virtualisation support, cache, 64 bit]
+keywords: [cpu info, architecture, how many cores, virtualisation support, cache, '64 bit',
+  CPU architecture information, online and offline CPUs]
 syntax: lscpu [OPTION]...
 description: >-
   Summarises the processor: make, architecture, sockets, cores, threads, caches and instruction sets.

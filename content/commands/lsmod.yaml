@@ -3,7 +3,8 @@ category: system-administration
 level: Intermediate
 tier: 1
 summary: List the kernel modules that are loaded
-keywords: [loaded drivers, kernel modules, is driver loaded, used by, active drivers]
+keywords: [loaded drivers, kernel modules, is driver loaded, used by, active drivers,
+  status of kernel modules]
 syntax: lsmod
 description: >-
   Shows each module in the running kernel with its size and the modules that depend on it.

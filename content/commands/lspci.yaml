@@ -3,7 +3,8 @@ category: disks-hardware
 level: Novice
 tier: 1
 summary: List graphics, network and other PCI devices
-keywords: [graphics card, gpu, wifi card, which driver, hardware, expansion cards]
+keywords: [graphics card, gpu, wifi card, which driver, hardware, expansion cards, PCI buses,
+  drivers and modules of each device, details of one device]
 syntax: lspci [OPTION]...
 description: >-
   Shows the controllers and cards inside the machine, whether or not they have a driver. Use it to

@@ -3,7 +3,8 @@ category: disks-hardware
 level: Novice
 tier: 1
 summary: List the connected USB devices
-keywords: [plugged in, webcam, dongle, peripherals, vendor id, not detected]
+keywords: [plugged in, webcam, dongle, peripherals, vendor id, not detected, USB buses,
+  USB hierarchy as a tree, verbose device details]
 syntax: lsusb [OPTION]...
 description: >-
   Shows everything on the USB buses with its vendor and product codes. A device that is missing here

@@ -3,7 +3,8 @@ category: disks-hardware
 level: Advanced
 tier: 2
 summary: Carve a logical volume or snapshot out of a volume group
-keywords: [lvm, new volume, snapshot, flexible partition, allocate]
+keywords: [lvm, new volume, snapshot, flexible partition, allocate, create a logical volume,
+  size as a share of free space]
 syntax: lvcreate -L SIZE -n NAME GROUP
 description: >-
   Makes a resizable virtual partition at /dev/GROUP/NAME, or a snapshot of one that exists.

@@ -3,7 +3,8 @@ category: network-security
 level: Intermediate
 tier: 2
 summary: Audit this system's hardening and suggest improvements
-keywords: [security audit, compliance, checklist, hardening index, secure server]
+keywords: [security audit, compliance, checklist, hardening index, secure server,
+  scan the system for security issues]
 syntax: lynis COMMAND [OPTION]...
 description: >-
   Runs hundreds of checks on accounts, services, kernel settings and permissions, and ends with

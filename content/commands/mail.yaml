@@ -4,7 +4,8 @@ level: Novice
 tier: 2
 summary: Send a quick email with a subject, or read your local inbox
 aliases: [mailx, bsd-mailx]
-keywords: [email from terminal, notify, mailbox, you have new mail, send message]
+keywords: [email from terminal, notify, mailbox, you have new mail, send message,
+  send an email with an attachment, carbon copy, read mail]
 syntax: mail [-s SUBJECT] [OPTION]... [RECIPIENT]...
 description: >-
   With a recipient, it sends standard input as an email; with none, it opens your mailbox on this

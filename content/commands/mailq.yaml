@@ -3,7 +3,7 @@ category: servers
 level: Intermediate
 tier: 2
 summary: List the messages waiting in the outgoing mail queue
-keywords: [stuck email, deferred, undelivered, mail backlog, queue id]
+keywords: [stuck email, deferred, undelivered, mail backlog, queue id, show pending emails]
 syntax: mailq
 description: >-
   Shows each undelivered message with its ID, sender, recipients and the reason that the last

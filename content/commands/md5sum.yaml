@@ -3,7 +3,8 @@ category: text-processing
 level: Novice
 tier: 1
 summary: Compute or verify 128-bit MD5 checksums
-keywords: [hash, fingerprint, digest, file integrity, corrupted]
+keywords: [hash, fingerprint, digest, file integrity, corrupted, calculate an MD5 hash,
+  check files against a list of sums, cryptographic checksum]
 syntax: md5sum [OPTION]... [FILE]...
 description: >-
   Boils a file down to 32 hexadecimal digits that change when the contents do. That catches

@@ -3,7 +3,8 @@ category: basic-linux
 level: Beginner
 tier: 1
 summary: Create directories
-keywords: [make folder, new folder, nested directories, parent directories, path]
+keywords: [make folder, new folder, nested directories, parent directories, path,
+  create several folders at once, create missing parents recursively, new directory with set permissions]
 syntax: mkdir [OPTION]... DIRECTORY...
 description: >-
   Makes a new, empty directory for each name. It fails when the name is taken or the parent is

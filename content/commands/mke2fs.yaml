@@ -4,7 +4,7 @@ level: Advanced
 tier: 2
 summary: Create an ext2, ext3 or ext4 filesystem
 aliases: [mkfs.ext4, mkfs.ext3, mkfs.ext2]
-keywords: [format ext4, linux filesystem, inodes, reserved blocks, label]
+keywords: [format ext4, linux filesystem, inodes, reserved blocks, label, filesystem with a label]
 syntax: mke2fs [-t TYPE] [OPTION]... DEVICE
 description: >-
   The builder behind mkfs.ext4, with control over the label, block size, number of inodes and

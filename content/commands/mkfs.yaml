@@ -3,7 +3,8 @@ category: disks-hardware
 level: Intermediate
 tier: 1
 summary: Format a partition with a filesystem of a chosen type
-keywords: [format drive, format usb, erase disk, new filesystem, ext4]
+keywords: [format drive, format usb, erase disk, new filesystem, ext4, build a filesystem on a partition,
+  check for bad blocks]
 syntax: mkfs [-t TYPE] [FS-OPTIONS] DEVICE
 description: >-
   Builds an empty filesystem by handing over to the tool for that type, such as mkfs.ext4. Whatever

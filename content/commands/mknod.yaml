@@ -3,7 +3,8 @@ category: filesystem-permissions
 level: Expert
 tier: 3
 summary: Create a block or character device file
-keywords: [device node, major minor, /dev entry, special file, chroot devices]
+keywords: [device node, major minor, '/dev entry', special file, chroot devices, special device file,
+  create a FIFO]
 syntax: mknod [OPTION]... NAME TYPE [MAJOR MINOR]
 description: >-
   Makes the kind of entry found in /dev: b for a block device or c for a character one, with two

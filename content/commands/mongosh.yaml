@@ -4,7 +4,8 @@ level: Intermediate
 tier: 2
 summary: Query MongoDB from a JavaScript prompt
 aliases: [mongo]
-keywords: [mongodb shell, nosql, documents, collections, connect to database]
+keywords: [mongodb shell, nosql, documents, collections, connect to database, connect to a MongoDB server,
+  evaluate an expression on a database]
 syntax: mongosh [OPTION]... [ADDRESS] [FILE]...
 description: >-
   MongoDB's interactive shell, where queries are method calls such as db.orders.find(). It also runs

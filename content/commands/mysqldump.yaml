@@ -4,7 +4,8 @@ level: Intermediate
 tier: 2
 summary: Back up MySQL or MariaDB databases as SQL
 aliases: [mariadb-dump]
-keywords: [export database, sql dump, mysql backup, schema only, migrate]
+keywords: [export database, sql dump, mysql backup, schema only, migrate, create a backup of a database,
+  dump all databases, dump one table]
 syntax: mysqldump [OPTION]... DATABASE [TABLE]...
 description: >-
   Prints the statements that would recreate a database. Redirect them to a file, and feed that to

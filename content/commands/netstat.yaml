@@ -3,7 +3,8 @@ category: networking
 level: Novice
 tier: 1
 summary: List connections, ports and routes with the classic net-tools
-keywords: [open ports, listening, connections, sockets, routing table, network statistics]
+keywords: [open ports, listening, connections, sockets, routing table, network statistics,
+  list listening ports, TCP and UDP ports, programs and PIDs on ports, network information, list routes]
 syntax: netstat [OPTION]...
 description: >-
   Reports sockets, routes and interface counters. It is no longer installed by default, but older

@@ -3,7 +3,7 @@ category: servers
 level: Intermediate
 tier: 3
 summary: Rebuild the mail alias database after editing /etc/aliases
-keywords: [forward root mail, email alias, redirect mail, aliases.db, mailing list]
+keywords: [forward root mail, email alias, redirect mail, aliases.db, mailing list, update mail aliases]
 syntax: newaliases
 description: >-
   The mail server reads an indexed copy of /etc/aliases, not the text itself. This command refreshes

@@ -3,7 +3,8 @@ category: web-security
 level: Intermediate
 tier: 2
 summary: Check a web server for risky files and outdated software
-keywords: [web vulnerability scanner, misconfiguration, default files, security headers, penetration test]
+keywords: [web vulnerability scanner, misconfiguration, default files, security headers, penetration test,
+  scan a host for known vulnerabilities]
 syntax: nikto -h HOST [OPTION]...
 description: >-
   Requests thousands of paths that are known to cause trouble and reports leftovers, old versions

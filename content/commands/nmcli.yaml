@@ -3,7 +3,8 @@ category: networking
 level: Intermediate
 tier: 2
 summary: Manage NetworkManager connections and Wi-Fi
-keywords: [connect to wifi, wireless networks, static ip, network profile, hotspot, vpn, wifi password]
+keywords: [connect to wifi, wireless networks, static ip, network profile, hotspot, vpn, wifi password,
+  control NetworkManager, list or join wireless networks, activate a connection, device status]
 syntax: nmcli [OPTION]... OBJECT [COMMAND] [ARGUMENT]...
 description: >-
   Controls NetworkManager, which runs the network on most desktops and on Red Hat servers. Settings

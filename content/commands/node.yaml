@@ -4,7 +4,8 @@ level: Novice
 tier: 2
 summary: Run JavaScript outside the browser
 aliases: [nodejs]
-keywords: [javascript runtime, js script, repl, server side, run js]
+keywords: [javascript runtime, js script, repl, server side, run js, interactive Node.js shell,
+  evaluate code, inspector for debugging, restart when files change, execute a script]
 syntax: node [OPTION]... [SCRIPT] [ARG]...
 description: >-
   Executes JavaScript files with access to files and the network, or opens an interactive prompt

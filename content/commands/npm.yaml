@@ -3,7 +3,8 @@ category: package-management
 level: Beginner
 tier: 2
 summary: Install Node.js packages and run a project's scripts
-keywords: [javascript dependencies, package.json, node_modules, node package manager, audit]
+keywords: [javascript dependencies, package.json, node_modules, node package manager, audit,
+  download dependencies of a project, add a dev dependency, create package.json, list installed modules]
 syntax: npm SUBCOMMAND [OPTION]... [PACKAGE]...
 description: >-
   The package manager that comes with Node.js. It records a project's dependencies in package.json

@@ -3,7 +3,9 @@ category: network-security
 level: Intermediate
 tier: 2
 summary: Create and inspect TLS certificates, keys and random secrets
-keywords: [ssl, certificate expiry, self-signed, csr, random password, x509, pem, test https, encrypt]
+keywords: [ssl, certificate expiry, self-signed, csr, random password, x509, pem, test https, encrypt,
+  cryptographic toolkit, generate a private key, certificate signing request, when a certificate expires,
+  connect to a TLS server, digest of a file]
 syntax: openssl COMMAND [OPTION]...
 description: >-
   A toolbox of cryptographic commands. Most people use it to read a certificate, make a key and

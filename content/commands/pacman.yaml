@@ -3,7 +3,8 @@ category: package-management
 level: Intermediate
 tier: 2
 summary: Install and update software on Arch Linux
-keywords: [arch, manjaro, rolling release, package manager, system upgrade]
+keywords: [arch, manjaro, rolling release, package manager, system upgrade, synchronise and update packages,
+  'install, remove or search packages', list orphans, which package owns a file, empty the package cache]
 syntax: pacman OPERATION [OPTION]... [PACKAGE]...
 description: >-
   Arch's package manager. A capital letter picks the operation and small letters refine it.

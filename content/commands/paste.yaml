@@ -3,7 +3,9 @@ category: text-processing
 level: Intermediate
 tier: 1
 summary: Set the lines of files side by side
-keywords: [merge columns, join lines with comma, zip lines, combine horizontally, one line]
+keywords: [merge columns, join lines with comma, zip lines, combine horizontally, one line,
+  merge corresponding lines, join every line into one, choose the delimiter,
+  alternate the lines of two files]
 syntax: paste [OPTION]... [FILE]...
 description: >-
   Puts line 1 of each file on one row, then line 2, with tabs between them. In serial mode it turns

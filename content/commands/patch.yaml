@@ -3,7 +3,7 @@ category: text-processing
 level: Intermediate
 tier: 2
 summary: Apply the changes described in a diff to files
-keywords: [apply diff, update source, undo changes, hunk, fix file]
+keywords: [apply diff, update source, undo changes, hunk, fix file, apply a diff file, reverse a patch]
 syntax: patch [OPTION]... [FILE] < DIFF
 description: >-
   Reads the output of diff and makes those edits, finding the right place even when lines have moved

@@ -3,7 +3,8 @@ category: development-git
 level: Novice
 tier: 2
 summary: Run web-language scripts or serve them for development
-keywords: [php script, built-in server, lint, wordpress, laravel, php.ini]
+keywords: [php script, built-in server, lint, wordpress, laravel, php.ini, PHP interpreter, run PHP code,
+  check syntax, list installed extensions, interactive shell]
 syntax: php [OPTION]... [FILE] [ARG]...
 description: >-
   Runs PHP from the terminal, checks its syntax and offers a small web server for local work.

@@ -3,7 +3,8 @@ category: processes-monitoring
 level: Novice
 tier: 1
 summary: Send a signal to every process that matches a pattern
-keywords: [kill by name, stop program, terminate, force quit, close app, end process]
+keywords: [kill by name, stop program, terminate, force quit, close app, end process,
+  signal processes by name, match the full command line, kill the oldest or newest match]
 syntax: pkill [-SIGNAL] [OPTION]... PATTERN
 description: >-
   Picks processes the way pgrep does and signals them all, asking them to terminate unless you

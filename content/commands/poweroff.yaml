@@ -3,7 +3,8 @@ category: system-administration
 level: Beginner
 tier: 2
 summary: Turn the machine off straight away
-keywords: [switch off, power down, shut down now, stop computer, shutdown immediately]
+keywords: [switch off, power down, shut down now, stop computer, shutdown immediately, turn off the system,
+  halt the machine]
 syntax: poweroff [OPTION]...
 description: >-
   Shuts the system down cleanly and then cuts the power.

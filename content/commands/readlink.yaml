@@ -3,7 +3,8 @@ category: basic-linux
 level: Intermediate
 tier: 1
 summary: Show where a symbolic link points
-keywords: [symlink target, follow link, resolve shortcut, destination, canonical path]
+keywords: [symlink target, follow link, resolve shortcut, destination, canonical path, resolve a symlink,
+  absolute path of a file, real file behind a link]
 syntax: readlink [OPTION]... FILE...
 description: >-
   Prints the path stored inside a symbolic link, exactly as it was written. It can also follow a

@@ -3,7 +3,8 @@ category: basic-linux
 level: Intermediate
 tier: 2
 summary: Turn a path into its absolute, fully resolved form
-keywords: [full path, canonical, normalise, relative path, location of file]
+keywords: [full path, canonical, normalise, relative path, location of file, resolved absolute path,
+  relative path to a directory]
 syntax: realpath [OPTION]... FILE...
 description: >-
   Works out the one true path of a file by starting from /, following symbolic links and removing

@@ -3,7 +3,8 @@ category: databases
 level: Intermediate
 tier: 2
 summary: Send commands to a Redis server
-keywords: [key value store, cache, get set key, list keys, flush cache, valkey]
+keywords: [key value store, cache, get set key, list keys, flush cache, valkey, connect to a Redis server,
+  execute a Redis command, cluster or password]
 syntax: redis-cli [OPTION]... [COMMAND [ARGUMENT]...]
 description: >-
   Runs one Redis command, or opens a prompt for many. Use it to look inside a cache, remove a key or

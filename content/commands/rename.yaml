@@ -3,7 +3,8 @@ category: basic-linux
 level: Intermediate
 tier: 2
 summary: Change many file names at once with a pattern
-keywords: [bulk rename, batch, change extension, replace spaces in names, lowercase file names]
+keywords: [bulk rename, batch, change extension, replace spaces in names, lowercase file names,
+  rename multiple files, substitute in file names with a regex, dry run of a rename]
 syntax: rename [OPTION]... PERL_EXPRESSION FILE...
 description: >-
   Applies a Perl substitution to the name of each file. One line can change an extension or tidy

@@ -3,7 +3,8 @@ category: processes-monitoring
 level: Intermediate
 tier: 1
 summary: Change the CPU priority of a process that is already running
-keywords: [niceness, reprioritise, lower priority, cpu hog, scheduling]
+keywords: [niceness, reprioritise, lower priority, cpu hog, scheduling,
+  alter the niceness of running processes, 'priority of a user''s processes or a process group']
 syntax: renice [-n] PRIORITY [-p|-g|-u] TARGET...
 description: >-
   Sets a new niceness on live processes, chosen by ID, process group or owner. Reach for it when a

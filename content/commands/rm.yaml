@@ -3,7 +3,8 @@ category: basic-linux
 level: Beginner
 tier: 1
 summary: Delete files, or directories with their contents
-keywords: [remove, erase, get rid of, folder, wipe, non-empty directory]
+keywords: [remove, erase, get rid of, folder, wipe, non-empty directory, remove files or folders,
+  delete recursively, 'force, ignoring missing files', confirm each removal, report each deleted file]
 syntax: rm [OPTION]... FILE...
 description: >-
   Removes files for good: there is no wastebasket and no undo. Directories are refused unless you

@@ -3,7 +3,8 @@ category: basic-linux
 level: Beginner
 tier: 1
 summary: Remove directories only when they are empty
-keywords: [delete empty folder, safe delete, tidy, clean up, prune]
+keywords: [delete empty folder, safe delete, tidy, clean up, prune, remove a folder with no files,
+  remove nested empty parents]
 syntax: rmdir [OPTION]... DIRECTORY...
 description: >-
   Deletes a directory provided that nothing is in it. That refusal makes it the safe way to tidy up,

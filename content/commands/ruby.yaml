@@ -3,7 +3,8 @@ category: development-git
 level: Novice
 tier: 2
 summary: Run scripts and one-liners in the language behind Rails
-keywords: [rb script, interpreter, rails, one-liner, scripting language]
+keywords: [rb script, interpreter, rails, one-liner, scripting language, Ruby interpreter, execute Ruby code,
+  check syntax]
 syntax: ruby [OPTION]... [SCRIPT] [ARG]...
 description: >-
   The Ruby interpreter. Besides running programs, it can filter text line by line as Perl and awk do.

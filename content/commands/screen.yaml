@@ -3,7 +3,9 @@ category: bash-shell
 level: Intermediate
 tier: 1
 summary: Run detachable sessions with GNU's classic multiplexer
-keywords: [detach, reattach, survive ssh disconnect, persistent session, serial console]
+keywords: [detach, reattach, survive ssh disconnect, persistent session, serial console,
+  hold a session open on a server, start a named session, list open sessions, terminal multiplexer,
+  kill a detached session]
 syntax: screen [OPTION]... [COMMAND [ARGUMENT]...]
 description: >-
   Keeps programs running in a session that you can leave and rejoin. Keys start with Ctrl+A: then d

@@ -3,7 +3,8 @@ category: bash-shell
 level: Intermediate
 tier: 3
 summary: Record everything shown in a terminal session to a file
-keywords: [transcript, log session, capture terminal, typescript, replay]
+keywords: [transcript, log session, capture terminal, typescript, replay, record terminal output,
+  append to a transcript, timing information]
 syntax: script [OPTION]... [FILE]
 description: >-
   Starts a new shell and saves all that appears on the screen until you exit it. Use it to keep
@@ -17,12 +18,10 @@ flags:
 examples:
 - code: script session.log
   explain: Record this terminal session to session.log
-  destructive: true
 - code: script -a session.log
   explain: Record this terminal session at the end of session.log
 - code: script -c ./backup.sh run.log
   explain: Record a run of ./backup.sh to run.log
-  destructive: true
 tips:
 - The file keeps colour codes and backspaces, so read it with less -R.
 related: [tee, history, tmux]

@@ -3,7 +3,8 @@ category: servers
 level: Intermediate
 tier: 2
 summary: Hand a complete message to the local mail system
-keywords: [send email from script, mta, smtp, cron mail, envelope sender]
+keywords: [send email from script, mta, smtp, cron mail, envelope sender, send an email,
+  send a message from a file]
 syntax: sendmail [OPTION]... [RECIPIENT]...
 description: >-
   Reads a message, headers and all, from standard input and queues it for delivery. Postfix, Exim

@@ -3,7 +3,8 @@ category: scripting
 level: Novice
 tier: 1
 summary: Print a sequence of numbers
-keywords: [range, count from 1 to 10, counter, generate numbers, countdown]
+keywords: [range, count from 1 to 10, counter, generate numbers, countdown, numbers with a step,
+  separator between numbers, pad to equal width]
 syntax: seq [OPTION]... [FIRST [STEP]] LAST
 description: >-
   Counts up to a number, starting at 1 unless you say otherwise. The step may be negative or a

@@ -3,7 +3,7 @@ category: system-administration
 level: Novice
 tier: 2
 summary: Control a daemon in the traditional name-then-action style
-keywords: [init script, restart daemon, sysv, start stop, init.d]
+keywords: [init script, restart daemon, sysv, start stop, init.d, status of all services, run init scripts]
 syntax: service NAME ACTION
 description: >-
   Starts, stops or queries a service whichever init system is in use. On systemd machines it passes

@@ -3,7 +3,8 @@ category: filesystem-permissions
 level: Expert
 tier: 3
 summary: Give a program one of root's privileges without the rest
-keywords: [file capabilities, bind port 80 without root, cap_net_bind_service, least privilege, setuid alternative]
+keywords: [file capabilities, bind port 80 without root, cap_net_bind_service, least privilege,
+  setuid alternative, 'set or remove a file''s capabilities']
 syntax: setcap [-q] [-v] {CAPABILITIES | -r} FILE
 description: >-
   Attaches capabilities to an executable, such as the right to listen on a low port. That is far
@@ -21,6 +22,7 @@ examples:
   - sudo setcap cap_net_bind_service+ep ./server
 - code: sudo setcap -r ./server
   explain: As root, remove all capabilities from ./server
+  destructive: true
 - code: setcap -v cap_net_raw=ep /usr/bin/ping
   explain: Verify that /usr/bin/ping has cap_net_raw=ep
 tips:

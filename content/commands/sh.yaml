@@ -4,7 +4,9 @@ level: Novice
 tier: 1
 summary: Run a script with the system's plain POSIX shell
 aliases: [dash]
-keywords: [bourne shell, portable script, /bin/sh, minimal shell, interpreter]
+keywords: [bourne shell, portable script, '/bin/sh', minimal shell, interpreter,
+  standard command interpreter, interactive shell session, execute a command and exit,
+  read commands from input]
 syntax: sh [OPTION]... [SCRIPT [ARGUMENT]...]
 description: >-
   The shell that every Unix system has. On Debian it is dash, which starts quickly but lacks arrays,

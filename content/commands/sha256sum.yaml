@@ -3,7 +3,8 @@ category: text-processing
 level: Novice
 tier: 2
 summary: Compute or verify SHA-256 checksums
-keywords: [hash, verify download, fingerprint, digest, file integrity, iso, tampered]
+keywords: [hash, verify download, fingerprint, digest, file integrity, iso, tampered,
+  calculate a SHA-256 hash, check files against a list of sums, cryptographic checksum]
 syntax: sha256sum [OPTION]... [FILE]...
 description: >-
   Prints a 64-digit fingerprint that nobody knows how to forge. Compare it with the one a publisher

@@ -3,7 +3,8 @@ category: scripting
 level: Intermediate
 tier: 2
 summary: Drop the first positional parameter and move the rest down
-keywords: [next argument, consume arguments, script parameters, remaining args, discard $1]
+keywords: [next argument, consume arguments, script parameters, remaining args, discard $1,
+  move positional parameters, remove the first arguments]
 syntax: shift [COUNT]
 description: >-
   Throws away $1, so that $2 becomes $1 and $# falls by one. Scripts use it to work through their

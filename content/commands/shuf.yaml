@@ -3,7 +3,8 @@ category: text-processing
 level: Intermediate
 tier: 2
 summary: Put lines in random order, or pick some at random
-keywords: [shuffle, random number, sample, lottery, dice, randomise]
+keywords: [shuffle, random number, sample, lottery, dice, randomise, random permutation of lines,
+  random numbers in a range]
 syntax: shuf [OPTION]... [FILE]
 description: >-
   Deals out its input like a pack of cards. It can draw from a file, a range of numbers or words on

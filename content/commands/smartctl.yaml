@@ -3,7 +3,8 @@ category: disks-hardware
 level: Intermediate
 tier: 2
 summary: Read a drive's health data and run its self-tests
-keywords: [smart, disk health, failing hard drive, ssd wear, reallocated sectors, drive temperature]
+keywords: [smart, disk health, failing hard drive, ssd wear, reallocated sectors, drive temperature,
+  SMART data, start a self-test, is my drive failing]
 syntax: smartctl [OPTION]... DEVICE
 description: >-
   Asks a drive for the error counts, wear and temperature that it records about itself, which often

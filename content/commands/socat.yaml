@@ -3,7 +3,8 @@ category: networking
 level: Advanced
 tier: 2
 summary: Relay data between any two sockets, files or programs
-keywords: [port forward, proxy, unix socket, serial port, bridge streams, relay]
+keywords: [port forward, proxy, unix socket, serial port, bridge streams, relay, bidirectional data transfer,
+  listen on a port, connect two streams, forward to another host]
 syntax: socat [OPTION]... ADDRESS ADDRESS
 description: >-
   Opens two endpoints and copies data both ways between them. An endpoint may be a TCP port, a Unix

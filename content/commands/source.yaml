@@ -4,7 +4,8 @@ level: Novice
 tier: 1
 summary: Run a file's commands in the current shell
 aliases: [.]
-keywords: [reload bashrc, load variables, dot command, include script, activate virtualenv]
+keywords: [reload bashrc, load variables, dot command, include script, activate virtualenv,
+  evaluate a file in this shell, execute commands from a file]
 syntax: source FILE [ARGUMENT]...
 description: >-
   Reads a file as though you had typed it, so its variables, functions and changes of directory stay

@@ -3,7 +3,8 @@ category: text-processing
 level: Intermediate
 tier: 1
 summary: Cut a file into pieces of equal size or line count
-keywords: [divide, chunks, break up large file, parts, batches]
+keywords: [divide, chunks, break up large file, parts, batches, split by lines, split by bytes,
+  split into a number of files, chop up a file]
 syntax: split [OPTION]... [FILE [PREFIX]]
 description: >-
   Writes a file out as a series of smaller ones, 1,000 lines each by default, named xaa, xab and so

@@ -3,7 +3,9 @@ category: networking
 level: Intermediate
 tier: 1
 summary: List open sockets, listening ports and their processes
-keywords: [open ports, which process uses port, connections, listening, tcp, address already in use, established]
+keywords: [open ports, which process uses port, connections, listening, tcp, address already in use,
+  established, investigate sockets, 'TCP, UDP or Unix sockets',
+  'filter connections by port, state or address']
 syntax: ss [OPTION]... [FILTER]
 description: >-
   Shows the network connections of this machine and the ports on which programs are waiting. Use it

@@ -3,7 +3,8 @@ category: network-security
 level: Novice
 tier: 2
 summary: Load private keys into the running SSH agent
-keywords: [remember passphrase, unlock key, list keys, identity, forget keys]
+keywords: [remember passphrase, unlock key, list keys, identity, forget keys, fingerprints of loaded keys,
+  delete keys from the agent, lock the agent]
 syntax: ssh-add [OPTION]... [KEY_FILE]...
 description: >-
   Unlocks a key once and hands it to the agent, so that later logins need no passphrase. With no

@@ -3,7 +3,8 @@ category: network-security
 level: Intermediate
 tier: 2
 summary: Start the helper that holds unlocked SSH keys in memory
-keywords: [cache passphrase, key agent, auth sock, single sign on, keychain]
+keywords: [cache passphrase, key agent, auth sock, single sign on, keychain, spawn an agent for this shell,
+  kill the running agent, keep decrypted keys]
 syntax: ssh-agent [OPTION]... [COMMAND]
 description: >-
   Runs in the background and signs login challenges for you, so a key's passphrase is typed once a

@@ -3,7 +3,8 @@ category: network-security
 level: Novice
 tier: 2
 summary: Install your public key on a server for key-based login
-keywords: [passwordless login, authorized keys, upload key, no password, set up key]
+keywords: [passwordless login, authorized keys, upload key, no password, set up key,
+  add a key to authorized_keys]
 syntax: ssh-copy-id [OPTION]... [USER@]HOST
 description: >-
   Logs in once with your password and appends your public key to the account's authorized_keys,

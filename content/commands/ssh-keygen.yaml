@@ -3,7 +3,9 @@ category: network-security
 level: Novice
 tier: 1
 summary: Create and manage SSH key pairs
-keywords: [generate key, public key, private key, passphrase, fingerprint, known hosts, ed25519, github key]
+keywords: [generate key, public key, private key, passphrase, fingerprint, known hosts, ed25519, github key,
+  generate an RSA key, 'change a key''s password', remove a host from known hosts,
+  public key from a private key, key format]
 syntax: ssh-keygen [OPTION]...
 description: >-
   Makes a private key, which stays with you, and a matching .pub file to give to servers, so that

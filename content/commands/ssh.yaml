@@ -3,7 +3,9 @@ category: networking
 level: Novice
 tier: 1
 summary: Log in to a remote machine over an encrypted connection
-keywords: [remote login, connect to server, secure shell, tunnel, port forwarding, bastion, run command remotely, socks proxy]
+keywords: [remote login, connect to server, secure shell, tunnel, port forwarding, bastion,
+  run command remotely, socks proxy, connect to a remote host, use an identity key, connect on another port,
+  execute a command on a server, jump host, dynamic or local forwarding, agent forwarding]
 syntax: ssh [OPTION]... [USER@]HOST [COMMAND]
 description: >-
   Opens a shell on another computer, or runs one command there, with everything encrypted on the

@@ -3,7 +3,8 @@ category: system-administration
 level: Advanced
 tier: 2
 summary: Read and change kernel settings while it runs
-keywords: [kernel parameters, ip forwarding, swappiness, tuning, proc sys]
+keywords: [kernel parameters, ip forwarding, swappiness, tuning, proc sys, list kernel runtime variables,
+  set a kernel variable, apply sysctl.conf]
 syntax: sysctl [OPTION]... [NAME[=VALUE]]...
 description: >-
   Gives access to the tunable values under /proc/sys, which govern networking, memory and security.

@@ -3,7 +3,9 @@ category: system-administration
 level: Novice
 tier: 1
 summary: Start, stop, enable and inspect systemd services
-keywords: [restart service, daemon, start at boot, service status, unit, autostart, failed services]
+keywords: [restart service, daemon, start at boot, service status, unit, autostart, failed services,
+  control the system and service manager, list running or failed units, enable or disable a unit,
+  mask a unit, reload unit files, is a service active, suspend or power off]
 syntax: systemctl [OPTION]... SUBCOMMAND [UNIT]...
 description: >-
   The control panel for services and other units on most distributions. Starting affects the

@@ -3,7 +3,8 @@ category: system-administration
 level: Advanced
 tier: 2
 summary: Run a command as a temporary service or timer
-keywords: [transient unit, limit memory, one-off timer, cgroup, background job]
+keywords: [transient unit, limit memory, one-off timer, cgroup, background job, transient service or scope,
+  run with resource limits, run on a timer]
 syntax: systemd-run [OPTION]... COMMAND [ARG]...
 description: >-
   Gives a one-off command the logging, resource limits and scheduling of a service, with no unit

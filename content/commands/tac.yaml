@@ -3,7 +3,8 @@ category: text-processing
 level: Novice
 tier: 1
 summary: Print the lines of a file from last to first
-keywords: [reverse order, upside down, newest first, bottom to top, flip file]
+keywords: [reverse order, upside down, newest first, bottom to top, flip file, concatenate files in reverse,
+  reverse piped lines, custom separator]
 syntax: tac [OPTION]... [FILE]...
 description: >-
   Is cat spelt backwards, and prints the last line first. It puts the newest entries of a log at the

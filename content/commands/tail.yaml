@@ -3,7 +3,8 @@ category: text-processing
 level: Beginner
 tier: 1
 summary: Show the last lines of a file, or follow it as it grows
-keywords: [end of file, bottom, watch log live, latest entries, real time, skip header]
+keywords: [end of file, bottom, watch log live, latest entries, real time, skip header, last part of a file,
+  last bytes, start from a line number, keep reading as lines are appended]
 syntax: tail [OPTION]... [FILE]...
 description: >-
   Prints the final ten lines, or as many as you ask for. In follow mode it stays open and shows new

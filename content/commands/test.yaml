@@ -4,7 +4,9 @@ level: Novice
 tier: 1
 summary: Check a condition about files, strings or numbers
 aliases: ['[']
-keywords: [file exists, compare numbers, string empty, is directory, square brackets, conditional]
+keywords: [file exists, compare numbers, string empty, is directory, square brackets, conditional,
+  evaluate a conditional expression, variable equals a string, variable is empty, directory does not exist,
+  greater or less than]
 syntax: test EXPRESSION
 description: >-
   Prints nothing and answers through its exit status, which if, && and || then act on. Writing the

@@ -3,7 +3,7 @@ category: bash-shell
 level: Novice
 tier: 2
 summary: Measure how long a command takes
-keywords: [stopwatch, duration, elapsed, benchmark, execution speed, cpu usage]
+keywords: [stopwatch, duration, elapsed, benchmark, execution speed, cpu usage, 'real, user and system time']
 syntax: time [-p] PIPELINE
 description: >-
   Runs a command and then reports three figures: real is what a clock on the wall would show, user

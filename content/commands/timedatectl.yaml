@@ -3,7 +3,8 @@ category: system-administration
 level: Novice
 tier: 2
 summary: Set the time zone and turn clock synchronisation on or off
-keywords: [timezone, wrong time, ntp, set clock, utc]
+keywords: [timezone, wrong time, ntp, set clock, utc, list time zones, enable NTP synchronisation,
+  check the system time]
 syntax: timedatectl [SUBCOMMAND] [ARG]
 description: >-
   Shows local, universal and hardware time together, and changes the zone or the automatic setting

@@ -3,7 +3,9 @@ category: bash-shell
 level: Intermediate
 tier: 1
 summary: Keep terminal sessions alive and split them into panes
-keywords: [multiplexer, detach, reattach, survive ssh disconnect, split window, persistent session]
+keywords: [multiplexer, detach, reattach, survive ssh disconnect, split window, persistent session,
+  terminal multiplexer, new named session, list sessions, attach to a session, kill a session,
+  windows and panes]
 syntax: tmux [OPTION]... [COMMAND [ARGUMENT]...]
 description: >-
   Runs shells inside a server that outlives your connection, so you can leave and come back later.

@@ -3,7 +3,9 @@ category: processes-monitoring
 level: Beginner
 tier: 1
 summary: Watch processes live, with the busiest first
-keywords: [cpu usage, task manager, system monitor, slow computer, load, real time, memory hog]
+keywords: [cpu usage, task manager, system monitor, slow computer, load, real time, memory hog,
+  dynamic view of running processes, processes of one user, show threads, sort by CPU or memory,
+  hide idle processes]
 syntax: top [OPTION]...
 description: >-
   Fills the terminal with load, CPU and memory figures and a table of processes that refreshes every

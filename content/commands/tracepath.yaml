@@ -3,7 +3,8 @@ category: networking
 level: Novice
 tier: 2
 summary: Follow the path to a host and find its largest packet size
-keywords: [mtu, hops, network path, fragmentation, trace route without root]
+keywords: [mtu, hops, network path, fragmentation, trace route without root, trace the network path,
+  discover the path MTU, maximum hops]
 syntax: tracepath [OPTION]... HOST
 description: >-
   Lists the routers between you and a host and notes where the maximum packet size (MTU) shrinks. It

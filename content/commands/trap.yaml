@@ -3,7 +3,8 @@ category: scripting
 level: Advanced
 tier: 2
 summary: Run a command when the shell gets a signal or exits
-keywords: [cleanup on exit, catch ctrl+c, signal handler, on error, finally]
+keywords: [cleanup on exit, catch ctrl+c, signal handler, on error, finally, execute a command on an event,
+  list or reset signal handlers, run on interrupt]
 syntax: trap [-lp] [COMMAND] [SIGNAL]...
 description: >-
   Registers something to do on a signal such as INT or TERM, on ERR when a command fails, or on EXIT

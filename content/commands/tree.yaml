@@ -3,7 +3,8 @@ category: basic-linux
 level: Beginner
 tier: 2
 summary: Draw a directory and its contents as a branching diagram
-keywords: [folder structure, hierarchy, layout, outline, nested listing]
+keywords: [folder structure, hierarchy, layout, outline, nested listing, directory contents as a tree,
+  levels deep, directories only, with hidden files and sizes]
 syntax: tree [OPTION]... [DIRECTORY]...
 description: >-
   Prints nested directories as an indented drawing, with a count at the end. It is the quickest way

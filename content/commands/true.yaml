@@ -4,7 +4,8 @@ level: Novice
 tier: 2
 summary: Do nothing and report success
 aliases: [':']
-keywords: [no-op, exit status zero, ignore error, infinite loop, always succeed]
+keywords: [no-op, exit status zero, ignore error, infinite loop, always succeed, successful exit code,
+  make a command always succeed]
 syntax: 'true'
 description: >-
   Ends at once with status 0. It serves as the condition of an endless loop, or after || to let a

@@ -3,7 +3,8 @@ category: bash-shell
 level: Advanced
 tier: 2
 summary: Show or cap the resources that this shell's programs may use
-keywords: [too many open files, core dump size, process limit, stack size, nofile]
+keywords: [too many open files, core dump size, process limit, stack size, nofile, get and set user limits,
+  hard and soft limits, maximum open files, processes per user]
 syntax: ulimit [-SH] [OPTION] [LIMIT]
 description: >-
   Reads or sets ceilings that the shell and everything it starts must live within. A soft limit is

@@ -3,7 +3,8 @@ category: filesystem-permissions
 level: Intermediate
 tier: 1
 summary: Set which permissions new files are created without
-keywords: [default permissions, creation mask, '022', private by default, new file mode]
+keywords: [default permissions, creation mask, '022', private by default, new file mode,
+  show the current mask, symbolic or octal mask, restrict permissions of newly created files]
 syntax: umask [-p] [-S] [MODE]
 description: >-
   Holds the permission bits that are taken away from everything you create. Files start from 666 and

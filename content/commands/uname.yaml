@@ -3,7 +3,9 @@ category: basic-linux
 level: Beginner
 tier: 1
 summary: Show the kernel's name, version and architecture
-keywords: [system information, kernel release, 32 or 64 bit, cpu architecture, os]
+keywords: [system information, kernel release, '32 or 64 bit', cpu architecture, os,
+  details of the machine and operating system, kernel version, hardware name, processor type, host name,
+  which Linux version]
 syntax: uname [OPTION]...
 description: >-
   Reports on the running kernel and the kind of machine under it. You need it to pick the right

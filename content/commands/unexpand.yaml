@@ -3,7 +3,8 @@ category: text-processing
 level: Intermediate
 tier: 3
 summary: Turn runs of spaces into tabs
-keywords: [tabify, indentation, spaces to tabs, hard tabs, retab]
+keywords: [tabify, indentation, spaces to tabs, hard tabs, retab, convert blanks to tabs, tab stops,
+  only leading blanks]
 syntax: unexpand [OPTION]... [FILE]...
 description: >-
   Swaps spaces for tabs wherever they reach a tab stop. By default it touches only the indentation

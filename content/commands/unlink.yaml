@@ -3,7 +3,8 @@ category: basic-linux
 level: Intermediate
 tier: 3
 summary: Remove exactly one file name or link
-keywords: [delete symlink, single file, drop hard link, remove shortcut, erase]
+keywords: [delete symlink, single file, drop hard link, remove shortcut, erase,
+  remove a file if it is the last link]
 syntax: unlink FILE
 description: >-
   Takes one name out of its directory, and has no options for force or recursion. On a symbolic link
@@ -22,7 +23,6 @@ examples:
   destructive: true
 - code: ln notes.txt twin && unlink twin
   explain: Hard-link notes.txt as twin, then on success remove just that second name
-  destructive: true
 tips:
 - Leave the trailing slash off a link to a directory, or the name means the directory and is refused.
 related: [rm, ln, rmdir]

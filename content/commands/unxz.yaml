@@ -3,7 +3,7 @@ category: archives-backup
 level: Novice
 tier: 3
 summary: Restore an .xz file to its original form
-keywords: [decompress xz, extract xz, uncompress, expand, lzma]
+keywords: [decompress xz, extract xz, uncompress, expand, lzma, decompress an xz file]
 syntax: unxz [OPTION]... [FILE]...
 description: >-
   Expands an .xz file and removes the compressed one. Disk images for small computers often come

@@ -3,7 +3,8 @@ category: archives-backup
 level: Beginner
 tier: 2
 summary: Extract or list the files of a .zip archive
-keywords: [open zip, decompress, unpack, downloaded archive, extract to folder]
+keywords: [open zip, decompress, unpack, downloaded archive, extract to folder,
+  extract a zip into a directory, extract one file from an archive, extract to the output]
 syntax: unzip [OPTION]... ARCHIVE [FILE]... [-d DIR]
 description: >-
   Unpacks an archive into the current directory, asking before it replaces anything. Name files

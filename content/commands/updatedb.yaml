@@ -3,7 +3,8 @@ category: basic-linux
 level: Intermediate
 tier: 3
 summary: Rebuild the index of file names that locate searches
-keywords: [refresh locate, reindex, file database, scan disk, stale results]
+keywords: [refresh locate, reindex, file database, scan disk, stale results,
+  create or update the locate database]
 syntax: updatedb [OPTION]...
 description: >-
   Walks the filesystems and records every path for locate. A daily timer runs it for you, so you

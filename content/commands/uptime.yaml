@@ -3,7 +3,8 @@ category: processes-monitoring
 level: Beginner
 tier: 2
 summary: Show how long the machine has been on, and its load
-keywords: [load average, last boot, since reboot, running time, busy]
+keywords: [load average, last boot, since reboot, running time, busy, time since the system started,
+  when it booted, number of users and load]
 syntax: uptime [OPTION]...
 description: >-
   Prints the time since boot, the number of logins and the load averaged over 1, 5 and 15 minutes.

@@ -3,7 +3,8 @@ category: basic-linux
 level: Intermediate
 tier: 2
 summary: Edit text with the classic editor that every Unix has
-keywords: [visual editor, modal, rescue system, minimal editor, modify file]
+keywords: [visual editor, modal, rescue system, minimal editor, modify file, open a file to edit,
+  text editor]
 syntax: vi [OPTION]... [FILE]...
 description: >-
   The standard screen editor, on Debian a cut-down build of Vim. Know enough of it for a server that

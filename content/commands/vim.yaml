@@ -4,7 +4,8 @@ level: Intermediate
 tier: 1
 summary: Edit text with the improved modal editor
 aliases: [vimdiff]
-keywords: [text editor, how to quit, insert mode, syntax highlighting, code editor, modify file]
+keywords: [text editor, how to quit, insert mode, syntax highlighting, code editor, modify file,
+  open a file at a line number, save and quit, undo, search and replace in the editor, normal mode]
 syntax: vim [OPTION]... [FILE]...
 description: >-
   An editor in which keys are commands until you press i to insert text. Esc returns to commands,

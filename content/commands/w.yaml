@@ -3,7 +3,8 @@ category: system-administration
 level: Beginner
 tier: 1
 summary: Show who is logged in and what each is running
-keywords: [active users, sessions, idle time, what are they doing, load]
+keywords: [active users, sessions, idle time, what are they doing, load, logged-in users and their processes,
+  login time and origin]
 syntax: w [OPTION]... [USER]
 description: >-
   Combines the uptime line with a row for each login, including idle time and current command.

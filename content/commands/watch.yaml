@@ -3,7 +3,8 @@ category: basic-linux
 level: Novice
 tier: 1
 summary: Rerun a command every few seconds and show its latest output
-keywords: [repeat, refresh, monitor changes, live view, periodically, poll]
+keywords: [repeat, refresh, monitor changes, live view, periodically, poll, execute a program periodically,
+  highlight differences, refresh interval, exit when the output changes, full-screen output]
 syntax: watch [OPTION]... COMMAND
 description: >-
   Turns any command into a live display by running it every two seconds on a cleared screen. It is

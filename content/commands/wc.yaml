@@ -3,7 +3,8 @@ category: text-processing
 level: Beginner
 tier: 1
 summary: Count lines, words and bytes
-keywords: [word count, how many lines, number of characters, length, count files, total]
+keywords: [word count, how many lines, number of characters, length, count files, total, count characters,
+  count bytes, count words, count piped lines, longest line length]
 syntax: wc [OPTION]... [FILE]...
 description: >-
   Prints three figures for each file: lines, words and bytes, with a total when there are several.

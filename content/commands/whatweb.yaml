@@ -3,7 +3,8 @@ category: web-security
 level: Intermediate
 tier: 2
 summary: Identify the software that a website is built with
-keywords: [fingerprint site, detect cms, technology stack, server version, framework]
+keywords: [fingerprint site, detect cms, technology stack, server version, framework,
+  scan a site for web technologies]
 syntax: whatweb [OPTION]... URL...
 description: >-
   Recognises web servers, frameworks and libraries from headers and page contents. It shows what

@@ -3,7 +3,8 @@ category: basic-linux
 level: Beginner
 tier: 1
 summary: Show the path of the program that a command name runs
-keywords: [where is a program, executable location, is it installed, binary, PATH lookup]
+keywords: [where is a program, executable location, is it installed, binary, PATH lookup,
+  locate a program in PATH, all matching executables]
 syntax: which [-a] NAME...
 description: >-
   Goes through the directories in PATH in order and prints the first program with that name. Use it

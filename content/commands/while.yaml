@@ -3,7 +3,8 @@ category: scripting
 level: Novice
 tier: 1
 summary: Repeat commands as long as a condition succeeds
-keywords: [loop, read file line by line, forever, infinite loop, keep going]
+keywords: [loop, read file line by line, forever, infinite loop, keep going, shell loop,
+  do something for each line of input, run a command forever, repeat until it fails, read input line by line]
 syntax: while COMMAND; do COMMANDS; done
 description: >-
   Tries a command, runs the body if it succeeded, and goes round again. Paired with read, it is the

@@ -3,7 +3,8 @@ category: web-security
 level: Intermediate
 tier: 2
 summary: Check a WordPress site for vulnerable plugins and themes
-keywords: [wordpress security, cms scanner, outdated plugin, blog audit, penetration test]
+keywords: [wordpress security, cms scanner, outdated plugin, blog audit, penetration test,
+  enumerate WordPress users]
 syntax: wpscan --url URL [OPTION]...
 description: >-
   Works out which WordPress version, plugins and themes a site runs, and matches them with known

@@ -3,7 +3,8 @@ category: disks-hardware
 level: Advanced
 tier: 2
 summary: Check and mend an XFS filesystem
-keywords: [xfs corruption, structure needs cleaning, fix xfs, dirty log, will not mount]
+keywords: [xfs corruption, structure needs cleaning, fix xfs, dirty log, will not mount,
+  repair an XFS partition]
 syntax: xfs_repair [OPTION]... DEVICE
 description: >-
   Rebuilds damaged metadata on an unmounted XFS filesystem, for which fsck normally does nothing.

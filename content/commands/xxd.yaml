@@ -3,7 +3,8 @@ category: text-processing
 level: Intermediate
 tier: 2
 summary: Make a hex dump of a file, or turn one back into bytes
-keywords: [hexadecimal, view binary, hex to binary, patch bytes, bits]
+keywords: [hexadecimal, view binary, hex to binary, patch bytes, bits, hex dump of a binary file,
+  reverse a hex dump, plain hex, bytes per line]
 syntax: xxd [OPTION]... [INPUT [OUTPUT]]
 description: >-
   Shows offsets, hexadecimal bytes and their text side by side. It also works in reverse, so you can

@@ -3,7 +3,8 @@ category: scripting
 level: Novice
 tier: 1
 summary: Repeat a line of text endlessly
-keywords: [auto confirm, answer prompts, say y, repeat string, filler]
+keywords: [auto confirm, answer prompts, say y, repeat string, filler, output something repeatedly,
+  accept every prompt, print y forever]
 syntax: yes [TEXT]...
 description: >-
   Prints y, or the text you give, until something stops it. Piped into a program, it answers every

@@ -3,7 +3,8 @@ category: text-processing
 level: Intermediate
 tier: 2
 summary: Query and reshape YAML with jq filters
-keywords: [parse yaml, yaml to json, kubernetes manifest, read config value, compose file]
+keywords: [parse yaml, yaml to json, kubernetes manifest, read config value, compose file, YAML processor,
+  get or set a value, merge YAML files]
 syntax: yq [OPTION]... FILTER [FILE]...
 description: >-
   Converts YAML to JSON and hands it to jq, so the same filters work on configuration files. The

@@ -3,7 +3,8 @@ category: bash-shell
 level: Intermediate
 tier: 2
 summary: Start the Z shell, known for rich completion and themes
-keywords: [oh my zsh, macos shell, alternative shell, recursive glob, interpreter]
+keywords: [oh my zsh, macos shell, alternative shell, recursive glob, interpreter, interactive shell session,
+  execute a command or script, check syntax, skip configuration files]
 syntax: zsh [OPTION]... [SCRIPT [ARGUMENT]...]
 description: >-
   A shell much like bash, with menus for tab completion, spelling correction and stronger wildcards.

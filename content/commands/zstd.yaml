@@ -4,7 +4,8 @@ level: Intermediate
 tier: 2
 summary: Compress files quickly and well in the Zstandard format
 aliases: [unzstd, zstdcat]
-keywords: [zst, fast compression, shrink, modern, decompress zst]
+keywords: [zst, fast compression, shrink, modern, decompress zst, compression level, number of threads,
+  expand a zst file]
 syntax: zstd [OPTION]... [FILE]...
 description: >-
   Makes .zst files about as small as gzip's in a fraction of the time, and approaches xz at its high

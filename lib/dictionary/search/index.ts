@@ -1,16 +1,15 @@
-import { commandIndex } from '../catalog';
+import { lazy } from '@/lib/lazy';
 
-/** `reason` says why the row matched, where its name and summary do not show that. */
-export type SearchHit = { id: string; reason: string | null };
+import { commandIndex, findCommand } from '../catalog';
+import { createSearch, type SearchResult } from './engine';
+import type { SearchIndex } from './format';
 
-/** `nearestIds` are offered when there is no hit. `problem` says why a query was refused. */
-export type SearchResult = { hits: SearchHit[]; nearestIds: string[]; problem: string | null };
+export type { SearchHit, SearchResult } from './engine';
 
-export function searchCommands(query: string): SearchResult {
-  const wanted = query.trim().toLowerCase();
-  const hits = commandIndex()
-    .filter(({ name, summary }) => name.startsWith(wanted) || summary.toLowerCase().includes(wanted))
-    .sort((a, b) => Number(b.name.startsWith(wanted)) - Number(a.name.startsWith(wanted)))
-    .map(({ id }) => ({ id, reason: null }));
-  return { hits, nearestIds: [], problem: null };
-}
+const search = lazy(() =>
+  createSearch(require('@/content/compiled/search-index.json') as SearchIndex, commandIndex(), (id) =>
+    findCommand(id)!,
+  ),
+);
+
+export const searchCommands = (query: string): SearchResult => search()(query);

@@ -1,0 +1,375 @@
+# How search reads words. Write plain forms: endings such as -s, -ed and -ing, and -ise or -ize, need no listing,
+# except under `ignored` and `spellings`, which match words as they are written.
+
+# Dropped from entries and queries alike.
+ignored: >-
+  a, an, the, of, to, in, on, at, by, for, from, with, into, onto, as, and, or, but, is, are, was, were, be, been,
+  being, am, it, its, itself, this, that, these, those, there, their, them, they, i, me, you, your, we, our, do, does,
+  did, can, could, should, would, will, may, has, have, had, how, what, so, such, than, then, via, also, just, some,
+  any, about, please, want, need, specific, specified, given, particular, certain, various, utility,
+  utilities, e, g, etc, s, within, inside, during, something, everything, someone, usually, optionally, possibly, actually, whose, respectively
+
+# Kept, but they say little about which command is meant.
+weak: >-
+  show, print, display, get, use, using, tool, all, one, more, other, another, only, multiple, several, each, every,
+  current, currently, existing, available, information, perform, provide, allow, simple, my, which, who, where, when,
+  if, whether, not, no, up, out, over, new, custom, result, stdout, stdin, default, instead, including, even, way,
+  manage, like, based, well, single, many, much, own, two, command, program, related, target, standard, without,
+  linux, unix, now, here, off, down, less, most, same, different, else
+
+# The stemmer would confuse these with other words: container with contain, locale with local.
+unstemmed: >-
+  container, locale, executable, general, generic, terminal, news, dns, aws, tls, nfs, xfs, gnu, origin, authority,
+  operator, positional, processor, interactive, relative, informal, library, setting, listen, registry, routine,
+  hardware, heading, community, physical, formatted, logic, important, availability, environment, experiment, paging,
+  rights
+
+# Other ways to write a word, and two-word phrases that mean one thing.
+spellings:
+  directory: folder, folders, dir, dirs
+  subdirectory directory: subdirectories, subdirectory, subfolder, subfolders, sub directories
+  filesystem: file system, file systems, fs
+  file name: filename, filenames
+  hostname: host name, host names
+  user name: username, usernames
+  symbolic link: symlink, symlinks, soft link, softlink
+  hard link: hardlink, hardlinks
+  login: log in, logged in, logging in, logs in, log into, log onto, log on, logged on, logon, sign in
+  logout: log out, logged out, log off, logoff, sign out, logging out
+  shutdown: shut down, shutting down
+  backup: back up, backing up, backed up
+  lookup: look up, looks up, looking up
+  search: look for, looking for
+  setup: set up, setting up
+  startup: start up
+  enable: turn on, switch on
+  stdin input: standard input, stdin
+  stdout: standard output
+  stderr error: standard error, stderr
+  regex: regular expression, regular expressions, regexp, regexes
+  wifi: wi fi, wlan
+  email: e mail
+  io: i o
+  information: info
+  configuration: config, configs, conf
+  repository: repo, repos
+  database: db
+  application: app, apps
+  argument: arg, args
+  variable: var, vars
+  character: char, chars
+  certificate: cert, certs
+  statistics: stats
+  hex: hexadecimal
+  hex dump: hexdump
+  timezone: time zone, time zones
+  timestamp: time stamp
+  runlevel: run level
+  bootloader: boot loader
+  builtin: built in
+  white space: whitespace, whitespaces
+  uppercase: upper case, capitals, capital letters
+  lowercase: lower case
+  newline: line break, line breaks
+  website: web site
+  web page: webpage, webpages
+  web server: webserver
+  name server: nameserver, nameservers
+  mount point: mountpoints
+  command line: commandline, cli
+  process id: pid, pids
+  user id: uid
+  group id: gid
+  sha1: sha 1
+  sha256: sha 256
+  sha512: sha 512
+  utf8: utf 8
+  postgresql: postgres
+  kubernetes: k8s
+  javascript: js
+  os: operating system
+  vm: virtual machine, virtual machines, vms
+  gzip: gzipped
+  maths: math, mathematical, mathematics
+  disk: disc, hard drive, hard disk
+  licence: license
+  catalogue: catalog
+  large: larger, largest
+  big: bigger, biggest
+  small: smaller, smallest
+  old: older, oldest
+  high: higher, highest
+  low: lower, lowest
+  child: children
+  run: ran
+  write: written, wrote
+  send: sent
+  find: found
+  show: shown
+  build: built
+  keep: kept
+  hide: hidden
+  delete: get rid
+  count: how many
+  realtime: real time
+  now: right now
+  foreach loop: for loop, for loops
+  gigabyte: gb, gib
+  megabyte: mb, mib
+  kilobyte: kb, kib
+
+# Words of a line stand for each other.
+same:
+  - delete, remove, erase
+  - show, display, print, view, output, see
+  - create, make, generate
+  - run, execute, launch, invoke
+  - change, modify, alter, adjust
+  - search, find, locate
+  - stop, terminate, kill
+  - extract, unpack, decompress, uncompress
+  - memory, ram
+  - cpu, processor
+  - disk, drive
+  - computer, machine, system, pc
+  - permission, rights
+  - service, daemon
+  - program, application
+  - package, software
+  - option, flag
+  - argument, parameter
+  - column, field
+  - line, row
+  - delimiter, separator
+  - concatenate, combine, merge, join
+  - replace, substitute
+  - checksum, hash, digest
+  - verify, check, validate
+  - calculate, compute
+  - repair, fix, mend
+  - large, big, huge
+  - empty, blank
+  - duplicate, repeated
+  - synchronise, sync
+  - superuser, root, administrator, admin
+  - mail, email
+  - ssl, tls
+  - wifi, wireless
+  - sound, audio
+  - picture, image, photo
+  - website, site
+  - manual, documentation, docs, man
+  - suspend, pause
+  - exit, quit, leave
+  - enable, activate
+  - disable, deactivate
+  - setting, configuration
+  - arithmetic, maths
+  - convert, transform, translate
+  - reverse, backwards, invert
+  - random, shuffle
+  - information, details
+  - several, multiple, many
+  - live, realtime
+  - whole, entire, full
+  - ignore, skip
+  - exclude, omit
+  - preserve, keep, retain
+  - string, text
+  - unmount, umount
+  - periodically, repeatedly, regularly
+  - forever, endlessly, indefinitely, infinite
+  - literal, fixed, verbatim
+  - compare, difference, differ, comparison
+
+# One way, and looser: a query with a word on the left also finds those on the right.
+near:
+  get, retrieve, obtain: show, print, fetch, read, download
+  show, display, print, view: list, report
+  list, enumerate: show, print
+  report, tell, determine, identify: show, print, find
+  check: test, show, whether
+  test: check
+  inspect, examine, analyse: show, check, information
+  query, lookup: search, show, find
+  create: add, new, build
+  add: create, append, new
+  new: create
+  append: add, end
+  define, declare: create, set
+  set, specify, assign: change, choose, give
+  change: set, switch, edit, update
+  edit: change, editor
+  editor: edit
+  update: upgrade, refresh, change
+  upgrade: update
+  configure: set, setup, change, setting
+  manage, control, manipulate, manipulator, administer: change, edit, manage, control
+  start, begin: run, open, launch
+  run: start
+  open: start, view, edit
+  spawn: start, run
+  stop, abort: end, cancel, halt
+  cancel: stop, remove
+  end: last, stop
+  close: exit, stop, end
+  restart: reboot, reload
+  reboot: restart
+  delete, remove: drop, uninstall, strip, clear
+  uninstall, purge: remove
+  clear, clean, flush: remove, empty, wipe
+  destroy, wipe, discard, trash: delete, erase
+  strip, trim: remove, cut
+  copy: transfer, duplicate, clone
+  transfer, upload: copy, send
+  download: fetch, copy
+  fetch: download, get
+  move: rename
+  save, store: write, keep, record
+  write: save, print
+  dump: print, export, backup
+  export: dump, save
+  import: load, restore
+  load: insert, import
+  recover, undelete: restore
+  revert, rollback: undo, restore
+  unzip, untar, unarchive: extract, unpack, decompress
+  zip: compress, archive
+  compress: shrink, archive, pack
+  pack, bundle: archive, compress
+  extract: pick, select
+  select, choose: pick, keep
+  filter: match, keep, select
+  match: pattern, search
+  pattern: regex, match
+  regex: pattern
+  wildcard, glob: pattern, wildcard, glob
+  contain: match, hold
+  contents: text, file
+  split: cut, break, divide
+  divide, break: split
+  sort: order
+  order, arrange: sort
+  unique, distinct, deduplicate: duplicate, repeated
+  count: number, total
+  number: count
+  sum: total, add
+  size: large, space, bytes
+  gigabyte, megabyte, kilobyte: size, large
+  week, month, hour, minute: day, time
+  swap, exchange: replace
+  mention: match, contain
+  space: size, usage
+  usage, consumption, utilisation: use, space, usage
+  storage: disk, space
+  device: disk, drive, hardware
+  partition, volume: disk, filesystem
+  format: filesystem, layout
+  monitor: watch, live, follow
+  watch, track, observe: monitor, follow
+  follow: watch
+  continuously, dynamic: live, repeatedly, follow
+  process: program, job, task
+  task: process, job
+  job: task, process
+  program, binary: command, executable
+  executable: execute, program, binary
+  execute: executable
+  command: program
+  script: program, shell
+  user: account, login
+  account: user
+  owner, ownership: own, owner, ownership
+  member, membership: belong, member, membership, group
+  permission: mode, access
+  access: permission
+  privilege, elevated: root, rights, permission
+  readable: read
+  writable: write
+  password: passphrase
+  passphrase, credentials: password
+  authenticate: login, password, key
+  secure: encrypted, safe
+  host: machine, server, hostname
+  server: host, remote, machine
+  remote: server, host, ssh
+  computer, machine: host
+  connect: login, connection
+  connection: socket
+  socket: connection, port
+  internet, online: network, web
+  web: http, website, url
+  url: web, http, website
+  http: web, url, request
+  domain: dns, hostname
+  resolve: lookup
+  interface: network, device
+  adapter, nic, ethernet: interface, network, card
+  ip: address
+  traffic: packet, bandwidth
+  gateway, router: route
+  block, deny, ban: block, deny, drop, reject
+  driver: module
+  module: driver
+  first: beginning, top, start
+  beginning, initial, leading: first, start
+  last: end, latest, recent
+  final, trailing, bottom: last, end
+  recent, latest, newest: last, recent, latest, newest
+  previous, earlier, past: last, before, history
+  recursive: subdirectory, tree, below, nested
+  nested: parent, recursive
+  parent: above
+  path, location: path, location, where, directory
+  extension: suffix
+  schedule: later, cron, timer
+  delay, wait: pause, wait, delay
+  resume: continue
+  continue: resume
+  repeat: loop
+  loop, iterate: repeat, loop
+  date: time, day
+  time: date, clock
+  clock: time
+  duration, elapsed: time, long
+  timestamp: time, date
+  speed, performance, benchmark: speed, performance, benchmark, throughput, fast
+  increase, raise, boost: high, raise, grow, extend
+  decrease, reduce: low, shrink
+  grow, enlarge, extend: resize, grow, extend
+  limit, restrict: cap, limit, maximum
+  status, state: status, state
+  version: release
+  distribution, distro: os, release, distribution
+  help: manual, usage
+  verbose: detail
+  detailed: verbose, long, full
+  quiet, silent, suppress: quiet, silent, hide
+  prompt, ask, confirm: prompt, ask, confirm, interactive
+  interactive: prompt, ask
+  input: read, stdin
+  terminal: shell, console, screen
+  console, tty: terminal
+  shell: bash
+  repl: interactive, prompt
+  interpreter: run, shell, language
+  compile: build, compiler
+  build: compile
+  dependency: depend, require, need
+  message: text, log
+  character: letter, byte
+  letter: character
+  occurrence, instance: match
+  encode: encoding, convert
+  metadata, attribute, property: information, metadata, attribute, property
+  type, kind: type, kind
+  corrupt, damaged, broken: repair, error, corrupt, damaged
+  frozen, hung, stuck, unresponsive: frozen, hang, kill
+  video, movie: video, media
+  shortcut: alias, link
+  overwrite: replace
+  send: transfer
+  return: exit, print
+  code: status, source
+  conditional: condition, test
+  evaluate: calculate, run

@@ -1,0 +1,49 @@
+import { stemmer } from 'stemmer';
+
+import type { Wording } from './format';
+
+export type Reader = {
+  /** The words of a text that carry meaning, in their standard spelling. */
+  wordsOf: (text: string) => string[];
+  termOf: (word: string) => string;
+};
+
+export const isFlag = (token: string): boolean => /^--?[a-z0-9]/i.test(token);
+/** Such as ">>", "&&" or "$?". */
+export const isSymbol = (token: string): boolean => !/[a-z]/i.test(token) && /[|&<>$*;!~{(]/.test(token);
+export const isCode = (token: string): boolean => isFlag(token) || isSymbol(token);
+
+/** The stemmer knows only American endings. */
+const american = (word: string): string =>
+  word.replace(/(\w{3}[iy])s(e[drs]?|ing|ations?)$/, '$1z$2').replace(/(\w{3})our(s|ed|ing|ful)?$/, '$1or$2');
+
+export const splitWords = (text: string): string[] =>
+  text
+    .toLowerCase()
+    .replace(/n't\b|'(s|re|ve|ll|m)\b/g, '')
+    .match(/[a-z0-9]+(\+\+)?/g) ?? [];
+
+export function createReader(wording: Wording): Reader {
+  const spellings = new Map(wording.spellings);
+  const unstemmed = new Set(wording.unstemmed);
+  const ignored = new Set(wording.ignored);
+
+  function wordsOf(text: string): string[] {
+    const written = splitWords(text);
+    const words: string[] = [];
+    for (let at = 0; at < written.length; at += 1) {
+      const phrase = spellings.get(`${written[at]} ${written[at + 1]}`);
+      words.push(...(phrase ?? spellings.get(written[at]!) ?? written[at]!).split(' '));
+      if (phrase) at += 1;
+    }
+    return words.filter((word) => !ignored.has(word));
+  }
+
+  function termOf(word: string): string {
+    if (isCode(word)) return word;
+    const kept = [word, word.replace(/s$/, '')].find((form) => unstemmed.has(form));
+    return kept ?? stemmer(american(word));
+  }
+
+  return { wordsOf, termOf };
+}

@@ -1,0 +1,122 @@
+import { HUNDREDTHS, packed, TENTHS, type SearchIndex } from '@/lib/dictionary/search/format';
+import { LINE_KINDS, linesOf, type Line, type LineKind } from '@/lib/dictionary/search/lines';
+import { createReader, isCode, isFlag, isSymbol, type Reader } from '@/lib/dictionary/search/words';
+import { sum } from '@/lib/progress/ledger';
+
+import type { CommandSource } from '../command-schema';
+import { liftsOf } from './lifts';
+import { wordingOf, type SynonymSource } from './synonyms';
+
+type ReadLine = { kind: LineKind; terms: string[] };
+
+/** How many mentions a word counts for in each kind of line. Names are matched apart from this. */
+const MENTIONS: Record<LineKind, number> = { name: 1.5, summary: 3, subcommand: 1, flag: 0.6, example: 0.7, keyword: 1.5, prose: 0.6 };
+/** BM25's k1 and b. Long entries are the common commands, so length costs little. */
+const SATURATION = 2;
+const LENGTH_COST = 0.25;
+/** Under 1, so that one rare word in a sentence does not outvote all the rest. */
+const RARITY_POWER = 0.75;
+const LIKENESS = { same: 0.85, near: 0.6 };
+/** What is left of the importance of a word listed as weak, or of a number. */
+const WEAK_SHARE = 0.35;
+/** A flag is there or not, so the commands that have it are told apart by their lift alone. */
+const CODE_STRENGTH = 0.5;
+
+/** The sample files' names say nothing about a command: "notes.txt" is read as "file". */
+const withoutSampleNames = (text: string) =>
+  text
+    .replace(/[\w/-]+\.(txt|log|md|ini)\b/g, 'file')
+    .replace(/[\w/-]+\.sh\b/g, 'script')
+    .replace(/[\w/-]+\.(csv|tsv|json|tar|zip|html|jpg|png)\b/g, '$1 file')
+    .replace(/[\w.]*example\.(com|test)\b|\b\d+(\.\d+){3}\b/g, 'host');
+
+function wordsIn({ kind, code, text }: Line, reader: Reader): string[] {
+  const tokens = code.split(/,?\s+/);
+  if (kind === 'example') return [...reader.wordsOf(withoutSampleNames(text)), ...tokens.filter(isSymbol)];
+  const named = tokens.filter((token) => token.replace(/^-+/, '').length > 1).join(' ');
+  return [...reader.wordsOf(`${named} ${text}`), ...tokens.filter(isFlag)];
+}
+
+/** BM25's term weight, with each kind of line as a field. */
+function strengthsIn(lines: ReadLine[], relativeLength: number): Map<string, number> {
+  const counts = new Map<string, number>();
+  const dilution = 1 - LENGTH_COST + LENGTH_COST * relativeLength;
+  for (const { kind, terms } of lines) {
+    const weight = MENTIONS[kind] / (kind === 'summary' ? 1 : dilution);
+    for (const term of new Set(terms)) counts.set(term, (counts.get(term) ?? 0) + weight);
+  }
+  return new Map([...counts].map(([term, count]) => [term, isCode(term) ? CODE_STRENGTH : count / (count + SATURATION)]));
+}
+
+function likenesses({ same, near }: SynonymSource): [from: string, to: string, likeness: number][] {
+  const links = (from: string, others: string[], likeness: number) =>
+    others.filter((to) => to !== from).map((to): [string, string, number] => [from, to, likeness]);
+  return [
+    ...same.flatMap((group) => group.flatMap((word) => links(word, group, LIKENESS.same))),
+    ...Object.entries(near).flatMap(([words, others]) => words.split(', ').flatMap((word) => links(word, others, LIKENESS.near))),
+  ];
+}
+
+export function buildIndex(commands: CommandSource[], synonyms: SynonymSource): SearchIndex {
+  const wording = wordingOf(synonyms);
+  const reader = createReader(wording);
+  const termByWord = new Map<string, string>();
+  const termOf = (word: string) => {
+    if (!termByWord.has(word)) termByWord.set(word, reader.termOf(word));
+    return termByWord.get(word)!;
+  };
+
+  const entries = commands.map((command) =>
+    linesOf({ ...command, categoryId: command.category }, command.keywords).map(
+      (line): ReadLine => ({ kind: line.kind, terms: wordsIn(line, reader).map(termOf) }),
+    ),
+  );
+  const links = likenesses(synonyms).map(([from, to, likeness]) => ({ from: termOf(from), to: termOf(to), likeness }));
+  // So that "folde" is completed, though "folder" is always read as "directory".
+  for (const [written, standard] of wording.spellings) {
+    if (!written.includes(' ')) termByWord.set(written, termOf(standard.split(' ')[0]!));
+  }
+  const terms = [...new Set(termByWord.values())].sort();
+  const numbers = new Map(terms.map((term, number) => [term, number]));
+  const numberOf = (term: string) => numbers.get(term)!;
+
+  const lengths = entries.map((lines) => sum(lines.map((line) => line.terms.length)));
+  const usualLength = sum(lengths) / lengths.length;
+  const postings = terms.map((): [entry: number, strength: number][] => []);
+  entries.forEach((lines, entry) =>
+    strengthsIn(lines, lengths[entry]! / usualLength).forEach((strength, term) =>
+      postings[numberOf(term)]!.push([entry, strength * HUNDREDTHS]),
+    ),
+  );
+  const alike = terms.map((): [term: number, likeness: number][] => []);
+  for (const { from, to, likeness } of links) alike[numberOf(from)]!.push([numberOf(to), likeness * HUNDREDTHS]);
+
+  const weak = new Set(synonyms.weak.map(reader.termOf));
+  const importance = terms.map((term, number) => {
+    // A rare word for a common idea, such as "erase", is worth no more than the common one.
+    const spread = Math.max(
+      postings[number]!.length,
+      ...alike[number]!.map(([other, likeness]) => postings[other]!.length * (likeness / HUNDREDTHS) ** 3),
+    );
+    const rarity = Math.log(1 + commands.length / (spread + 0.5)) ** RARITY_POWER;
+    return weak.has(term) || /^\d+$/.test(term) ? rarity * WEAK_SHARE : rarity;
+  });
+  const packLine = ({ kind, terms: inLine }: ReadLine) => {
+    const total = sum([...new Set(inLine)].map((term) => importance[numberOf(term)]!));
+    return packed([LINE_KINDS.indexOf(kind), total * TENTHS, inLine.length, ...inLine.map(numberOf)]);
+  };
+
+  const words = [...termByWord.keys()].sort();
+  return {
+    wording,
+    terms,
+    importance: packed(importance.map((value) => value * HUNDREDTHS)),
+    postings: postings.map((pairs) => packed(pairs.flat())),
+    synonyms: alike.map((pairs) => packed(pairs.flat())),
+    words,
+    wordTerms: packed(words.map((word) => numberOf(termByWord.get(word)!))),
+    lines: entries.map((lines) => lines.map(packLine).join('')),
+    lifts: packed(liftsOf(commands).map((lift) => lift * HUNDREDTHS)),
+    keywords: commands.map(({ keywords }) => keywords.join('\n')),
+  };
+}
