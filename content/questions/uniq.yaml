@@ -14,3 +14,15 @@
     - The file has to arrive through cat, not by its name
     - The -c flag counts characters rather than lines
   explanation: uniq sees only neighbouring lines, so the order must be sort names.txt | uniq -c.
+- id: only-once
+  type: prints
+  code: printf '%s\n' a a b c c | uniq -u | xargs
+  answer: b
+  wrong: [a b c, a c, a a c c]
+  explanation: -u keeps only the lines that have no repeat, unlike sort -u, which keeps one of each.
+- id: repeats-apart
+  type: prints
+  code: printf '%s\n' a b a c c | uniq -d | xargs
+  answer: c
+  wrong: [a c, a b c, c c]
+  explanation: -d prints one copy of each run of equal neighbours, and the two a lines are not neighbours.

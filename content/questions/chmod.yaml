@@ -1,0 +1,50 @@
+- id: equals-replaces
+  type: prints
+  code: |-
+    touch f; chmod 777 f
+    chmod u=r,g-w f; stat -c %a f
+  answer: '457'
+  wrong: ['757', '450', '427']
+  explanation: = replaces the owner's rights with read (4), - takes write from the group (5), and others are untouched.
+- id: digits
+  type: prints
+  code: touch f; chmod 640 f; stat -c %A f
+  answer: -rw-r-----
+  wrong: [-rwxr-----, -rw--w----, -r-xr-----]
+  explanation: Read is 4, write 2 and execute 1, for the owner, the group and others in turn.
+- id: one-digit
+  type: prints
+  code: touch f; chmod 7 f; stat -c %A f
+  answer: -------rwx
+  wrong: [-rwx------, -rwxrwxrwx, -rwxr--r--]
+  explanation: Missing digits count as leading zeros, so 7 is 007.
+- id: directories-need-x
+  type: mistake
+  goal: make everything under site readable by all
+  code: chmod -R 644 site
+  answer: Directories lose the right to be entered
+  wrong:
+    - 644 gives others no rights at all
+    - -R has to be written as a small -r
+    - The mode has to come after the directory's name
+  explanation: A directory needs x to be entered, so use chmod -R a+rX site, whose capital X spares plain files.
+- id: o-is-others
+  type: mistake
+  goal: let only the owner run deploy.sh
+  code: chmod o+x deploy.sh
+  answer: o means others, and the owner is u
+  wrong:
+    - x has to be a capital for a script
+    - + takes away the rights that are not listed
+    - A script needs w before it can be run
+  explanation: The classes are u for the owning user, g for the group and o for everyone else.
+- id: private-key
+  type: mistake
+  goal: set the rights that ssh demands of a private key
+  code: chmod 644 ~/.ssh/id_ed25519
+  answer: Other users can still read the file
+  wrong:
+    - The owner can no longer read the file
+    - The file has to be executable
+    - The group has to be able to write to it
+  explanation: ssh refuses a private key that anyone else can read, so use 600.

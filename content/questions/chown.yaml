@@ -1,0 +1,20 @@
+- id: group-first
+  type: mistake
+  goal: give app.log to the user alice and the group developers
+  code: sudo chown developers:alice app.log
+  answer: The two names are the wrong way round
+  wrong:
+    - The names are divided by a comma
+    - The file has to come before the names
+    - Only chgrp is able to change a group
+  explanation: chown takes the user first, as in alice:developers.
+- id: not-recursive
+  type: mistake
+  goal: give site and everything in it to www-data
+  code: sudo chown www-data site/
+  answer: It changes the directory alone
+  wrong:
+    - It changes the contents but not the directory
+    - It changes the group rather than the owner
+    - It changes all but the hidden files
+  explanation: chown goes inside a directory only with -R, whether or not the name ends in a slash.

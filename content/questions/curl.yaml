@@ -1,0 +1,27 @@
+- id: ampersand
+  type: mistake
+  goal: fetch a page with two query parameters
+  code: curl https://example.com/?a=1&b=2
+  answer: The shell cuts the line at the &
+  wrong:
+    - Parameters are sent only with -d
+    - The address has to follow -u
+    - The parameters need a comma between them
+  explanation: An unquoted & sends curl to the background and b=2 is lost, so quote the address.
+- id: redirect
+  type: mistake
+  goal: download a file whose address redirects elsewhere
+  code: curl -o app.tgz https://example.com/latest
+  answer: It needs -L
+  wrong: [It needs -r, It needs -F, It needs -I]
+  explanation: curl saves the redirect page itself unless -L tells it to follow.
+- id: error-page
+  type: mistake
+  goal: print ok only when the page exists
+  code: curl -s https://example.com/x && echo ok
+  answer: A 404 reply still counts as success
+  wrong:
+    - -s makes curl always succeed
+    - '&& runs echo whatever happens'
+    - curl succeeds only when it saves a file
+  explanation: curl fails on an HTTP error only with -f.

@@ -1,0 +1,10 @@
+- id: directory-size
+  type: mistake
+  goal: show how much space the directory logs takes
+  code: df -h logs
+  answer: It reports on the whole filesystem
+  wrong:
+    - It needs -s to add the files up
+    - It leaves out the subdirectories
+    - It counts the files rather than their bytes
+  explanation: df describes filesystems, and du -sh logs measures a directory.

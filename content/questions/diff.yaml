@@ -1,0 +1,18 @@
+- id: status
+  type: prints
+  code: |-
+    diff <(echo a) <(echo a); a=$?
+    diff <(echo a) <(echo b) >out; echo $a $?
+  answer: 0 1
+  wrong: [1 0, 0 0, 0 2]
+  explanation: diff exits with 0 for the same, 1 for different and 2 for trouble.
+- id: patch-direction
+  type: mistake
+  goal: make a patch that turns old.txt into new.txt
+  code: diff -u new.txt old.txt > fix.patch
+  answer: The files are the wrong way round
+  wrong:
+    - patch cannot read the -u layout
+    - The patch has to be saved with -o
+    - It needs -p to produce a patch
+  explanation: diff describes how to get from its first file to its second.

@@ -1,0 +1,12 @@
+- id: in-subshell
+  type: prints
+  code: (exit 3; echo -n A); echo B$?
+  answer: B3
+  wrong: [AB0, B0, AB3]
+  explanation: exit inside round brackets ends only that subshell, and its status is left in $?.
+- id: wraps-round
+  type: prints
+  code: (exit 257); echo $?
+  answer: '1'
+  wrong: ['257', '255', '0']
+  explanation: An exit status is a single byte, so it wraps round at 256.

@@ -1,0 +1,82 @@
+- id: or-binds-loosely
+  type: prints
+  code: |-
+    mkdir d; touch d/a.c d/b.h
+    find d -name '*.c' -o -name '*.h' -print
+  answer: d/b.h
+  wrong: [d/a.c, d/a.c d/b.h, d]
+  explanation: -print belongs only to the test after -o, so the two names need \( \) around them.
+- id: counts-itself
+  type: prints
+  code: |-
+    mkdir -p d/e; touch d/f d/e/.g
+    find d | wc -l
+  answer: '4'
+  wrong: ['3', '2', '1']
+  explanation: find lists the starting directory, directories inside it and hidden files too.
+- id: plus-batches
+  type: prints
+  code: |-
+    mkdir d; touch d/{a,b,c}
+    find d -type f -exec echo {} + | wc -l
+  answer: '1'
+  wrong: ['3', '4', '0']
+  explanation: Ending -exec with + passes all the names to one run, where \; would make one run each.
+- id: size-rounds-up
+  type: prints
+  code: |-
+    mkdir d; touch d/empty; echo hi >d/tiny
+    find d -type f -size -1M -printf '[%f]'
+  answer: '[empty]'
+  wrong: ['[empty][tiny]', '[tiny]', '[d][empty][tiny]']
+  explanation: Sizes are rounded up to the unit, so only an empty file is under 1M.
+- id: unquoted-pattern
+  type: mistake
+  goal: find all .log files below a directory that itself holds one
+  code: find . -name *.log
+  answer: The shell expands the pattern before find sees it
+  wrong:
+    - -name takes a regular expression
+    - find needs -r to look in subdirectories
+    - The dot has to come after the pattern
+  explanation: Unquoted, the pattern turns into the name of the file here, so write '*.log'.
+- id: delete-first
+  type: mistake
+  goal: delete only the .tmp files
+  code: find . -delete -name '*.tmp'
+  answer: Everything goes before the name is tested
+  wrong:
+    - -delete has to be run through -exec
+    - The quotes stop the star from matching
+    - Nothing is deleted unless -type f is given too
+  explanation: find works through its expression left to right, so -delete belongs at the end.
+- id: mtime-sign
+  type: mistake
+  goal: list the files last changed over a month ago
+  code: find . -type f -mtime -30
+  answer: Older than takes +30
+  wrong:
+    - -mtime counts minutes
+    - Older than takes 30 with no sign
+    - -mtime goes by when a file was read
+  explanation: A minus means less than 30 days ago, a plus more, and a bare number exactly that day.
+- id: bare-semicolon
+  type: mistake
+  goal: compress each .log file
+  code: find . -name '*.log' -exec gzip {} ;
+  answer: The shell takes the semicolon for itself
+  wrong:
+    - The braces need a name between them
+    - The command after -exec has to be quoted
+    - -exec has to come before -name
+  explanation: find needs to see the semicolon, so write it as \; or end with +.
+- id: size-unit
+  type: mistake
+  goal: list the files larger than 100 megabytes
+  code: find . -type f -size +100
+  answer: A bare number counts 512-byte blocks
+  wrong:
+    - A bare number counts single bytes
+    - Larger than takes a minus sign
+    - -size has to come before -type to take effect
+  explanation: Give the unit, as in -size +100M.

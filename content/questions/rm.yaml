@@ -1,0 +1,42 @@
+- id: stray-space
+  type: mistake
+  goal: delete the .tmp files in this directory
+  code: rm * .tmp
+  answer: The star stands alone and matches every file
+  wrong:
+    - The pattern has to be put in quotes
+    - rm needs -r to accept a pattern
+    - Only the hidden file .tmp is deleted, and nothing else
+  explanation: The space makes two arguments, so write *.tmp as one word.
+- id: empty-variable
+  type: mistake
+  goal: empty the directory named in dir, in a script where dir may be unset
+  code: rm -rf "$dir"/*
+  answer: With no value, the path becomes /*
+  wrong:
+    - The star belongs inside the quotes
+    - With no value, it empties the current directory
+    - -f makes it stop at the first error
+  explanation: An unset variable expands to nothing, and "${dir:?}"/* would stop the script instead.
+- id: dash-name
+  type: mistake
+  goal: delete a file whose name is -f
+  code: rm '-f'
+  answer: rm still reads the name as a flag
+  wrong:
+    - The name needs double quotes
+    - The quotes become part of the name
+    - The dash needs a backslash before it
+  explanation: The shell removes quotes before rm sees the word, so write rm -- -f or rm ./-f.
+- id: unquoted-name
+  type: mistake
+  goal: delete the one file named in f
+  code: |-
+    f='old report.txt'
+    rm $f
+  answer: The value is split into two names
+  wrong:
+    - The variable needs braces, as in ${f}
+    - The first line needs double quotes
+    - The variable has to be exported first
+  explanation: An unquoted variable is split at spaces, with or without braces, so write rm "$f".

@@ -1,0 +1,12 @@
+- id: shares-private-key
+  type: mistake
+  goal: let your new key open an account on a server
+  code: |-
+    cat ~/.ssh/id_ed25519 |
+    ssh example.com 'cat >> .ssh/authorized_keys'
+  answer: It sends the private half of the pair
+  wrong:
+    - The key belongs in known_hosts
+    - '>> removes the keys already there'
+    - ssh cannot pass piped text to a remote command
+  explanation: Only the .pub file goes to a server, and the private key never leaves your machine.

@@ -1,0 +1,48 @@
+- id: keeps-path
+  type: prints
+  code: |-
+    mkdir -p a/b; touch a/b/f
+    tar -cf x.tar -C a b/f; tar -tf x.tar
+  answer: b/f
+  wrong: [a/b/f, f, ./a/b/f]
+  explanation: tar stores names as they were given, after moving into the directory named by -C.
+- id: f-takes-next
+  type: mistake
+  goal: pack site into site.tgz
+  code: tar -cfz site.tgz site
+  answer: The archive ends up named z
+  wrong:
+    - The directory has to come before the archive
+    - It needs -r to include subdirectories
+    - Packing takes -x rather than -c
+  explanation: '-f takes whatever follows it as the name, so it goes last: -czf.'
+- id: archive-name-missing
+  type: mistake
+  goal: pack a.txt and b.txt into an archive
+  code: tar -cf a.txt b.txt
+  answer: a.txt is overwritten by the archive
+  wrong:
+    - The archive is printed on the screen
+    - Several files need commas between them
+    - tar accepts directories but not single files
+  explanation: The word after -f is the archive's name, so name one first.
+- id: destination
+  type: mistake
+  goal: unpack site.tgz into the directory /srv
+  code: tar -xzf site.tgz /srv
+  answer: /srv is looked for inside the archive
+  wrong:
+    - The directory has to follow -d
+    - -z is for packing and not for unpacking
+    - The directory has to come first
+  explanation: Names after the archive choose what to extract, and the destination goes after -C.
+- id: name-does-not-compress
+  type: mistake
+  goal: make a compressed archive of logs
+  code: tar -cf logs.tar.gz logs
+  answer: Nothing is compressed without -z
+  wrong:
+    - The name has to end in .tgz
+    - Nothing below logs is packed without -r
+    - The two names are the wrong way round
+  explanation: When packing, tar ignores the name's ending unless it has -a, so add -z.

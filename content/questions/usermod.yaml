@@ -1,0 +1,10 @@
+- id: replaces-groups
+  type: mistake
+  goal: add alice to the docker group and keep her other groups
+  code: sudo usermod -G docker alice
+  answer: Without -a, the list is replaced
+  wrong:
+    - The user's name has to come before the group's
+    - -G sets her primary group
+    - -G takes a number rather than a name
+  explanation: -G sets the whole list of extra groups, so adding one takes -aG.

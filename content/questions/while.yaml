@@ -1,0 +1,26 @@
+- id: piped-counter
+  type: prints
+  code: |-
+    n=0
+    seq 3 | while read l; do n=$((n+1)); done
+    echo $n
+  answer: '0'
+  wrong: ['3', '1', '6']
+  explanation: Each part of a pipeline runs in a subshell, so the loop counts in a copy of n.
+- id: unfinished-line
+  type: prints
+  code: |-
+    printf 'a\nb\nc' |
+    while read l; do echo -n $l; done
+  answer: ab
+  wrong: [abc, a, bc]
+  explanation: read reports failure when the last line has no line break, so the loop ends before printing it.
+- id: input-eaten
+  type: prints
+  code: |-
+    seq 3 | while read n; do
+      echo -n $n; cat >/dev/null
+    done
+  answer: '1'
+  wrong: ['123', '13', '3']
+  explanation: A command in the loop shares its input, so cat swallows the remaining lines, as ssh often does.
