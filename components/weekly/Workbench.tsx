@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { Pressable, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { TerminalPane } from '@/components/terminal/TerminalPane';
 import { Chip } from '@/components/ui/Chip';
@@ -72,6 +73,8 @@ function WithTerminal({ scenario, children }: Props) {
   const [pane, setPane] = useState<Pane>('Task');
   const [sheet, setSheet] = useState<'pick' | 'reset'>();
   const showsTerminal = hasTwoPanes || pane === 'Terminal';
+  // A phone's keyboard leaves the terminal only a few rows, so the header makes way.
+  const isCramped = useKeyboardState(({ isVisible }) => isVisible) && showsTerminal && !hasTwoPanes;
   const closeSheet = () => setSheet(undefined);
   const pick = <Chip icon="playlist-add-check" label="Use as answer" onPress={() => setSheet('pick')} />;
   const actions = showsTerminal && (
@@ -82,7 +85,7 @@ function WithTerminal({ scenario, children }: Props) {
   );
 
   return (
-    <Screen title={scenario.title} actions={actions}>
+    <Screen title={isCramped ? undefined : scenario.title} actions={actions}>
       {!hasTwoPanes && (
         <View className="flex-row flex-wrap items-center justify-between border-b border-border pr-2">
           <PaneTabs pane={pane} onChange={setPane} />
