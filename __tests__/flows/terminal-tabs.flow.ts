@@ -111,7 +111,7 @@ test("an example with no tab to take it gets the limit's message", async ({ app 
 
 test('nothing of xterm or the sandbox is evaluated before the Terminal is opened', async ({ app, page }) => {
   // Each is in the top-level code of one module.
-  const markers = ['Macintosh","MacIntel', 'HUP INT QUIT', 'if then elif else while until do time sudo'];
+  const markers = ['Macintosh","MacIntel', 'HUP INT QUIT', String.raw`[^\x02]*\x02?`];
   const evaluatedDuring = async (act) => {
     await page.coverage.startJSCoverage({ resetOnNavigation: false });
     await act();
@@ -128,4 +128,23 @@ test('nothing of xterm or the sandbox is evaluated before the Terminal is opened
   expect(await evaluatedDuring(() => app.open('/command/ls'))).toEqual([false, false, false]);
   const openTerminal = () => app.open('/terminal').then(terminalOn(page).idle);
   expect(await evaluatedDuring(openTerminal)).toEqual([true, true, true]);
+});
+
+test('a damaged copy of the sandbox gives way to the spare', async ({ app, page }) => {
+  const terminal = terminalOn(page);
+  await app.open('/terminal');
+  await terminal.run('echo kept > mine.txt');
+  await page.waitForTimeout(1000);
+  await page.evaluate(async () => {
+    const opening = indexedDB.open('files');
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    const writing = opening.result.transaction('files', 'readwrite');
+    writing
+      .objectStore('files')
+      .put(JSON.stringify({ version: 1, revision: 99, data: { disk: '[1,' } }), 'sandbox');
+    await new Promise((resolve) => (writing.oncomplete = resolve));
+  });
+  await app.restart('/terminal');
+  await terminal.run('cat mine.txt');
+  await terminal.shows(/^kept$/m);
 });

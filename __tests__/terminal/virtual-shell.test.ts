@@ -139,6 +139,11 @@ describe('the shell stays usable', () => {
     expect(type('q', 'echo $?\r')).toMatch(/\n0\n\$$/);
   });
 
+  test("a new shell reads the system's start-up file, then the user's", () => {
+    const setUp = ['echo A=1 | sudo tee /etc/bash.bashrc\r', "echo 'B=$A' >> .bashrc\r"];
+    expect(open().type(...setUp, 'bash\r', 'echo "[$B]"\r')).toMatch(/\n\[1\]\n/);
+  });
+
   test('a broken prompt can be mended', () => {
     expect(open().type("PS1='$((1/0))> '\r", "PS1='ok> '\r")).toMatch(/division by 0[^]*\nok>$/);
   });

@@ -41,9 +41,11 @@ export const shellHistoryFormat: RecordFormat<{ lines: string[] }> = {
   initial: { lines: [] },
 };
 
-/** `disk` is null while the machine is as new. */
-export const sandboxFormat: RecordFormat<{ disk: string | null }> = {
+/** `disk` is null while the machine is as new. One that cannot be restored counts as damage to the record. */
+export const sandboxFormat = (
+  canRestore: (disk: string) => boolean,
+): RecordFormat<{ disk: string | null }> => ({
   name: 'sandbox',
-  schema: z.object({ disk: z.string().nullable() }),
+  schema: z.object({ disk: z.string().refine(canRestore).nullable() }),
   initial: { disk: null },
-};
+});

@@ -10,24 +10,16 @@ export type SavedHistory = {
   clear(): void;
 };
 
-/** `write` is told when lines were taken out, which may be to hide a secret. */
-export function savedHistoryOver(
-  load: () => string[],
-  write: (lines: string[], isForgetting: boolean) => void,
-): SavedHistory {
+export function savedHistoryOver(load: () => string[], write: (lines: string[]) => void): SavedHistory {
   return {
     load,
     add(line) {
-      if (line.length <= LONGEST_SAVED_LINE) write([...load().slice(1 - HISTORY_SIZE), line], false);
+      if (line.length <= LONGEST_SAVED_LINE) write([...load().slice(1 - HISTORY_SIZE), line]);
     },
     remove(line) {
       const newest = load().lastIndexOf(line);
-      if (newest >= 0)
-        write(
-          load().filter((_, index) => index !== newest),
-          true,
-        );
+      if (newest >= 0) write(load().filter((_, index) => index !== newest));
     },
-    clear: () => write([], true),
+    clear: () => write([]),
   };
 }

@@ -1,6 +1,7 @@
 // The one machine that all virtual tabs share, and its copy on the device.
 import { AppState } from 'react-native';
 
+import type { Disk } from '@/lib/sandbox/fs/disk';
 import { freshDisk } from '@/lib/sandbox/fs/fresh-disk';
 import { restoreDisk, saveDisk } from '@/lib/sandbox/fs/snapshot';
 import { Machine } from '@/lib/sandbox/machine';
@@ -9,14 +10,17 @@ import { files } from '@/platform/files';
 import { host } from '@/platform/host';
 
 import { createPersistedStore } from '../persisted';
-import { showToast } from '../toast';
 
 /** Background jobs change files without a prompt coming back, so the disk is also checked on a timer. */
 const CHECK_EVERY_MS = 2000;
 /** After a save, wait this many times as long as it took, so that a full disk cannot hog the app. */
 const REST_FACTOR = 20;
 
-export const useSavedSandbox = createPersistedStore(sandboxFormat, files);
+/** Checking a saved disk means restoring it, so the result is kept for the boot that follows. */
+const restored = new Map<string | null, Disk | undefined>();
+const canRestore = (text: string) => restored.set(text, restoreDisk(host, text)).get(text) !== undefined;
+
+export const useSavedSandbox = createPersistedStore(sandboxFormat(canRestore), files);
 
 let machine: Machine | undefined;
 let savedChanges = 0;
@@ -36,9 +40,8 @@ export function saveSandboxSoon() {
 }
 
 function boot(saved: string | null): Machine {
-  const restored = saved === null ? undefined : restoreDisk(host, saved);
-  if (saved !== null && !restored) showToast('The saved sandbox could not be read, so this one is new.');
-  machine = new Machine(restored ?? freshDisk(host), host);
+  machine = new Machine(restored.get(saved) ?? freshDisk(host), host);
+  restored.clear();
   savedChanges = machine.disk.changes;
   return machine;
 }
@@ -53,6 +56,6 @@ export function sharedMachine(): Machine {
 
 export function replaceMachine() {
   sharedMachine().shutDown();
-  useSavedSandbox.update(() => sandboxFormat.initial);
+  useSavedSandbox.update(() => ({ disk: null }));
   boot(null);
 }

@@ -8,10 +8,5 @@ export const useShellHistory = createPersistedStore(shellHistoryFormat, files);
 
 export const savedHistory = savedHistoryOver(
   () => useShellHistory.getState().lines,
-  (lines, isForgetting) => {
-    useShellHistory.update(() => ({ lines }));
-    // A record is kept in two copies, so forgetting takes a second write.
-    if (isForgetting)
-      void useShellHistory.flush().then(() => useShellHistory.update((record) => ({ ...record })));
-  },
+  (lines) => useShellHistory.update(() => ({ lines })),
 );
