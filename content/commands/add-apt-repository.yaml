@@ -21,6 +21,7 @@ examples:
     explain: Add the software source ppa:git-core/ppa
   - code: sudo add-apt-repository -r ppa:git-core/ppa
     explain: Remove the software source ppa:git-core/ppa
+    destructive: true
   - code: sudo add-apt-repository contrib
     explain: Enable the repository component contrib
 tips:

@@ -73,6 +73,7 @@ examples:
     explain: Empty the cache of downloaded Debian packages
     also:
       - sudo apt clean
+    destructive: true
   - code: apt-get download tree
     explain: Save the Debian package file of tree in this folder
     also:

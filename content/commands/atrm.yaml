@@ -8,6 +8,7 @@ keywords: [remove scheduled job, delete from queue, unschedule, cancel task, abo
 syntax: atrm JOB...
 description: >-
   Deletes waiting jobs by the numbers that atq shows.
+  Use it when a job was queued for the wrong time or is no longer wanted, since a queued job cannot be edited.
 package: at
 examples:
   - code: atrm 3

@@ -36,6 +36,7 @@ examples:
   explain: Back up project as the archive monday in backups/repo
 - code: borg extract backups/repo::monday
   explain: Restore the archive monday from backups/repo into the current directory
+  destructive: true
 - code: borg prune --keep-daily 7 backups/repo
   explain: Drop all but 7 daily archives from backups/repo
   destructive: true

@@ -34,7 +34,6 @@ examples:
   - bunzip2 -t data.csv.bz2
 - code: bzip2 -c poem.txt > saved.bz2
   explain: Write a compressed copy of poem.txt to saved.bz2
-  destructive: true
 - code: bzip2 -v logs/*.log
   explain: Compress each .log file in logs to .bz2, reporting the savings
 tips:

@@ -33,6 +33,10 @@ examples:
   explain: Show the previous, current and next month together
   also:
   - cal -B 1 -A 1
+- code: cal -A 2
+  explain: Show this month and the 2 months after it
+- code: cal -j
+  explain: Show this month with its days numbered from 1 January
 tips:
 - A lone number is a year, so cal 12 shows the year 12, not December.
 related: [date, at]

@@ -29,7 +29,6 @@ examples:
   - nl -ba todo.txt
 - code: cat logs/mon.log logs/tue.log > both.log
   explain: Combine logs/mon.log and logs/tue.log, in that order, into both.log
-  destructive: true
 - code: cat todo.txt >> notes.txt
   explain: Append the contents of todo.txt to the end of notes.txt
 - code: cat -A scores.tsv

@@ -34,6 +34,10 @@ examples:
   - sudo chown :www-data site/index.html
 - code: chgrp --reference=notes.txt todo.txt
   explain: Give todo.txt the same group as notes.txt
+- code: chgrp -h developers latest.log
+  explain: Assign the link latest.log itself, not its target, to the group developers
+- code: chgrp -c developers docs/*
+  explain: Assign everything in docs to the group developers, reporting only real changes
 tips:
 - Follow it with chmod g+s on a shared directory, and new files there will inherit the group.
 related: [chown, chmod, groups]

@@ -21,10 +21,9 @@ flags:
 - {flag: --preserve-root, meaning: Refuse to recurse from /}
 examples:
 - code: chmod +x hello.sh
-  explain: Make hello.sh executable
+  explain: 'Make hello.sh executable for all users'
   also:
   - chmod a+x hello.sh
-  - chmod u+x hello.sh
   - chmod 755 hello.sh
 - code: chmod 600 config.ini
   explain: Let the owner read and write config.ini, and give nobody else any access

@@ -34,6 +34,7 @@ examples:
     explain: List the time servers being polled
   - code: sudo chronyc makestep
     explain: Have the time daemon jump the clock to the correct time
+    destructive: true
 tips:
   - In the list of sources, a star marks the server in use and a question mark one that is
     unreachable or not yet usable.

@@ -33,7 +33,6 @@ examples:
 - code: cp -r site site-copy
   explain: Copy the site directory and all it holds to site-copy
   also:
-  - cp -a site site-copy
   - cp -r site/ site-copy
 - code: cp -a project project-old
   explain: Copy the project tree to project-old, keeping links, owners, modes and times

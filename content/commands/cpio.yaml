@@ -23,7 +23,6 @@ flags:
 examples:
 - code: find site | cpio -o > site.cpio
   explain: Archive the names that find lists under site into site.cpio
-  destructive: true
 - code: cpio -t < site.cpio
   explain: List the contents of site.cpio
   also:
@@ -34,7 +33,6 @@ examples:
   explain: Copy what find lists under docs into backups, creating directories as needed
 - code: find project | cpio -o -H newc > project.cpio
   explain: Archive what find lists under project into project.cpio in newc format
-  destructive: true
 - code: cpio -idm < site.cpio
   explain: Unpack site.cpio, creating directories and keeping the original times
 tips:

@@ -55,6 +55,7 @@ examples:
   - 'curl -X POST -H ''Content-Type: application/json'' -d @users.json https://example.com/api'
 - code: curl -X DELETE https://example.com/api/7
   explain: Send a DELETE request to https://example.com/api/7
+  destructive: true
 - code: curl -F file=@data.csv https://example.com/upload
   explain: Upload data.csv as the form field named file to https://example.com/upload
 tips:

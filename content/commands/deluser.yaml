@@ -26,6 +26,7 @@ examples:
     explain: Take alice out of the group developers
     also:
       - sudo gpasswd -d alice developers
+    destructive: true
   - code: sudo deluser --backup --remove-home bob
     explain: Archive the home of bob, then delete it and the account
     destructive: true

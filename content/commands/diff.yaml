@@ -37,7 +37,6 @@ examples:
   explain: Compare old.txt with new.txt, disregarding all white space
 - code: diff -u old.txt new.txt > changes.patch
   explain: Save the unified changes from old.txt to new.txt as changes.patch
-  destructive: true
 tips:
 - Exit status 1 means that the files differ, not that something broke, yet it will stop a script under set -e.
 related: [cmp, comm, patch, sdiff, git]

@@ -20,7 +20,6 @@ examples:
   explain: Print the merge of mine.txt and new.txt, whose original is old.txt
 - code: diff3 -m mine.txt old.txt new.txt > merged.txt
   explain: Merge mine.txt and new.txt, whose original is old.txt, into merged.txt
-  destructive: true
 tips:
 - The common original goes in the middle. Exit status 1 means that there are conflicts to settle.
 related: [diff, sdiff, patch, git]

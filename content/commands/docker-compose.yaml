@@ -8,6 +8,7 @@ syntax: docker-compose [OPTION]... COMMAND [SERVICE]...
 description: >-
   Starts an application's containers, network and volumes together from docker-compose.yml. Newer
   installations spell it "docker compose", with the same subcommands.
+successor: docker
 package: docker-compose
 flags:
 - {flag: '-f, --file', value: FILE, meaning: Read this file instead of the default}

@@ -87,7 +87,7 @@ examples:
 - code: docker build -t myapp .
   explain: Build an image named myapp from the current directory
 - code: docker system prune
-  explain: Delete stopped containers, unused networks and dangling images
+  explain: 'Delete stopped containers, unused networks, dangling images and build cache'
   destructive: true
 tips:
 - Options go before the image's name; anything after it is passed to the program inside.

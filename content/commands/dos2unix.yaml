@@ -19,6 +19,7 @@ examples:
   explain: Convert hello.sh to Linux line endings in place
   also:
   - sed -i 's/\r$//' hello.sh
+  destructive: true
 - code: dos2unix -n data.csv clean.csv
   explain: Write a copy of data.csv with Linux line endings to clean.csv
 - code: dos2unix -i *.txt

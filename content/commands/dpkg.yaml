@@ -39,8 +39,7 @@ examples:
   - code: dpkg -l
     explain: Tabulate all installed Debian packages
     also:
-      - dpkg-query -l
-      - apt list --installed
+    - dpkg-query -l
   - code: dpkg -L curl
     explain: List the files installed by the package curl
     also:

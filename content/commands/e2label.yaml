@@ -18,6 +18,7 @@ examples:
       - sudo tune2fs -L backup /dev/sdb1
   - code: sudo e2label /dev/sdb1 ''
     explain: Clear the label of /dev/sdb1 by setting an empty one
+    destructive: true
 tips:
   - Labels longer than 16 bytes are cut short.
 related: [blkid, lsblk, tune2fs]

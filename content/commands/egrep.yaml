@@ -33,6 +33,18 @@ examples:
   explain: Show the lines of config.ini that do not match ^(#|$)
   also:
   - grep -Ev '^(#|$)' config.ini
+- code: egrep -c 'WARN|ERROR' app.log
+  explain: Count the lines of app.log that match WARN or ERROR
+  also:
+  - grep -Ec 'WARN|ERROR' app.log
+- code: egrep -i 'linux|backup' notes.txt
+  explain: Show the lines of notes.txt that match linux or backup in any case
+  also:
+  - grep -Ei 'linux|backup' notes.txt
+- code: egrep -n '^(host|port)=' config.ini
+  explain: Show the lines of config.ini that match ^(host|port)= with their line numbers
+  also:
+  - grep -En '^(host|port)=' config.ini
 tips:
 - Many distributions now print an obsolescence warning for this name, so write grep -E in new scripts.
 related: [grep, fgrep, rg]

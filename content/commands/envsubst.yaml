@@ -18,7 +18,6 @@ examples:
   - envsubst <<< 'Hello $USER'
 - code: envsubst < app.tmpl > app.conf
   explain: Fill in the template app.tmpl and save it as app.conf
-  destructive: true
 - code: envsubst '$PORT' < app.tmpl
   explain: Fill in only $PORT in the template app.tmpl
 tips:

@@ -25,7 +25,6 @@ examples:
   - exec 3>&-
 - code: exec 2> errors.log
   explain: Send all of this shell's later error output to errors.log
-  destructive: true
 tips:
 - End a wrapper script with it, so that signals reach the real program instead of a waiting shell.
 related: [source, eval, exit, bash]

@@ -33,6 +33,18 @@ examples:
   explain: Show the lines of basket.txt that equal a whole line of fruits.txt
   also:
   - grep -Fxf fruits.txt basket.txt
+- code: fgrep -v '#' config.ini
+  explain: 'Show the lines of config.ini that hold no literal #'
+  also:
+  - grep -Fv '#' config.ini
+- code: fgrep -n '$' backup.sh
+  explain: Show the lines of backup.sh that hold a literal $, with their line numbers
+  also:
+  - grep -Fn '$' backup.sh
+- code: fgrep -vx -f fruits.txt basket.txt
+  explain: Show the lines of basket.txt that equal no whole line of fruits.txt
+  also:
+  - grep -Fvxf fruits.txt basket.txt
 tips:
 - An empty line in a -f list matches everything, unless you also give -x.
 related: [grep, egrep, comm]

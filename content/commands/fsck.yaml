@@ -33,13 +33,9 @@ examples:
     explain: Check the filesystem on /dev/sdb1, whatever its type
   - code: sudo fsck -y /dev/sdb1
     explain: Check /dev/sdb1 and answer yes to every repair
-    also:
-      - sudo e2fsck -y /dev/sdb1
     destructive: true
   - code: sudo fsck -n /dev/sdb1
     explain: Report errors on /dev/sdb1, answering no to every repair
-    also:
-      - sudo e2fsck -n /dev/sdb1
   - code: sudo fsck -A -M
     explain: Check all filesystems in /etc/fstab except mounted ones
   - code: sudo fsck -N /dev/sdb1

@@ -21,7 +21,6 @@ examples:
   explain: Show the access rules that new files in project inherit
 - code: getfacl -R project > acl.txt
   explain: Save the access control lists of the whole project tree to acl.txt
-  destructive: true
 tips:
 - 'An #effective note means that the mask is cutting an entry down to less than it says.'
 related: [setfacl, chmod, ls, namei]

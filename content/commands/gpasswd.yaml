@@ -31,8 +31,10 @@ examples:
     explain: Remove alice from the group developers
     also:
       - sudo deluser alice developers
+    destructive: true
   - code: sudo gpasswd -M alice,bob developers
     explain: Make alice,bob the only members of developers
+    destructive: true
 tips:
   - Someone you remove keeps the group's access in sessions that are already open.
 related: [groups, newgrp, usermod, deluser, adduser]

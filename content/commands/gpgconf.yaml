@@ -18,6 +18,7 @@ examples:
   explain: Make gpg-agent reread its settings
 - code: gpgconf --kill all
   explain: Stop all of GnuPG's background helpers
+  destructive: true
 - code: gpgconf --list-dirs
   explain: Print the directories and sockets that GnuPG uses
 tips:

@@ -31,6 +31,7 @@ examples:
     explain: Stop the background JVM build daemons
     also:
       - ./gradlew --stop
+    destructive: true
 tips:
   - 'If the project has a ./gradlew script, use that: it fetches the version that the build was
     written for.'

@@ -8,6 +8,7 @@ keywords: [rename group, change gid, modify group, renumber, edit team, 'change 
 syntax: groupmod [OPTION]... GROUP
 description: >-
   Alters an existing group while keeping its members.
+  Reach for it when a team changes its name, or to make a numeric ID agree across machines that share disks.
 package: passwd
 flags:
   - flag: -n, --new-name

@@ -33,7 +33,6 @@ examples:
   also:
   - zcat logs/old.log.gz > restored.log
   - gzip -dc logs/old.log.gz > restored.log
-  destructive: true
 - code: gunzip -t backups/site.tar.gz
   explain: Check backups/site.tar.gz for damage
   also:

@@ -28,6 +28,7 @@ examples:
     explain: Copy the system time to the hardware clock
   - code: sudo hwclock --hctosys
     explain: Set the system time from the hardware clock
+    destructive: true
 tips:
   - If the time is hours out after using Windows, the two systems disagree on whether this clock
     holds local time or UTC.

@@ -19,10 +19,13 @@ flags:
 examples:
 - code: hydra -l alice -P words.txt ssh://lab.example.test
   explain: Test the account alice with the passwords in words.txt on ssh://lab.example.test
+  destructive: true
 - code: hydra -L names.txt -P words.txt ftp://192.168.56.10
   explain: Test the accounts in names.txt with the passwords in words.txt on ftp://192.168.56.10
+  destructive: true
 - code: hydra -t 4 -l bob -P words.txt ssh://192.168.56.10
   explain: Test the account bob with the passwords in words.txt on ssh://192.168.56.10, 4 connections at a time
+  destructive: true
 tips:
 - Every guess is a real failed login, so it can lock the account; agree on a test account first.
 related: [john, hashcat, fail2ban-client]

@@ -2,7 +2,7 @@ name: iconv
 category: text-processing
 level: Intermediate
 tier: 1
-summary: Convert text from one character encoding to another
+summary: 'Re-encode text into a different character set, such as UTF-8'
 keywords: [utf-8, latin1, charset, garbled accents, mojibake, utf-16, 'convert a file''s encoding',
   list supported encodings, transliterate to ASCII]
 syntax: iconv [-f FROM] [-t TO] [OPTION]... [FILE]...

@@ -24,10 +24,6 @@ flags:
 examples:
 - code: ifconfig
   explain: Show the active network interfaces and their addresses
-  also:
-  - ip address
-  - ip addr
-  - ip a
 - code: ifconfig -a
   explain: Show all network interfaces, even those switched off
   also:

@@ -8,6 +8,7 @@ syntax: iptables-restore [OPTION]... [FILE]
 description: >-
   Reads a dump made by iptables-save and swaps each table in whole. Unlike a script of single rules,
   it leaves no moment when a table is half built.
+successor: nft
 package: iptables
 flags:
 - {flag: '-t, --test', meaning: Parse the rules without applying them}

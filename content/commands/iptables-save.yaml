@@ -8,6 +8,7 @@ syntax: iptables-save [OPTION]...
 description: >-
   Prints every table and chain as text. It is the way to keep rules across a reboot, and also the
   clearest view of the whole rule set.
+successor: nft
 package: iptables
 flags:
 - {flag: '-t, --table', value: TABLE, meaning: Dump this table only}

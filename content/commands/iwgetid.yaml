@@ -8,6 +8,7 @@ syntax: iwgetid [INTERFACE] [OPTION]...
 description: >-
   Answers one question, which wireless network you are on, in a form that scripts can use. It is
   handy for running a backup only when at home.
+successor: iw
 package: wireless-tools
 flags:
 - {flag: '-r, --raw', meaning: Print the bare value with no label}

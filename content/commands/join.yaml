@@ -29,6 +29,10 @@ examples:
   explain: Show the lines of staff.txt whose key is missing from roles.txt
 - code: join -o 1.2,2.2 staff.txt roles.txt
   explain: Merge staff.txt and roles.txt by key, printing only field 2 of each
+- code: join -v 2 staff.txt roles.txt
+  explain: Show the lines of roles.txt whose key is missing from staff.txt
+- code: join -a 1 -e none -o 1.2,2.2 staff.txt roles.txt
+  explain: Merge staff.txt and roles.txt by key, printing field 2 of each and keeping unpaired lines of the first, with none in the gaps
 tips:
 - The keys must be in text order, where 10 precedes 2. A numerical sort makes it miss pairs.
 related: [comm, paste, sort, awk]

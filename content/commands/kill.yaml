@@ -59,11 +59,13 @@ examples:
     also:
       - kill -s HUP 1234
       - kill -SIGHUP 1234
+    destructive: true
   - code: kill -STOP 1234
     explain: Freeze process 1234 without ending it
     also:
       - kill -s STOP 1234
       - kill -SIGSTOP 1234
+    destructive: true
 tips:
   - Try the plain form first and wait a few seconds. Signal 9 leaves lock files and half-written
     data behind.

@@ -37,7 +37,6 @@ examples:
     explain: Terminate processes named php that are older than 2h
     destructive: true
 tips:
-  - On Solaris and AIX the same name ends every process on the machine, so prefer pkill in portable
-    habits.
+  - 'On Solaris the same name ends every process on the machine, so pkill is the safer habit if you also work there.'
 related: [pidof, pkill, kill]
 twins: [pkill, kill]

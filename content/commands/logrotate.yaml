@@ -28,6 +28,7 @@ examples:
     destructive: true
   - code: logrotate -s state.txt rules.conf
     explain: Apply the log rules in rules.conf with the state file state.txt
+    destructive: true
 tips:
   - A program keeps writing to the renamed file until told to reopen it, so a rule needs postrotate
     or copytruncate.

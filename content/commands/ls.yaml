@@ -32,9 +32,8 @@ examples:
   also:
   - ls .
 - code: ls -la
-  explain: List everything here in long format, hidden entries included
+  explain: 'List everything here in long format, including ., .. and other hidden entries'
   also:
-  - ls -lA
   - ls -la .
 - code: ls -lh logs
   explain: List the logs directory in long format with human-readable sizes

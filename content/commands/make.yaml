@@ -35,6 +35,7 @@ examples:
       - make -j 4
   - code: make -C project clean
     explain: Run the Makefile target clean in the folder project
+    destructive: true
   - code: make -n install
     explain: Print what the Makefile target install would do
 tips:

@@ -26,13 +26,16 @@ examples:
   explain: Print the MD5 checksum of notes.txt
 - code: md5sum photos/* > photos.md5
   explain: Save the MD5 checksums of everything in photos to photos.md5
-  destructive: true
 - code: md5sum notes.txt | md5sum -c
   explain: Compute the MD5 checksum of notes.txt and pipe it straight into verification
 - code: printf hello | md5sum
   explain: Print the MD5 checksum of the text hello, with no line break added
   also:
   - echo -n hello | md5sum
+- code: md5sum --tag data.csv
+  explain: Print the MD5 checksum of data.csv in the BSD style
+- code: md5sum old.txt new.txt
+  explain: Print the MD5 checksums of old.txt and new.txt to compare them
 tips:
 - Only the contents count. Renaming a file or changing its permissions leaves the value the same.
 related: [sha256sum, cksum, cmp]

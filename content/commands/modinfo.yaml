@@ -7,6 +7,7 @@ keywords: [driver details, module options, firmware needed, driver version, abou
 syntax: modinfo [OPTION]... MODULE...
 description: >-
   Reads the description stored in a module, whether or not it is loaded.
+  Use it to learn which settings a driver accepts or what firmware files it needs before you load it.
 package: kmod
 flags:
   - flag: -p, --parameters

@@ -23,6 +23,7 @@ flags:
 examples:
   - code: mvn clean package
     explain: Run the Maven phases clean and package
+    destructive: true
   - code: mvn -o test
     explain: Run the Maven phase test offline
   - code: mvn dependency:tree

@@ -27,6 +27,7 @@ examples:
     explain: Run the generated fast build with only 2 jobs
   - code: ninja -t clean
     explain: Remove the built files with the tool clean
+    destructive: true
 tips:
   - It uses every core by default, so lower -j if a C++ build exhausts your memory.
 related: [gcc, make, cmake, meson]

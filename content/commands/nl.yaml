@@ -17,6 +17,8 @@ flags:
 - {flag: '-n, --number-format', value: FORMAT, meaning: 'Align numbers: ln left, rn right, rz with leading zeros'}
 - {flag: '-v, --starting-line-number', value: NUM, meaning: Begin counting here}
 - {flag: '-i, --line-increment', value: NUM, meaning: Count in steps of this size}
+- {flag: '-l, --join-blank-lines', value: NUM, meaning: Count a run of this many empty lines as one}
+- {flag: '-p, --no-renumber', meaning: Keep counting across section markers instead of starting again}
 examples:
 - code: nl notes.txt
   explain: Number the non-empty lines of notes.txt
@@ -30,6 +32,10 @@ examples:
   explain: Number todo.txt in a column 2 wide, with a dot and a space after each number
 - code: nl -v 100 fruits.txt
   explain: Number the lines of fruits.txt starting from 100
+- code: nl -n rz -w 3 names.txt
+  explain: Number names.txt with leading zeros in a column 3 wide
+- code: nl -v 10 -i 10 todo.txt
+  explain: Number todo.txt starting from 10, in steps of 10
 tips:
 - Empty lines are skipped by default, so add -ba when the numbers must agree with an editor's.
 related: [cat, wc, pr, grep]

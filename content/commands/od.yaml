@@ -32,6 +32,10 @@ examples:
   explain: Dump fruits.txt as single octal bytes
   also:
   - od -t o1 fruits.txt
+- code: od -A d -c todo.txt
+  explain: Dump todo.txt as characters, with decimal offsets
+- code: od -j 10 -N 5 -c notes.txt
+  explain: Dump 5 bytes of notes.txt as characters, after passing over the first 10
 tips:
 - On most machines -x shows each pair of bytes swapped. Use -t x1 to see them in file order.
 related: [xxd, hexdump, strings, file]

@@ -38,15 +38,12 @@ flags:
     meaning: Print how many matched
 examples:
   - code: pkill sleep
-    explain: Ask every process whose name matches sleep to terminate
-    also:
-      - killall sleep
+    explain: 'Ask every process whose name contains sleep to terminate'
     destructive: true
   - code: pkill -9 firefox
-    explain: Forcibly end every process matching firefox with signal 9
+    explain: 'Forcibly end every process whose name contains firefox with signal 9'
     also:
-      - killall -9 firefox
-      - pkill --signal KILL firefox
+    - pkill --signal KILL firefox
     destructive: true
   - code: pkill -f server.py
     explain: Terminate processes with server.py anywhere in their command line
@@ -60,10 +57,9 @@ examples:
     explain: Terminate only the newest process matching sleep
     destructive: true
   - code: sudo pkill --signal HUP nginx
-    explain: Send the HUP signal to every process matching nginx
+    explain: 'Send the HUP signal to every process whose name contains nginx'
     also:
-      - sudo pkill -HUP nginx
-      - sudo killall -HUP nginx
+    - sudo pkill -HUP nginx
 tips:
   - The pattern matches parts of names, so sh also hits bash and sshd. Preview the victims with
     pgrep -a and the same pattern.

@@ -33,6 +33,7 @@ examples:
     explain: Run the script build recursively in every workspace package
   - code: pnpm store prune
     explain: Drop unreferenced packages from the shared Node store
+    destructive: true
 tips:
   - Your code can import only what package.json declares, so switching from npm may expose forgotten
     dependencies.

@@ -23,6 +23,7 @@ examples:
   destructive: true
 - code: sudo postsuper -h ALL
   explain: Put all queued messages on hold
+  destructive: true
 tips:
 - Senders are not told of a deletion. When unsure, hold everything first and sort it out at leisure.
 related: [postqueue, postcat, mailq]

@@ -23,7 +23,6 @@ examples:
   destructive: true
 - code: mkdir -p a/b/c && rmdir -p a/b/c
   explain: Create a/b/c with its parents, then on success remove all three empty levels
-  destructive: true
 - code: rmdir --ignore-fail-on-non-empty docs
   explain: Remove docs if it is empty, with no error if it still holds files
   destructive: true

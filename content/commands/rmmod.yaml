@@ -18,8 +18,6 @@ flags:
 examples:
   - code: sudo rmmod pcspkr
     explain: Unload only the module pcspkr
-    also:
-      - sudo modprobe -r pcspkr
     destructive: true
   - code: sudo rmmod kvm_intel kvm
     explain: Unload the module kvm_intel and then kvm

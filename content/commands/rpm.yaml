@@ -38,8 +38,6 @@ examples:
     explain: Verify the files of the Red Hat package openssh-server
   - code: sudo rpm -U app.rpm
     explain: Install or upgrade from the file app.rpm without fetching dependencies
-    also:
-      - sudo rpm -Uvh app.rpm
 tips:
   - To install a downloaded file, dnf install ./app.rpm is easier because it brings in the
     dependencies.

@@ -29,11 +29,8 @@ examples:
   explain: Sync the contents of project into backups/project in archive mode
   also:
   - rsync -a project/ backups/project
-  - rsync -av project/ backups/project/
 - code: rsync -az site/ alice@server.example.com:/var/www/
   explain: Sync the contents of site to /var/www/ on server.example.com as alice, in archive mode with compression
-  also:
-  - rsync -avz site/ alice@server.example.com:/var/www/
 - code: rsync -a --delete docs/ backups/docs/
   explain: Mirror the contents of docs into backups/docs in archive mode, removing extra files there
   also:

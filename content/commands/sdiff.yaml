@@ -22,7 +22,6 @@ examples:
   explain: Show only the differing lines of old.txt and new.txt side by side
 - code: sdiff -o merged.txt old.txt new.txt
   explain: Merge old.txt and new.txt interactively into merged.txt
-  destructive: true
 tips:
 - It assumes 130 columns. On a small screen give -w "$COLUMNS".
 related: [diff, diff3, vim, comm]

@@ -25,8 +25,10 @@ examples:
   - setfacl -m d:g:developers:rwx project
 - code: setfacl -x u:alice data.csv
   explain: Remove the entry for the user alice from data.csv
+  destructive: true
 - code: setfacl -b data.csv
   explain: Remove every extra access entry from data.csv
+  destructive: true
 tips:
 - Once a file has such a list, chmod's group bits set the mask, which limits every named user and group.
 related: [getfacl, chmod, chgrp]

@@ -20,6 +20,7 @@ examples:
   explain: Give data.csv an empty attribute user.reviewed
 - code: setfattr -x user.author notes.txt
   explain: Delete the attribute user.author from notes.txt
+  destructive: true
 tips:
 - Ordinary copies lose them. Use cp -a, rsync -X or tar --xattrs.
 related: [getfattr, chattr, setfacl]

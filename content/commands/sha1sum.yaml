@@ -20,7 +20,6 @@ examples:
   explain: Print the SHA-1 checksum of data.csv
 - code: sha1sum site/* > site.sha1
   explain: Save the SHA-1 checksums of everything in site to site.sha1
-  destructive: true
 - code: sha1sum data.csv | sha1sum -c
   explain: Compute the SHA-1 checksum of data.csv and pipe it straight into verification
 tips:

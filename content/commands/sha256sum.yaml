@@ -20,10 +20,8 @@ examples:
   explain: Print the SHA-256 checksum of backups/site.tar.gz
 - code: sha256sum photos/* > SHA256SUMS
   explain: Save the SHA-256 checksums of everything in photos to SHA256SUMS
-  destructive: true
 - code: sha256sum notes.txt > notes.sum && sha256sum -c notes.sum
   explain: Save the SHA-256 checksum of notes.txt to notes.sum and, on success, verify that list
-  destructive: true
 - code: printf hello | sha256sum
   explain: Print the SHA-256 checksum of the text hello, with no line break added
   also:

@@ -19,7 +19,6 @@ examples:
   explain: Print the SHA-512 checksum of backups/site.tar.gz
 - code: sha512sum docs/* > SHA512SUMS
   explain: Save the SHA-512 checksums of everything in docs to SHA512SUMS
-  destructive: true
 - code: sha512sum -c --ignore-missing SHA512SUMS
   explain: Verify the list SHA512SUMS, passing over files that are absent
 tips:

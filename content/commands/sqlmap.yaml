@@ -19,10 +19,13 @@ flags:
 examples:
 - code: sqlmap -u 'http://lab.example.test/item?id=1'
   explain: Test http://lab.example.test/item?id=1 for SQL injection
+  destructive: true
 - code: sqlmap -u 'http://lab.example.test/item?id=1' --batch
   explain: Test http://lab.example.test/item?id=1 for SQL injection, asking no questions
+  destructive: true
 - code: sqlmap -u http://lab.example.test/search --data q=tea
   explain: Test the POST body q=tea of http://lab.example.test/search for SQL injection
+  destructive: true
 tips:
 - It remembers earlier results, so add --flush-session when you check that a fix worked.
 related: [wapiti, nikto, ffuf]

@@ -27,6 +27,7 @@ examples:
   - ssh-add -t 3600
 - code: ssh-add -D
   explain: Unload all keys from the agent
+  destructive: true
 tips:
 - '"Could not open a connection to your authentication agent" means that this shell knows of none: run eval "$(ssh-agent)" first.'
 related: [ssh-agent, ssh-keygen, ssh]

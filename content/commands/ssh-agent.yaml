@@ -25,6 +25,7 @@ examples:
   explain: Run a new bash with a key agent that ends when it does
 - code: ssh-agent -k
   explain: Stop the current key agent
+  destructive: true
 tips:
 - Run bare, it only prints variable settings. Without the eval, your shell never learns where the agent is.
 related: [ssh-add, ssh, gpg-agent]

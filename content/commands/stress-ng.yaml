@@ -28,10 +28,13 @@ flags:
 examples:
   - code: stress-ng --cpu 4 --timeout 60s
     explain: Load the processor with 4 workers for 60s
+    destructive: true
   - code: stress-ng --vm 1 --vm-bytes 1G --timeout 30s
     explain: Exercise 1G of memory with 1 worker for 30s
+    destructive: true
   - code: stress-ng --hdd 2 --timeout 20s
     explain: Load the disk with 2 writers for 20s
+    destructive: true
 tips:
   - Always give a time limit; the default is a whole day.
 related: [sensors, top, fio]

@@ -26,6 +26,7 @@ examples:
   destructive: true
 - code: sudo supervisorctl update
   explain: Apply changed definitions of supervised programs
+  destructive: true
 tips:
 - A restart does not reread the configuration; after an edit you need update.
 related: [systemctl, gunicorn]

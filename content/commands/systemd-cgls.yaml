@@ -7,6 +7,7 @@ keywords: [cgroup tree, slices, which service owns process, scopes, service hier
 syntax: systemd-cgls [OPTION]... [CGROUP]...
 description: >-
   Lists every process under the service or session that it belongs to.
+  It tells you which unit started a stray process, and what else would end if you stopped that unit.
 package: systemd
 flags:
   - flag: -u, --unit

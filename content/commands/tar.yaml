@@ -30,7 +30,6 @@ examples:
   explain: Pack the project directory into the gzip-compressed archive project.tar.gz
   also:
   - tar czf project.tar.gz project
-  - tar -czvf project.tar.gz project
   - tar -czf project.tar.gz project/
 - code: tar -xzf backups/site.tar.gz
   explain: Unpack backups/site.tar.gz into the current directory
@@ -38,15 +37,12 @@ examples:
   - tar -xf backups/site.tar.gz
   - tar xzf backups/site.tar.gz
   - tar xf backups/site.tar.gz
-  - tar -xzvf backups/site.tar.gz
-  - tar -xvf backups/site.tar.gz
   destructive: true
 - code: tar -tf backups/site.tar.gz
   explain: List the contents of backups/site.tar.gz without unpacking it
   also:
   - tar -tzf backups/site.tar.gz
   - tar tf backups/site.tar.gz
-  - tar -tvf backups/site.tar.gz
 - code: tar -xzf backups/site.tar.gz -C downloads
   explain: Unpack backups/site.tar.gz into the downloads directory
   also:
@@ -55,7 +51,6 @@ examples:
   explain: Pack the docs directory into the uncompressed archive docs.tar
   also:
   - tar cf docs.tar docs
-  - tar -cvf docs.tar docs
 - code: tar -czf src.tar.gz --exclude=build project
   explain: Pack project into the gzip-compressed src.tar.gz, leaving out anything named build
 - code: tar -xzf backups/site.tar.gz site/index.html

@@ -18,22 +18,18 @@ flags:
 examples:
 - code: ls | tee listing.txt
   explain: List the current directory on screen and also save the list as listing.txt
-  destructive: true
 - code: date | tee -a app.log
   explain: Show the date and also append it to app.log
 - code: echo hello | tee a.txt b.txt
   explain: Print hello and also write it to both a.txt and b.txt
-  destructive: true
 - code: sort names.txt | tee sorted.txt | wc -l
   explain: Sort names.txt, save the result as sorted.txt on the way, and count its lines
-  destructive: true
 - code: echo '192.0.2.10 web' | sudo tee -a /etc/hosts
   explain: Append the line 192.0.2.10 web to /etc/hosts with root's rights
 - code: ls missing 2>&1 | tee errors.txt
   explain: Run ls on missing, showing both output and errors and saving them as errors.txt
   also:
   - ls missing |& tee errors.txt
-  destructive: true
 tips:
 - sudo does not cover a > redirection, because your own shell opens that file. Pipe into sudo tee instead.
 related: [cat, script, sponge, echo]

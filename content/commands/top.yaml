@@ -39,8 +39,6 @@ flags:
 examples:
   - code: top
     explain: Open the standard live view of processes
-    also:
-      - htop
   - code: top -u learner
     explain: Watch only the processes of the user learner, live
     also:

@@ -35,6 +35,7 @@ examples:
     explain: Detach the partition /dev/sdb1
   - code: sudo umount -l /mnt
     explain: Detach /mnt lazily although it is busy
+    destructive: true
   - code: sudo umount -f /mnt/share
     explain: Force the unreachable share at /mnt/share to detach
     destructive: true

@@ -12,7 +12,7 @@ description: >-
   download for your processor, or to quote your kernel in a bug report.
 package: coreutils
 flags:
-- {flag: '-a, --all', meaning: Print every field on one line}
+- {flag: '-a, --all', meaning: 'Print every known field on one line'}
 - {flag: '-r, --kernel-release', meaning: Print the kernel's release number}
 - {flag: '-m, --machine', meaning: 'Print the architecture, such as x86_64 or aarch64'}
 - {flag: '-s, --kernel-name', meaning: Print what the kernel is called}

@@ -16,10 +16,12 @@ flags:
 examples:
 - code: unix2dos notes.txt
   explain: Convert notes.txt to Windows line endings in place
+  destructive: true
 - code: unix2dos -n todo.txt todo-win.txt
   explain: Write a copy of todo.txt with Windows line endings to todo-win.txt
 - code: unix2dos -m data.csv
   explain: Convert data.csv to Windows line endings and add a byte order mark
+  destructive: true
 tips:
 - The byte order mark is what makes Excel read a CSV file as UTF-8.
 related: [dos2unix, iconv, file]

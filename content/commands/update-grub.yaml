@@ -14,6 +14,7 @@ examples:
     explain: Apply changes in /etc/default/grub to the boot menu
     also:
       - sudo grub-mkconfig -o /boot/grub/grub.cfg
+    destructive: true
 tips:
   - Hand edits to grub.cfg are lost each time this runs, which includes every kernel upgrade.
 related: [grub-install, update-initramfs, grub-mkconfig]

@@ -8,6 +8,7 @@ keywords: [announce, warn users, notify everyone, maintenance notice, message al
 syntax: wall [OPTION]... [MESSAGE|FILE]
 description: >-
   Writes a notice on all open terminals, typically just before maintenance.
+  It gives people on a shared server time to save their work before you restart it.
 package: bsdutils
 flags:
   - flag: -n, --nobanner

@@ -17,10 +17,13 @@ flags:
 examples:
 - code: wapiti -u http://lab.example.test/
   explain: Crawl and test the application at http://lab.example.test/
+  destructive: true
 - code: wapiti -u http://lab.example.test/ -m xss
   explain: Crawl http://lab.example.test/ and run only the xss tests
+  destructive: true
 - code: wapiti -u http://lab.example.test/ -d 2
   explain: Crawl and test http://lab.example.test/ to a depth of 2
+  destructive: true
 tips:
 - It really submits every form, so aim it at a disposable copy unless you want junk orders and emails.
 related: [nikto, sqlmap, ffuf]

@@ -45,6 +45,6 @@ examples:
 - code: wget -m -k https://example.com
   explain: Mirror the site https://example.com, rewriting its links for offline reading
 tips:
-- Quote any address that holds & or ?, or the shell will cut it short and run the download in the background.
+- 'Quote any address that holds &, or the shell will cut it short there and run the download in the background.'
 related: [curl, aria2c, axel]
 twins: [curl, aria2c, axel]

@@ -8,6 +8,7 @@ keywords: [suse, sles, tumbleweed, leap, package manager, refresh repositories,
 syntax: zypper [OPTION]... SUBCOMMAND [PACKAGE]...
 description: >-
   SUSE's front end to RPM, with short forms of most subcommands.
+  It fetches software and its dependencies from repositories, and is the everyday way to install programs and apply updates on openSUSE.
 package: zypper
 flags:
   - flag: -n, --non-interactive
@@ -36,6 +37,7 @@ examples:
     explain: Search the openSUSE repositories for editor
   - code: sudo zypper dist-upgrade
     explain: Perform a full distribution upgrade on openSUSE
+    destructive: true
 tips:
   - On Tumbleweed always upgrade with dup; the plain update is meant for Leap.
 related: [dnf, apt, rpm]
