@@ -25,5 +25,5 @@ fi
 
 # Unpacked and not installed, because installing it would start a server on this machine.
 rm -rf "$SSHD_PREFIX" && mkdir -p "$SSHD_PREFIX" && cd "$SSHD_PREFIX"
-apt-get download -qq -o "APT::Sandbox::User=$(id -un)" openssh-server
+apt-get download -qq -o APT::Sandbox::User=root openssh-server
 dpkg-deb -x openssh-server_*.deb .

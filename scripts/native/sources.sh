@@ -4,7 +4,7 @@
 APT_STATE=$CACHE/apt
 APT_OPTIONS=(
   -o "Dir::Etc::SourceList=$APT_STATE/sources.list" -o Dir::Etc::SourceParts=-
-  -o "Dir::State::Lists=$APT_STATE/lists" -o "Dir::Cache=$APT_STATE" -o "APT::Sandbox::User=$(id -un)"
+  -o "Dir::State::Lists=$APT_STATE/lists" -o "Dir::Cache=$APT_STATE" -o APT::Sandbox::User=root
 )
 
 update_source_lists() {
