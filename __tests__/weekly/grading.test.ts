@@ -66,6 +66,13 @@ describe('an answer is judged by what it does', () => {
     );
   });
 
+  test('a program counts as started however it was put in the background', () => {
+    const grade = graderFor('daemon bin/web', { processes: true }, 'bin/web &');
+    const ways = ['pgrep -x web || ./bin/web &', 'nohup bash bin/web >/dev/null &', `sh -c 'bin/web; :' &`];
+    expect(ways.map(grade)).toEqual([undefined, undefined, undefined]);
+    expect(grade('bin/web & bin/web &')).toBe('It should not have started `web`.');
+  });
+
   test('a free path is judged by its inspection', () => {
     const inspect = { run: 'tar -tzf out.tgz | sort', shows: 'the archive' };
     const grade = graderFor('stub a b c', { free: ['*.tgz'], inspect }, 'tar -czf out.tgz a b');
@@ -102,8 +109,9 @@ describe('before submitting', () => {
     expect(answerProblem(TOP, answer)).toMatch(problem);
   });
 
-  test('so is a command that the machine lacks, but an answer that is only wrong is not', () => {
+  test('so is a command or option that the machine lacks, but an answer that is only wrong is not', () => {
     expect(sendingProblem(TOP, 'ls | xargs perl -e 1')).toMatch(/no command called perl/);
+    expect(sendingProblem(TOP, 'du --time-style=iso .')).toMatch(/--time-style.*not available/);
     expect(sendingProblem(TOP, 'cat gone')).toBeUndefined();
   });
 

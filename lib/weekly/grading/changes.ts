@@ -63,9 +63,11 @@ export function fileChanges(earlier: Survey, later: Survey): Map<string, FileCha
 export type ProcessState = { pid: number; argv: readonly string[]; isStopped: boolean };
 export type ProcessChange = { fate: 'started' | 'ended' | 'stopped' | 'resumed'; command: string };
 
+const SHELL = /(^|\/)(ba)?sh$/;
+
 /** `bin/job`, `./bin/job` and `bash bin/job` are the same program. */
 function commandOf({ argv }: ProcessState): string {
-  const isScript = argv.length > 1 && /^(ba)?sh$/.test(baseName(argv[0] ?? ''));
+  const isScript = argv.length > 1 && SHELL.test(argv[0] ?? '');
   const [program = '', ...args] = argv.slice(isScript ? 1 : 0);
   return [baseName(program), ...args].join(' ');
 }
@@ -82,6 +84,10 @@ export function processChanges(earlier: ProcessState[], later: ProcessState[]): 
     if (!after) note('ended', before);
     else if (after.isStopped !== before.isStopped) note(after.isStopped ? 'stopped' : 'resumed', before);
   }
-  for (const after of later) if (!earlier.some(({ pid }) => pid === after.pid)) note('started', after);
+  for (const after of later) {
+    // `a || b &` leaves a subshell that only waits for b.
+    const isWrapper = SHELL.test(after.argv[0] ?? '') && after.argv[1] === '-c';
+    if (!isWrapper && !earlier.some(({ pid }) => pid === after.pid)) note('started', after);
+  }
   return changes;
 }

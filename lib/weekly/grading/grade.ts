@@ -17,6 +17,8 @@ export type Verdict = {
 
 const ON_HIDDEN_FILES = 'It works on the machine that you can see, but not on a hidden copy with other data.';
 
+const SANDBOX_LACKS = /not available (here )?in sandbox$/;
+
 function gradeByRunning(scenario: RunScenario, answer: string, [shown, ...hidden]: Variants): Verdict {
   const { check, solution } = scenario;
   const trialsOn = (variant: Variants[0]) => ({
@@ -56,9 +58,10 @@ export const previewAnswer = (scenario: RunScenario, typed: string): Trial =>
 export function sendingProblem(scenario: Scenario, typed: string): string | undefined {
   const problem = answerProblem(scenario, typed);
   if (problem || !isRun(scenario)) return problem;
-  const { missingCommand } = previewAnswer(scenario, typed);
-  return (
-    missingCommand &&
-    `This machine has no command called ${legible(missingCommand)}. Check the spelling, or use another tool.`
-  );
+  const { missingCommand, stderr } = previewAnswer(scenario, typed);
+  if (missingCommand) {
+    return `This machine has no command called ${legible(missingCommand)}. Check the spelling, or use another tool.`;
+  }
+  const lack = stderr.split('\n').find((line) => SANDBOX_LACKS.test(line));
+  return lack && `${legible(lack)}. Find another way, since this answer cannot be marked here.`;
 }
