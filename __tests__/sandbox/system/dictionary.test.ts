@@ -35,7 +35,7 @@ const REFUSAL =
 
 /** These act on jobs, processes, history or a terminal that the reader is assumed to have, or they never end. */
 const NEEDS_A_SESSION =
-  /\b(p?kill|pgrep|fg|bg|disown|wait|jobs|history|logout|suspend|watch|select)\b|\btail .*-[fF]\b/;
+  /\b(p?kill|killall|pgrep|pidof|fg|bg|disown|wait|jobs|history|logout|suspend|watch|select)\b|\btail .*-[fF]\b/;
 
 /** These depend on the machine, the moment or chance, leave the folder, or list names in the disk's own order. */
 const UNREPEATABLE = new RegExp(

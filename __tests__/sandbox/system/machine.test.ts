@@ -68,6 +68,15 @@ test.each([
     'sudo sleep 9 & sleep 1; pkill sleep 2>&1 | cut -d: -f3; ps -u root -o comm',
     ' Operation not permitted\nCOMMAND\ninit\nsleep\n',
   ],
+  [
+    'sleep 9 & sudo sleep 9 & sleep 1; killall -o 1h sleep; killall -w sleep 2>&1 | cut -d: -f2; pgrep -c sleep',
+    'sleep: no process found\n Operation not permitted\n1\n',
+  ],
+  ['sleep 9 & sleep 1; killall -i sleep <<< n 2>/dev/null || killall -STOP sleep; ps -o stat= $!', 'T\n'],
+  [
+    `printf '#!/bin/bash\\nsleep 9; :' > job; chmod +x job; ./job & sleep 1; pidof job || echo $(($(pidof -x job) - $!))`,
+    '0\n',
+  ],
   ['timeout 1 sh -c "sleep 9; :"; echo $?; pgrep -c sleep', '124\n0\n'],
   ['TZ=Europe/London date -d 2026-07-01T12:00Z +%R%Z; TZ=Asia/Tokyo date -d @0 +%R', '13:00BST\n09:00\n'],
   [
