@@ -11,7 +11,7 @@ scenarios:
     check:
       free: [accounts.tar.gz]
       inspect:
-        run: gzip -t accounts.tar.gz && tar -tzf accounts.tar.gz | grep -v '/$' | sort
+        run: gzip -t accounts.tar.gz && { tar -tzf accounts.tar.gz | grep -v '/$' | sort; tar -xzOf accounts.tar.gz | sort; }
         shows: the files in the compressed archive
     hints:
       - "`tar` bundles a folder into one file, and can compress it on the way."
@@ -73,7 +73,7 @@ scenarios:
       files: [jobs]
       free: [archive]
       inspect:
-        run: for a in archive/*; do echo "$a"; gzip -t "$a" && tar -tzf "$a" | grep -v '/$' | sort; done
+        run: for a in archive/*; do echo "$a"; gzip -t "$a" && tar -tzf "$a" | grep -v '/$' | sort; tar -xzOf "$a" | sort; done
         shows: the archives and the files in them
     hints:
       - The pattern `jobs/*/CLOSED` finds the finished jobs. Each match holds the name that you need.

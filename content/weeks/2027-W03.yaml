@@ -8,7 +8,7 @@ scenarios:
       Print the path of every request whose status is 404, one a line, in the order of the log. Keep any repeats.
     setup: |
       i=10
-      for hit in /:200:5120 /$(by tickets shop cafe).html:404:153 /room/404:200:2210 /logo.png:200:404 /old/$(by map tours fossils):404:153 /visit:301:0 /$(by tickets jobs press).html:404:153 /events:200:7404; do
+      for hit in /:200:5120 $(by '' /news:404:310 '/shop:200:153 /faq:404:288') /$(by tickets shop cafe).html:404:153 /room/404:200:2210 /logo.png:200:404 /old/$(by map tours fossils):404:153 /visit:301:0 /$(by tickets jobs press).html:404:153 /events:200:7404; do
         IFS=: read -r page status bytes <<< "$hit"; roll host 2 99; i=$((i + 3))
         echo "192.0.2.$host - - [18/Jan/2027:08:$i:07 +0000] \"GET $page HTTP/1.1\" $status $bytes"
       done > access.log

@@ -72,7 +72,7 @@ scenarios:
           2) order='$3, $1, $4, $2' ;;
         esac
         i=$((i + 1)); roll id 100 899
-        { echo id,email,backup_email,plan; for n in $id $((id + 4)) $((id + 9)); do echo "$n,member$n@example.com,spare$n@example.org,yearly"; done; } |
+        { echo id,email,backup_email,plan; for n in $id $((id + 4)) $((id + 9)); do echo "$n,$(by member guest walker)$n@example.$(by com org com),spare$n@example.$(by org com com),yearly"; done; } |
           awk -F, -v OFS=, "{print $order}" | put branches/$branch.csv
       done
     check: {output: unordered}

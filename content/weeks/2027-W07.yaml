@@ -9,7 +9,7 @@ scenarios:
     setup: |
       put package.json <<EOF
       {
-        "name": "tide-tables",
+        "name": "tide-tables",$(by '' $'\n  "license": "MIT",' '')
         "engine": { "name": "node", "version": "22.4.0" },
         "version": "$(by 2.7.1 3.0.4 0.19.2)",
         "private": true

@@ -23,6 +23,9 @@ scenarios:
       - code: previewer
         says: The pattern is matched against each process's name.
     alternative: kill $(pgrep previewer)
+    accepted:
+      - killall previewer
+      - kill $(pidof -x previewer)
     wrong:
       - answer: kill previewer
         why: kill wants process ids, not names.
@@ -63,7 +66,7 @@ scenarios:
     task: |
       Each file `locks/NAME.lock` holds the process id of the job that took the lock. Some jobs crashed, and their locks now block the next run.
 
-      Delete each `.lock` file whose process no longer exists. Keep the other locks and any other files, and leave every process running. All the jobs run as you.
+      Delete each `.lock` file whose process no longer exists. Keep the other locks and any other files, and leave every process running. All the jobs run as you, and this machine has no `/proc`.
     setup: |
       daemon bin/job; put locks/README 'One lock for each job. It holds the process id.'
       for name in $(by 'backup index' 'report sync' 'index report sync'); do roll n 30000 32000; put locks/$name.lock $n; done

@@ -45,6 +45,7 @@ scenarios:
       n=10
       {
         ran alice root '/usr/bin/apt update'
+        if ((V)); then ran $(by - bob alice) root '/usr/bin/apt upgrade'; fi
         echo 'Mar  2 22:15:02 web1 sshd[911]: Accepted publickey for bob from 192.0.2.14'
         ran bob root "/usr/bin/systemctl stop $(by nginx postfix cron)"
         ran alice bob '/usr/bin/crontab -l'

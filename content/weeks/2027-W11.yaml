@@ -33,7 +33,7 @@ scenarios:
 
       In the file, turn that line into exactly `PasswordAuthentication no`. Your answer must work for both forms. Leave all other lines alone, including comments that mention the setting.
     setup: |
-      put sshd_config "Port $(by 22 2222 22)" '#PermitRootLogin prohibit-password' 'PubkeyAuthentication yes' '# Set PasswordAuthentication yes only while setting up.' "$(by '#PasswordAuthentication yes' 'PasswordAuthentication yes' '#PasswordAuthentication no')" "X11Forwarding $(by yes no yes)"
+      put sshd_config "Port $(by 22 $'2222\nUsePAM yes' 22)" '#PermitRootLogin prohibit-password' 'PubkeyAuthentication yes' '# Set PasswordAuthentication yes only while setting up.' "$(by '#PasswordAuthentication yes' 'PasswordAuthentication yes' '#PasswordAuthentication no')" "X11Forwarding $(by yes no yes)"
     check: {files: [sshd_config]}
     hints:
       - Match the whole line from its start, and replace all of it.

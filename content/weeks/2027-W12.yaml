@@ -24,6 +24,8 @@ scenarios:
       - systemctl enable nginx && systemctl start nginx
       - systemctl start nginx && systemctl enable nginx
       - sudo systemctl start nginx && sudo systemctl enable nginx
+      - systemctl enable nginx; systemctl start nginx
+      - sudo systemctl enable nginx; sudo systemctl start nginx
     wrong:
       - answer: sudo systemctl start nginx
         why: It runs now, but is gone after the next reboot.
@@ -60,6 +62,12 @@ scenarios:
       - sudo journalctl -u postgresql.service -b -1 -p err
       - sudo journalctl -u postgresql -b -1 -p 3
       - sudo journalctl -u postgresql.service -b -1 -p 3
+      - journalctl -u postgresql.service -b -1 -p 0..3
+      - journalctl -u postgresql.service -b -1 -p emerg..err
+      - sudo journalctl -u postgresql -b -1 -p 0..3
+      - sudo journalctl -u postgresql -b -1 -p emerg..err
+      - sudo journalctl -u postgresql.service -b -1 -p 0..3
+      - sudo journalctl -u postgresql.service -b -1 -p emerg..err
     wrong:
       - answer: journalctl -u postgresql -b -p err
         why: That is the present boot, after the trouble.
@@ -94,6 +102,8 @@ scenarios:
       - code: '"bin/$name" > /dev/null 2>&1 &'
         says: Starts the program in the background, so that the loop carries on.
     alternative: for name in $(ps -eo comm= | grep -vxFf - wanted.txt); do nohup bin/$name > /dev/null 2>&1 & done
+    accepted:
+      - for name in $(cat wanted.txt); do pgrep -x $name || bin/$name & done
     wrong:
       - answer: for n in $(cat wanted.txt); do bin/$n & done
         why: The programs that were alive now run twice.

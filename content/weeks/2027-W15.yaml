@@ -25,6 +25,9 @@ scenarios:
       - git reset HEAD -- secrets.env
       - git rm --cached secrets.env
       - git rm --cached -- secrets.env
+      - git reset @ secrets.env
+      - git reset --mixed HEAD secrets.env
+      - git restore --source=HEAD --staged secrets.env
     wrong:
       - answer: git restore secrets.env
         why: Without --staged it works on the file on disk, and the file stays staged.
@@ -38,7 +41,7 @@ scenarios:
 
       Edit `menu.txt` so that it keeps our lines and all the lines outside the conflicts. Remove their lines and the three kinds of marker line.
     setup: |
-      put menu.txt Starters '<<<<<<< HEAD' "$(by Leek Tomato Onion) soup 5.50" ======= 'Soup of the day 4.00' '>>>>>>> spring-menu' 'Garlic bread 3.50' Mains '<<<<<<< HEAD' "Fish pie $(by 12 13 14).00" 'Bean stew 10.00' ======= 'Fish pie 9.00' 'Nut roast 9.50' '>>>>>>> spring-menu' Puddings "$(by Apple Plum Pear) crumble 6.00"
+      put menu.txt "$(by Starters $'Starters\nOlives 3.00' Starters)" '<<<<<<< HEAD' "$(by Leek Tomato Onion) soup 5.50" ======= 'Soup of the day 4.00' '>>>>>>> spring-menu' 'Garlic bread 3.50' Mains '<<<<<<< HEAD' "Fish pie $(by 12 13 14).00" 'Bean stew 10.00' ======= 'Fish pie 9.00' 'Nut roast 9.50' '>>>>>>> spring-menu' Puddings "$(by Apple Plum Pear) crumble 6.00"
     check: {files: [menu.txt]}
     hints:
       - 'Two things must go: the opening marker, and everything from the middle marker to the closing one.'

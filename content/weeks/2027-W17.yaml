@@ -7,7 +7,7 @@ scenarios:
 
       Print every word in `words.txt` that fits, one a line, in any order. The file has one lower-case word a line.
     setup: |
-      printf '%s\n' cable chase $(by crane crate craze) chased purchase cake $(by cease chafe crave) change clear grape close $(by crate crane cease) create scale | sort > words.txt
+      printf '%s\n' $(by '' brake 'blade brave') cable chase $(by crane crate craze) chased purchase cake $(by cease chafe crave) change clear grape close $(by crate crane cease) create scale | sort > words.txt
     check: {output: unordered}
     hints:
       - In a `grep` pattern, a dot stands for any one character.
@@ -65,7 +65,7 @@ scenarios:
       Print the bad lines, unchanged, in the order of the file.
     setup: |
       roll a 2 99; roll b 256 299; roll c 100 199
-      put allow.txt 192.0.2.$a 192.0.2.$b 198.51.100.255 203.0.$c 10.0.0.0 192.168.$(by 300 999 410).1 192.0.2.$c.7 203.0.113.$c 198.51..$a 10.1.2.${a}x $(by 1192 256 700).0.2.4 192,0.2.$a 172.16.249.$a
+      put allow.txt 192.0.2.$a $(by '' 10.4.$a.1 "10.$a 10.0.0.$a") 192.0.2.$b 198.51.100.255 203.0.$c 10.0.0.0 192.168.$(by 300 999 410).1 192.0.2.$c.7 203.0.113.$c 198.51..$a 10.1.2.${a}x $(by 1192 256 700).0.2.4 192,0.2.$a 172.16.249.$a
     check: {output: ordered}
     hints:
       - 'Check two things: the shape of the line, and the size of each number.'

@@ -34,7 +34,7 @@ scenarios:
       Print the addresses in lower case, without spaces or empty lines. Print each once, in the order in which it first appears.
     setup: |
       a=$(by runner marrow turnip) b=$(by dahlia aster sage)
-      put waiting.txt "$a@example.com" '  Leeks@example.com' '' "$b@example.org " "${a^^}@example.com" 'beans@example.com' 'leeks@example.com  ' '' " ${b^}@Example.org" 'compost@example.net'
+      put waiting.txt "$a@example.com" $(by '' peas@example.com Beans@example.com) '  Leeks@example.com' '' "$b@example.org " "${a^^}@example.com" 'beans@example.com' 'leeks@example.com  ' '' " ${b^}@Example.org" 'compost@example.net'
     check: {output: ordered}
     hints:
       - Clean the lines first, so that repeats really are equal. Then drop the repeats without sorting.

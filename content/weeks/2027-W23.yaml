@@ -8,7 +8,7 @@ scenarios:
       Print every line that does not contain `status=sent`, whole and in the order of the log.
     setup: |
       n=10
-      for row in reader:sent $(by shop club desk):bounced info:sent consent:deferred news:sent $(by sales admin team):expired post:sent; do
+      for row in reader:sent $(by '' help:sent jobs:bounced) $(by shop club desk):bounced info:sent consent:deferred news:sent $(by sales admin team):expired post:sent; do
         n=$((n + 2)); echo "Jun  7 01:$n:00 to=<${row%:*}@example.org> status=${row#*:}"
       done > delivery.log
     check: {output: ordered}

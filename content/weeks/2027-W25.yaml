@@ -25,6 +25,13 @@ scenarios:
       - docker logs shop -f --tail 50
       - docker logs shop -f -n 50
       - docker container logs -f -n 50 shop
+      - docker container logs -f --tail 50 shop
+      - docker container logs -f --tail=50 shop
+      - docker container logs --tail 50 -f shop
+      - docker container logs -n 50 -f shop
+      - docker container logs --follow -n 50 shop
+      - docker container logs shop -f --tail 50
+      - sudo docker container logs -f --tail 50 shop
       - sudo docker logs -f --tail 50 shop
       - sudo docker logs -f -n 50 shop
     wrong:
@@ -43,6 +50,7 @@ scenarios:
       row() { printf '%-14s %-14s %-14s %-28s %s\n' "$@"; }
       {
         row 'CONTAINER ID' IMAGE CREATED STATUS NAMES
+        if ((V)); then row 7e21b6c40d98 cron:3 '1 day ago' 'Up 25 hours' timer; fi
         row 3fa81c09d2e4 nginx:1.27 '2 days ago' 'Up 2 days (healthy)' web
         row 91bd07e5a6c3 shop:4.2 '5 hours ago' 'Exited (137) 2 hours ago' $(by worker indexer resizer)
         row c60e2b7714af shop:4.2 '5 hours ago' 'Exited (0) 5 hours ago' migrate

@@ -23,6 +23,8 @@ scenarios:
       - scp menu.pdf alice@server.example.com:/var/www/menu.pdf
       - scp ./menu.pdf alice@server.example.com:/var/www
       - scp ./menu.pdf alice@server.example.com:/var/www/
+      - scp -P 22 menu.pdf alice@server.example.com:/var/www
+      - scp -P 22 menu.pdf alice@server.example.com:/var/www/
     wrong:
       - answer: scp menu.pdf alice@server.example.com/var/www/
         why: With no colon, scp takes it for a path on your own machine.
@@ -53,6 +55,10 @@ scenarios:
       - rsync -avn --delete ./site/ alice@server.example.com:/srv/site/
       - rsync -avn --delete site alice@server.example.com:/srv/
       - rsync -avn --delete site alice@server.example.com:/srv
+      - rsync -avn --delete site/. alice@server.example.com:/srv/site
+      - rsync -avn --delete site/. alice@server.example.com:/srv/site/
+      - rsync -avn --del site/ alice@server.example.com:/srv/site
+      - rsync -avn --del site/ alice@server.example.com:/srv/site/
     wrong:
       - answer: rsync -avn --delete site alice@server.example.com:/srv/site/
         why: Without the slash, the files would land in /srv/site/site.

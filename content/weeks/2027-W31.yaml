@@ -7,7 +7,7 @@ scenarios:
 
       Print the lines of `login.defs` that are not empty and do not start with `#`, whole and in order.
     setup: |
-      put login.defs '#' '# Settings for the login programs' '#' '' 'MAIL_DIR /var/mail' '' '# How long a password may be used' "PASS_MAX_DAYS $(by 90 365 180)" '#PASS_MIN_LEN 8' '' '# The first id for ordinary accounts' "UID_MIN $(by 1000 500 2000)" '' 'UMASK 027 # tightened after the audit' '' '# End of file'
+      put login.defs '#' "# Settings for the login programs$(by '' $'\n# on the mail server' '')" '#' '' 'MAIL_DIR /var/mail' '' '# How long a password may be used' "PASS_MAX_DAYS $(by 90 365 180)" '#PASS_MIN_LEN 8' '' '# The first id for ordinary accounts' "UID_MIN $(by 1000 500 2000)" '' 'UMASK 027 # tightened after the audit' '' '# End of file'
     check: {output: ordered}
     hints:
       - '`grep -v` prints the lines that do not match a pattern.'

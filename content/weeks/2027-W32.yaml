@@ -9,6 +9,7 @@ scenarios:
     setup: |
       put build/index.html "<h1>Version $(by 8 9 12)</h1>"; stub build/css/$(by summer autumn winter).css build/contact.html
       put live/index.html '<h1>Version 7</h1>'; stub live/css/spring.css live/pictures/cat.jpg
+      age 20 live/index.html live/*/*
     check: {files: [live]}
     hints:
       - "`cp` skips folders, unless you ask it to go into them."

@@ -9,7 +9,7 @@ scenarios:
     setup: |
       {
         for ((i = 1; i <= $(by 7 4 9); i++)); do echo "0$i:00 temperature $((i * 110))"; done
-        printf '%s\n' '09:12 ALARM firing stopped' "  cause: $(by 'door open' 'sensor lost' 'power dip')" "  action: $(by 'check the latch' 'replace the probe' 'restart the programme')" '10:00 cooling' '11:00 cooling' '12:00 safe to open'
+        printf '%s\n' '09:12 ALARM firing stopped' "  cause: $(by 'door open' 'sensor lost' 'power dip')" "  action: $(by 'check the latch' 'replace the probe' 'restart the programme')" '10:00 cooling' '11:00 cooling' "12:00 $(by 'safe to open' $'cooling\n13:00 safe to open' 'safe to open')"
       } > kiln.log
     check: {output: ordered}
     hints:
@@ -36,7 +36,7 @@ scenarios:
 
       Print the name of each tool whose status is `overdue`, without the label, one a line, in the order of the file.
     setup: |
-      put loans.txt "Tool: $(by 'Hedge trimmer' 'Pipe bender' 'Axe')" 'Status: overdue' 'Card: 114' '' 'Tool: Ladder' 'Note: was overdue last month' 'Status: returned' '' "Tool: $(by 'Tile cutter' Jigsaw 'Lawn roller')" 'Card: 207' 'Note: blade is worn' 'Status: overdue' '' 'Tool: Drill' 'Card: 114' "Status: $(by out overdue out)" '' 'Tool: Wallpaper steamer' 'Card: 093' 'Status: overdue'
+      put loans.txt "Tool: $(by 'Hedge trimmer' 'Pipe bender' 'Axe')" "Status: $(by overdue overdue returned)" 'Card: 114' '' 'Tool: Ladder' 'Note: was overdue last month' 'Status: returned' '' "Tool: $(by 'Tile cutter' Jigsaw 'Lawn roller')" 'Card: 207' 'Note: blade is worn' 'Status: overdue' '' 'Tool: Drill' 'Card: 114' "Status: $(by out overdue out)" '' 'Tool: Wallpaper steamer' 'Card: 093' 'Status: overdue'
     check: {output: ordered}
     hints:
       - The status is not always the same distance from the name, so `grep -B` will not do.

@@ -25,6 +25,7 @@ scenarios:
       - curl -sSL -o times.json https://example.com/timetable
       - curl -fsSL -o times.json https://example.com/timetable
       - curl -sL https://example.com/timetable > times.json
+      - curl -L -o times.json --url https://example.com/timetable
     wrong:
       - answer: curl -o times.json https://example.com/timetable
         why: That saves the redirect notice, not the timetable.
@@ -38,7 +39,8 @@ scenarios:
 
       Change the file so that `enabled` inside `retry` is the JSON value `true`. Every other value must stay the same. Layout and the order of keys do not matter.
     setup: |
-      jq -n --argjson n $(by 3 5 8) '{url: "https://example.com/api", debug: {enabled: false}, retry: {attempts: $n, enabled: false}, cache: {enabled: false, seconds: ($n * 60)}}' > client.json
+      jq -n --argjson n $(by 3 5 8) '{url: "https://example.com/api", debug: {enabled: false}, retry: {attempts: $n, enabled: false}, cache: {enabled: false, seconds: ($n * 60)}}' |
+        jq "$(by . . '{cache} + .')" > client.json
     check:
       free: [client.json]
       inspect:

@@ -36,15 +36,15 @@ scenarios:
     task: |
       You keep typing `cp notes.txt notes.txt.bak` before you edit things. It is time that this was a command.
 
-      Create an executable script `bin/keep`. For each file named as an argument, it must copy the file to the same path with `.bak` added. It must cope with any number of arguments, and with spaces in names. The `bin` folder exists. Your answer only has to create the script.
+      Create an executable script `bin/keep`. For each file named as an argument, it must copy the file to the same path with `.bak` added. It must cope with any number of arguments, and with spaces and folders in their paths. The `bin` folder exists. Your answer only has to create the script.
     setup: |
       mkdir bin; put notes.txt "Ring the $(by plumber bank vet)."; put 'wish list.txt' "A new $(by kettle bicycle lamp)."
     check:
       free: [bin/keep, "*.bak"]
       inspect:
         run: |
-          cd "$(mktemp -d)"; echo one > a.txt; echo two > 'b c.txt'; echo three > d
-          ~/bin/keep a.txt 'b c.txt' d > /dev/null; grep '' *
+          cd "$(mktemp -d)"; echo one > a.txt; echo two > 'b c.txt'; mkdir d; echo three > d/e
+          ~/bin/keep a.txt 'b c.txt' d/e > /dev/null; grep -r '' . | sort
         shows: the files after running bin/keep on three samples
     hints:
       - Inside a script, `"$@"` stands for all the arguments, each in one piece.

@@ -12,7 +12,7 @@ scenarios:
     check:
       free: [changes.patch]
       inspect:
-        run: grep -v -e '^--- ' -e '^+++ ' -e '^diff ' changes.patch
+        run: sed -E '/^diff /d; s/^(---|\+\+\+) .*/\1/' changes.patch
         shows: the changes in the patch
     hints:
       - '`diff` compares two files. Name the old one first.'

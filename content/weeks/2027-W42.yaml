@@ -43,7 +43,7 @@ scenarios:
     check:
       free: [handover.tar.gz]
       inspect:
-        run: tar -tzf handover.tar.gz | grep -v '/$' | sort
+        run: tar -tzf handover.tar.gz | grep -v '/$' | sort; tar -xzOf handover.tar.gz | sort
         shows: the files in the archive
     hints:
       - "`tar` can skip names that match a pattern as it packs."

@@ -9,7 +9,11 @@ scenarios:
     setup: |
       for ((i = 1; i <= $(by 40 25 55); i++)); do echo "debug: polling, attempt $i"; done | put logs/debug.log
       put logs/orders.log 'order 1 paid'; mkdir viewer; ln logs/debug.log viewer/debug.log
-    check: {files: [logs, viewer]}
+    check:
+      files: [logs, viewer]
+      inspect:
+        run: stat -c '%n has %h names' logs/debug.log
+        shows: the names of the log
     hints:
       - You want to change the file's length, not remove its name.
       - "`truncate` sets a file's size. A `>` redirection also empties a file, before anything is written."

@@ -25,6 +25,10 @@ scenarios:
       - kubectl scale deploy web --replicas=5 -n shop
       - kubectl scale deployments web --replicas=5 -n shop
       - kubectl scale deployments/web --replicas=5 -n shop
+      - kubectl scale deployment.apps/web --replicas=5 -n shop
+      - kubectl scale deployments.apps web --replicas=5 -n shop
+      - kubectl scale deployment web --replicas=5 -n=shop
+      - kubectl scale deployment/web --replicas=5 -n=shop
       - kubectl scale deployment web --replicas 5 --namespace=shop
       - kubectl scale deployment/web --replicas 5 -n shop
       - kubectl -n shop scale deployment web --replicas=5

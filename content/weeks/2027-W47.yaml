@@ -23,6 +23,8 @@ scenarios:
       - psql -U alice shop -f migrate.sql
       - psql shop alice -f migrate.sql
       - psql shop alice < migrate.sql
+      - psql -d shop alice -f migrate.sql
+      - psql -U alice -d shop -c '\i migrate.sql'
       - psql --username=alice --dbname=shop --file=migrate.sql
       - cat migrate.sql | psql -U alice -d shop
       - cat migrate.sql | psql -U alice shop

@@ -7,7 +7,7 @@ scenarios:
 
       Print the lowest number in the file, and nothing else.
     setup: |
-      put nights.txt 4.5 -1.5 10 0.5 $(by -11.5 -12 -10.5) 2 -3 12.5 $(by -6 -8.5 -4) 7
+      put nights.txt $(by 4.5 '6 3.5' '-2 8 1') -1.5 10 0.5 $(by -11.5 -12 -10.5) 2 -3 12.5 $(by -6 -8.5 -4) 7
     check: {output: ordered}
     hints:
       - Put the numbers in order, then take one from the end that you want.

@@ -7,7 +7,7 @@ scenarios:
 
       Print the last five lines of the file in reverse, so that the most recent book comes first.
     setup: |
-      put books.txt 'The Salt Road' 'A Year of Bees' 'Night Ferry' 'Small Engines' "$(by 'Maps of Nowhere' 'The Glass Orchard' 'Low Tide')" 'Winter Bread' 'The Quiet Server' "$(by 'Ten Bridges' 'An Empty Inbox' 'Field Notes')" 'Letters from the Lighthouse'
+      put books.txt "$(by 'The Salt Road' $'The Salt Road\nHigh Pasture' 'The Salt Road')" 'A Year of Bees' 'Night Ferry' 'Small Engines' "$(by 'Maps of Nowhere' 'The Glass Orchard' 'Low Tide')" 'Winter Bread' 'The Quiet Server' "$(by 'Ten Bridges' 'An Empty Inbox' 'Field Notes')" 'Letters from the Lighthouse'
     check: {output: ordered}
     hints:
       - 'There are two steps: take the end of the file, then turn it upside down.'
