@@ -68,12 +68,12 @@ scenarios:
     setup: |
       mkdir archive
       for j in bridge clinic library station; do stub jobs/$j/brief.txt jobs/$j/plans/$j.dwg; done
-      for j in $(by 'bridge library' 'clinic station' 'bridge clinic station'); do touch jobs/$j/CLOSED; done
+      for j in $(by 'bridge library' 'clinic station' 'bridge station'); do touch jobs/$j/CLOSED; done
     check:
       files: [jobs]
       free: [archive]
       inspect:
-        run: for a in archive/*; do echo "$a"; gzip -t "$a" && tar -tzf "$a" | grep -v '/$' | sort; tar -xzOf "$a" | sort; done
+        run: for a in archive/*; do echo "$a"; tar -tzf "$a" | grep -v '/$' | sort; tar -xzOf "$a" | sort; done
         shows: the archives and the files in them
     hints:
       - The pattern `jobs/*/CLOSED` finds the finished jobs. Each match holds the name that you need.
