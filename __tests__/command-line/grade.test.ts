@@ -43,6 +43,7 @@ describe('real typing', () => {
     'learner@sandbox:~$ ls --all',
     'ls\u00a0--all\r\n',
     'ls \\\n --all',
+    `ls${' '.repeat(1900)}--all`,
   ])('%j is plainly right', (given) => {
     expect(gradeAnswer(['ls --all'], given)).toEqual({ verdict: 'right' });
   });
@@ -76,6 +77,8 @@ describe('real typing', () => {
     ['grep “a f', 'double quote'],
     ['ls |', 'cannot read'],
     ['x'.repeat(2001), '2,000'],
+    [`ls '${'x'.repeat(1900)}`, 'single quote'],
+    ['$(a '.repeat(30), 'substitutions'],
   ])('%.20j costs no attempt', (given, cause) => {
     expect(gradeAnswer(['ls'], given)).toEqual({
       verdict: 'invalid',
@@ -97,6 +100,7 @@ test.each([
     'find -name *.c',
     "The quoting changes what the shell expands: expected -name '*.c', but you typed -name *.c.",
   ],
+  ['ls', `ls ${'a '.repeat(900)}`, 'Your line is far longer than the task needs.'],
   ['ls > f', 'ls >> f', 'The redirection differs: expected > f, but you typed >> f.'],
 ])('%s answered with %s shows the part that differs', (answer, given, difference) => {
   expect(gradeAnswer([answer], given)).toEqual({ verdict: 'wrong', difference });

@@ -52,6 +52,25 @@ for f in *.txt; do wc -l "$f"; done ## for f in *.txt ;do wc "$f" -l;done;
 if grep -q TODO notes.txt; then echo found; fi ## if grep --quiet TODO notes.txt ; then echo 'found' ; fi
 bash -c 'ls -1r | wc -l' ## bash -c "ls -r -1|wc -l"
 A=1 B=2 printenv A B ## B=2 A='1' printenv A B
+grep -ri todo docs ## grep --recur --ignore-c todo docs
+cut -d: -f1 app.log ## cut --delim=: -f1 app.log ## cut -d: -f1 - < app.log
+grep -H -P 'a+' notes.txt ## grep --perl-regexp --with-filename a+ notes.txt
+grep -r --exclude=draft.md e docs ## grep -r e docs --exclude draft.md
+grep -C 2 ERROR app.log ## grep -B2 -A2 ERROR app.log
+ls -1S docs ## ls --sort=size -1 docs ## ls --sort size -1 docs
+cat -A scores.tsv ## cat -vET scores.tsv
+du -sb docs ## du -b -d 0 docs
+diff -U 1 old.txt new.txt | tail -n +3 ## diff old.txt new.txt -U1 | tail +3
+tail -n 5 app.log ## tail -n -5 app.log ## tail -n 3 -n 5 app.log
+sort -k2,2nr scores.tsv ## sort -k2rn,2 scores.tsv
+sort -t, -k5n data.csv ## sort -n -t, -k5 data.csv
+awk '$9 == 404' access.log ## awk '$9==404 { print $0 }' access.log
+chmod 755 notes.txt ## chmod a=rx,u+w notes.txt ## chmod a+rwx,go-w notes.txt
+chmod go+w notes.txt ## chmod g+w,o+w notes.txt
+mkdir -m 700 a ## mkdir --mode=0700 a
+cp old.txt new.txt docs ## cp -t docs old.txt new.txt
+touch -- -f ## touch ./-f
+date -r /etc/passwd +%F ## date -r /etc/passwd +%Y-%m-%d
 `);
 
 export const SAME = rows(String.raw`
@@ -84,6 +103,15 @@ rsync -av src/ dest ## rsync -va src/ dest/
 curl -sL 'https://example.com/?a=1' ## curl https://example.com/?a=1 -L -s
 grep -r TODO . ## grep -r TODO
 sed -i.bak 1d f ## sed --in-place=.bak 1d f
+sleep 60 ## sleep 1m ## sleep 60s
+ssh bob@host ## ssh -l bob host
+scp a host: ## scp a host:~/ ## scp a host:.
+rsync -aP a b ## rsync -a --progress --partial a b
+curl -m 5 -d a=1 url ## curl -X POST url --data a=1 --max-time 5
+make -j4 ## make -j 4
+git push -f ## git push --force
+docker run -w /a -e A=1 -e B=2 debian ls ## docker run -e B=2 -e A=1 --workdir=/a debian ls
+mount -o ro,loop a b ## mount -o loop,ro a b
 frob -a -b file ## frob -ba file ## frob file -b -a
 frob -x 1 -y 2 ## frob -y 2 -x 1
 `);
@@ -158,6 +186,22 @@ apt install ./a.deb ## apt install a.deb
 [[ $a == b* ]] ## [[ $a == "b*" ]]
 A=1 cmd ## cmd A=1 ## A=1; cmd
 mkfs.ext4 /dev/sdb1 ## mkfs.ext3 /dev/sdb1 ## mke2fs /dev/sdb1
+ls --all ## ls --al
+cp -v a b ## cp --ver a b
+rsync --archive a b ## rsync --arch a b
+chmod 755 f ## chmod u+rwx,go+rx f ## chmod 4755 f
+chmod ug+x f ## chmod a+x f ## chmod ug=x f
+grep -C 2 x f ## grep -A 2 -B 1 x f ## grep -A 2 x f
+sort -k2 -nr f ## sort -k2n -r f
+head -n 5 f ## head -n 5 -n 3 f
+sleep 60 ## sleep 60m
+scp a host:/x ## scp a host:x
+rsync -a host:x/ b ## rsync -a host:x b
+curl -d a url ## curl -X GET -d a url
+docker run -e A=1 -e A=2 debian ## docker run -e A=2 -e A=1 debian
+git commit -s ## git commit --no-signoff
+git checkout --ours f ## git checkout --theirs f
+cp a dir ## cp -t a dir
 frob -x 1 -y 2 ## frob -y 1 -x 2
 frob -x a b ## frob a -x b
 `);

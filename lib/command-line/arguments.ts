@@ -1,12 +1,13 @@
 // Sorts a simple command's words into subcommands, flags, values, operands and wrapped commands.
 import type { Subcommand } from '@/lib/dictionary/types';
 
-import { flagTable, flagUse, readFlags, spellingsOf } from './flags';
+import { flagTable, flagUse, readFlags, spelledInFull, spellingsOf } from './flags';
 import {
   DASHLESS_LETTERS,
   FLAGS_COME_FIRST,
   JOINS_INTO_SCRIPT,
   nameSet,
+  OPTIONAL_VALUE_APART,
   RUNS_AFTER_DASHES,
   SHELLS,
   WRAPPERS,
@@ -14,7 +15,15 @@ import {
 import type { Argument, Call, Item, Lookup, Vocabulary, Word } from './types';
 import { isLiteral } from './words';
 
-export type Context = { lookup: Lookup; readText: (text: string) => Item[] | undefined };
+export type Context = {
+  lookup: Lookup;
+  readText: (text: string) => Item[] | undefined;
+  /** How many wrappers lie around the call. */
+  depth?: number;
+};
+
+/** Each wrapper copies the words after it, and no real line has more, as in sudo nice timeout 5 xargs rm. */
+const MAX_WRAPPERS = 8;
 
 const FIND_RUNS = nameSet('-exec -execdir -ok -okdir');
 const FIND_TAKES_NOTHING = nameSet(`
@@ -103,12 +112,14 @@ function readArguments(
       path = `${command} ${spellingsOf(subcommand.subcommand.name)[0]}`;
       continue;
     }
-    const flags = !flagsEnded && readFlags(command, word, table, rest);
+    const flags = !flagsEnded && readFlags(command, spelledInFull(word, table, entry), table, rest);
     if (flags) {
       args.push(...flags);
-      // lsof alone lets an optional value stand apart from its flag.
       const last = flags[flags.length - 1];
-      if (command === 'lsof' && last?.spelling === '-i' && /^(?:[:@]|tcp|udp)/i.test(rest[0]?.key ?? ''))
+      if (
+        last?.values.length === 0 &&
+        OPTIONAL_VALUE_APART.get(`${command} ${last.spelling}`)?.test(rest[0]?.key ?? '')
+      )
         last.values.push(...rest.splice(0, 1));
       // What follows the module's name or the archive belongs to that program.
       if (/^(?:python -m|java -jar)$/.test(`${command} ${flags[0]?.spelling}`)) flagsEnded = true;
@@ -136,13 +147,15 @@ function withScript(args: Argument[], context: Context): Argument[] {
   });
 }
 
-export function readCall(words: Word[], context: Context): Call {
+export function readCall(words: Word[], outer: Context): Call {
+  const context = { ...outer, depth: (outer.depth ?? 0) + 1 };
   const rest = [...words];
   const assignments: Word[] = [];
   while (/^[A-Za-z_]\w*=/.test(rest[0]?.text ?? '')) assignments.push(...rest.splice(0, 1));
   const name = rest.shift();
   const entry = name && context.lookup(programName(name));
   const call: Call = { kind: 'call', assignments, name, entry, words: [...rest], args: [], redirections: [] };
+  if (context.depth > MAX_WRAPPERS) return { ...call, args: rest.map((word) => ({ kind: 'operand', word })) };
   const command = commandOf(call);
   call.args =
     command === 'find' ? readFind(entry, rest, context) : readArguments(command, entry, rest, context);

@@ -53,7 +53,9 @@ export function describeDifference(expected: Fact[], given: Fact[]): string {
   const wanted = missing.find(({ role }) => role === 'command') ?? missing[0];
   if (!wanted) {
     const spare = extra.find(({ role }) => role === 'command') ?? extra[0];
-    return spare ? `Leave out ${named(spare)}.` : describeOrder(expected, given);
+    return spare
+      ? `Leave out ${spare.role === 'operand' ? `the word "${shown(spare)}"` : named(spare)}.`
+      : describeOrder(expected, given);
   }
   const alike = extra.filter(({ role }) => role === wanted.role);
   const typed = alike.find(({ name }) => name === wanted.name) ?? alike[0];

@@ -2,6 +2,7 @@
 import { type Fact, sortedBy } from './facts';
 import { spellingsOf } from './flags';
 import { byName, IGNORES_REPEATS, SENDS_SIGNALS } from './habits';
+import { modeKey } from './modes';
 import { fieldListKey, pathKey, sedScriptKey, signalKey, unitKey } from './operands';
 import type { FlagUse, Word } from './types';
 
@@ -43,6 +44,20 @@ const DEFAULTS = [
   'watch -n\n2',
 ];
 
+/** Their value is a comma-separated list in any order. */
+const SETS = new Set(['useradd -G', 'usermod -G', 'nmap -p', 'mount -o']);
+
+/** Given several times, each adds to the others, unless two set the same name. */
+const ACCUMULATING = new Set([
+  'curl -H',
+  'docker -e',
+  'docker -p',
+  'docker -v',
+  'ssh -o',
+  'ssh -L',
+  'ssh -R',
+]);
+
 const PATH_PLACEHOLDER = /^(?:\w*FILE|\w*DIR(?:ECTORY)?|FOLDER|ARCHIVE)$/;
 
 export type PlacedFlag = { use: FlagUse; operandsBefore: number };
@@ -50,7 +65,7 @@ export type PlacedFlag = { use: FlagUse; operandsBefore: number };
 export const flagName = ({ flag, spelling }: FlagUse) =>
   flag ? (spellingsOf(flag.flag)[0] ?? spelling) : spelling;
 
-const isSpelled = (use: FlagUse, spellings: string[]) =>
+export const isSpelled = (use: FlagUse, spellings: string[]) =>
   spellingsOf(use.flag?.flag ?? use.spelling).some((each) => spellings.includes(each));
 
 function signalOf(command: string, use: FlagUse, keys: string[]): string | undefined {
@@ -64,6 +79,10 @@ function signalOf(command: string, use: FlagUse, keys: string[]): string | undef
 
 function valueKey(command: string, use: FlagUse, key: string): string {
   if (command === 'cut' && isSpelled(use, ['-f', '-c', '-b'])) return fieldListKey(key);
+  if ((command === 'mkdir' || command === 'install') && isSpelled(use, ['-m'])) return modeKey(key);
+  if (command === 'tail' && isSpelled(use, ['-n', '-c'])) return key.replace(/^-/, '');
+  if (command === 'nice') return key.replace(/^\+/, '');
+  if (SETS.has(`${command} ${flagName(use)}`)) return key.split(',').sort().join();
   if (command === 'sed' && isSpelled(use, ['-e'])) return sedScriptKey(key);
   if (command === 'journalctl' && isSpelled(use, ['-u'])) return unitKey(key);
   if (command === 'awk' && isSpelled(use, ['-F']) && key === '\t') return '\\t';
@@ -96,15 +115,22 @@ export function flagFacts(command: string, flags: PlacedFlag[], keyOf: (word: Wo
     const isUnordered = !group && (command === 'grep' || /^--exclude/.test(name));
     return {
       fact: { role: 'flag' as const, name, key, text: flagText(use) },
-      rank: isUnordered ? key : (group ?? name),
+      rank: isUnordered
+        ? key
+        : (group ?? (ACCUMULATING.has(`${command} ${name}`) ? key.replace(/[:=].*/, '') : name)),
     };
   });
 
-  const needed = ranked.filter(
-    ({ fact, rank }) =>
-      !DEFAULTS.includes(`${command} ${fact.key}`) ||
-      ranked.some((other) => other.fact !== fact && other.rank === rank),
-  );
+  // Of two counts, head and tail obey the last.
+  const isOverridden = (at: number) =>
+    /^(?:head|tail)$/.test(command) && ranked[at]?.fact.name === '-n' && ranked[at + 1]?.fact.name === '-n';
+  const needed = ranked
+    .filter((_, at) => !isOverridden(at))
+    .filter(
+      ({ fact, rank }) =>
+        !DEFAULTS.includes(`${command} ${fact.key}`) ||
+        ranked.some((other) => other.fact !== fact && other.rank === rank),
+    );
   const facts = sortedBy(needed, ({ rank }) => rank).map(({ fact }) => fact);
   return facts.filter(({ key }, at) => !IGNORES_REPEATS.has(command) || key !== facts[at - 1]?.key);
 }

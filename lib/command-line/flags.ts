@@ -2,16 +2,32 @@
 import type { Flag } from '@/lib/dictionary/types';
 
 import { BARE_NUMBER_MEANS, NEVER_BUNDLES, SENDS_SIGNALS, TAKES_NEGATIVE_NUMBERS } from './habits';
-import type { FlagUse, Word } from './types';
+import type { FlagUse, Vocabulary, Word } from './types';
 import { literalWord, wordFrom } from './words';
 
 export type FlagTable = Map<string, Flag>;
 
 export const spellingsOf = (list: string) => list.split(/,\s+/);
 
+const tables = new WeakMap<Flag[], FlagTable>();
+
 /** Where two flags share a spelling, the later one wins, so a subcommand's flags go last. */
-export const flagTable = (flags: Flag[]): FlagTable =>
-  new Map(flags.flatMap((flag) => spellingsOf(flag.flag).map((spelling) => [spelling, flag] as const)));
+export function flagTable(flags: Flag[]): FlagTable {
+  const table =
+    tables.get(flags) ??
+    new Map(flags.flatMap((flag) => spellingsOf(flag.flag).map((spelling) => [spelling, flag] as const)));
+  tables.set(flags, table);
+  return table;
+}
+
+/** --recur is --recursive, where the command allows that and no other flag starts the same way. */
+export function spelledInFull(word: Word, table: FlagTable, entry: Vocabulary | undefined): Word {
+  const start = /^--[a-z][\w-]*(?==|$)/.exec(word.key)?.[0];
+  if (!start || table.has(start)) return word;
+  const fitting = entry?.abbreviable?.filter((spelling) => spelling.startsWith(start)) ?? [];
+  const meanings = new Set(fitting.map((spelling) => table.get(spelling) ?? spelling));
+  return meanings.size === 1 ? { ...word, key: fitting[0] + word.key.slice(start.length) } : word;
+}
 
 /** How many words a flag needs: "NAME VALUE" is two, and an optional "[WHEN]" none. */
 export function valueCount(flag: Flag | undefined): number {
@@ -47,6 +63,7 @@ function readBundle(word: Word, table: FlagTable, rest: Word[]): FlagUse[] {
 }
 
 function readSingleDash(command: string, word: Word, table: FlagTable, rest: Word[]): FlagUse[] {
+  if (word.key.length === 2) return readBundle(word, table, rest);
   const longSpellings = [...table.keys()].filter((spelling) => /^-[A-Za-z]./.test(spelling));
   const prefix = longSpellings.find(
     (spelling) =>
@@ -85,6 +102,7 @@ export function readFlags(
       return [flagUse(word, spelling, table.get(spelling), rest, wordFrom(word, name.length + 1))];
     }
   }
+  if (command === 'tail' && /^\+\d+$/.test(key)) return [flagUse(word, '-n', table.get('-n'), rest, word)];
   if (!/^-\S/.test(key) || (command === 'chmod' && /^-[rwxXst]+(?:,|$)/.test(key))) return undefined;
   if (
     key.startsWith('--') ||

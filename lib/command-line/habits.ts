@@ -64,6 +64,13 @@ export const BARE_NUMBER_MEANS = new Map([
 /** Their first word may be flag letters without a dash: tar czf, ps aux. */
 export const DASHLESS_LETTERS = nameSet('tar jar');
 
+/** An optional value must be attached to its flag, except these, which are known by their look. */
+export const OPTIONAL_VALUE_APART = byName({
+  'lsof -i': /^(?:[:@]|tcp|udp)/i,
+  'make -j': /^\d+$/,
+  'make --jobs': /^\d+$/,
+});
+
 export const SENDS_SIGNALS = nameSet('kill pkill killall');
 
 /** For these, "--" does more than end the flags: git checkout -- main is about a file, not a branch. */
@@ -71,5 +78,6 @@ export const DASHES_DIVIDE_OPERANDS = nameSet('git set npm cargo');
 
 /** Giving one of their flags twice is giving it once. Elsewhere, as in ssh -vv, it may count. */
 export const IGNORES_REPEATS = nameSet(
-  'cat chmod chown cp df du grep head ln ls mkdir mv rm sort tail touch uniq wc',
+  `cat chgrp chmod chown comm cp cut df du grep head id ln ls mkdir mv netstat paste rm rmdir sort ss stat tail tee
+   touch tr uname uniq wc`,
 );

@@ -1,5 +1,6 @@
 // Different ways to write the same operand or value.
-import { nameSet } from './habits';
+import { byName, nameSet } from './habits';
+import { modeKey } from './modes';
 import { HOME } from './words';
 
 /** To these, ./x and x differ: their operands are text, or a name that is not a path unless it starts with ./ */
@@ -33,7 +34,7 @@ export function signalKey(text: string): string {
 /** ./notes.txt is notes.txt, and docs/ is docs. A slash after a glob or a file's name does change the meaning. */
 export function pathKey(key: string, slashMatters = false): string {
   if (key.includes(':')) return key;
-  const path = key.replace(/^(?:\.\/+)+(?=[^-/])/, '');
+  const path = key.replace(/^(?:\.\/+)+(?=[^-/]|-.)/, '');
   if (slashMatters && path !== './') return path;
   return path === `${HOME}/` ? HOME : path.replace(/((?:^|\/)(?:\.{1,2}|\.?[\w -]+(?:\.d)?))\/$/, '$1');
 }
@@ -51,22 +52,21 @@ export function fieldListKey(list: string): string {
   return [...new Set(fields)].sort().join(',');
 }
 
-/** 0644, 644 and u=rw,go=r are one mode; so are go-wx and og-xw. */
-function modeKey(mode: string): string {
-  if (/^[0-7]{3,4}$/.test(mode)) return mode.padStart(4, '0');
-  const sorted = (letters: string) => [...new Set(letters)].sort().join('');
-  const clauses = mode.split(',').map((clause) => /^([ugoa]*)([-+=])([rwxXst]*)$/.exec(clause));
-  const digits: Record<string, number> = {};
-  const keys = clauses.map((clause) => {
-    const [, who = '', operator, rights = ''] = clause ?? [];
-    const classes = sorted(who.replace('a', 'ugo'));
-    const digit = [...sorted(rights)].reduce((sum, right) => sum + ({ r: 4, w: 2, x: 1 }[right] ?? NaN), 0);
-    for (const each of classes) digits[each] = operator === '=' ? digit : NaN;
-    return classes + operator + sorted(rights);
-  });
-  if (clauses.includes(null)) return mode;
-  const octal = `0${digits.u}${digits.g}${digits.o}`;
-  return /^\d{4}$/.test(octal) && clauses.every((clause) => clause?.[1]) ? octal : keys.join(',');
+const SECONDS_IN = { s: 1, m: 60, h: 3600, d: 86_400 };
+
+/** 1m, 60s and 60 are one length of time. */
+const durationKey = (key: string) =>
+  key.replace(/^(\d*\.?\d+)([smhd]?)$/, (_, count: string, unit: keyof typeof SECONDS_IN | '') =>
+    String(Number(count) * SECONDS_IN[unit || 's']),
+  );
+
+const DATE_SHORTHANDS = byName({ '%F': '%Y-%m-%d', '%T': '%H:%M:%S', '%R': '%H:%M', '%D': '%m/%d/%y' });
+
+/** A remote path starts from the home directory, so host:, host:. and host:~/ are one place. */
+function remoteKey(key: string, slashMatters: boolean): string {
+  const [, host, path = ''] = /^([^/:]+:)(?![:]|\/\/)(.*)$/.exec(key) ?? [];
+  if (!host) return pathKey(key, slashMatters);
+  return host + pathKey(path.replace(slashMatters ? /^~\/(?=[^/])/ : /^[~.](?:\/+|$)/, ''), slashMatters);
 }
 
 /** Drops the spaces that awk and jq ignore, keeping those in strings and regular expressions. */
@@ -79,6 +79,12 @@ function programKey(program: string): string {
     .replace(/"(?:\\.|[^"\\])*"|\/(?:\\.|[^/\\])*\/|;(?=\})/g, (text) => (text === ';' ? '' : text))
     .trim();
 }
+
+/** Printing the whole line is what awk does after a test anyway. */
+const awkKey = (program: string) =>
+  programKey(program).replace(/^([^{"]+|[^{]+")\{print(?: \$0)?\}$/, (all, test: string) =>
+    /BEGIN|END/.test(test) ? all : test,
+  );
 
 /** Any punctuation may stand in for the slashes of s/old/new/. */
 export function sedScriptKey(script: string): string {
@@ -99,14 +105,19 @@ export function sedScriptKey(script: string): string {
 /** `position` counts operands from 0, with a pattern given by a flag as the first. */
 export function operandKey(command: string, key: string, position: number, isLast: boolean): string {
   if (command === 'systemctl') return unitKey(key);
+  if (command === 'scp' || command === 'rsync') return remoteKey(key, command === 'rsync' && !isLast);
+  if (command === 'sleep' || command === 'timeout') return durationKey(key);
+  if (command === 'date') return key.replace(/%./g, (code) => DATE_SHORTHANDS.get(code) ?? code);
   if (position === 0) {
+    if (command === 'umask' && /^\d+$/.test(key)) return modeKey(key);
     if (command === 'chmod') return modeKey(key);
     if (command === 'ps' && /^[a-z]+$/i.test(key) && !/[opUtk]/.test(key)) return [...key].sort().join('');
-    if (command === 'awk' || command === 'jq') return programKey(key);
+    if (command === 'awk') return awkKey(key);
+    if (command === 'jq') return programKey(key);
     if (command === 'sed') return sedScriptKey(key);
     if (PATTERN_COMES_FIRST.has(command)) return key;
   }
   // bash ./script and bash script run the same file, but later words are the script's own.
   if (OPERANDS_ARE_TEXT.has(command) && !(command === 'bash' && position === 0)) return key;
-  return pathKey(key, command === 'rsync' && !isLast);
+  return pathKey(key);
 }

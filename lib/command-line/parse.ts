@@ -11,10 +11,13 @@ import {
 } from 'unbash';
 
 import { type Context, readCall } from './arguments';
+import { MAX_SUBSTITUTIONS, TOO_MANY_SUBSTITUTIONS } from './limits';
 import type { Call, Item, Lookup, ParsedLine, Redirection, Word } from './types';
 import { arithmeticKey, expandBraces, literalWord, readWord } from './words';
 
 const SYNTAX_TOKEN = /#.*|;;&?|;&|&&|\|[|&]?|[;&()\n]|[^\s;&|()]+/g;
+
+const SUBSTITUTION_START = /[$<>]\(|\$\{(?!\w+\})|`[^`]*`/g;
 
 /** Each level of ssh host 'bash -c ...' parses its text again, and no real line goes deeper. */
 const MAX_SCRIPT_DEPTH = 3;
@@ -101,7 +104,18 @@ function createReader(context: Context, errors: string[]) {
   return readScript;
 }
 
+const hasTooManySubstitutions = (line: string) =>
+  (line.match(SUBSTITUTION_START)?.length ?? 0) > MAX_SUBSTITUTIONS;
+
+/** What is wrong with a line's outer syntax, at a fraction of the cost of reading it. */
+export function outerProblem(line: string): string | null {
+  if (hasTooManySubstitutions(line)) return TOO_MANY_SUBSTITUTIONS;
+  const error = parse(line).errors?.[0];
+  return error ? describeProblem(error.message) : null;
+}
+
 export function parseLine(line: string, lookup: Lookup, depth = 0): ParsedLine {
+  if (hasTooManySubstitutions(line)) return { items: [], problem: TOO_MANY_SUBSTITUTIONS };
   const readText = (text: string) => {
     if (depth === MAX_SCRIPT_DEPTH) return undefined;
     const { items, problem } = parseLine(text, lookup, depth + 1);

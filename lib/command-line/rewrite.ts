@@ -1,5 +1,6 @@
 // Respells a line in the one form that its equals share, before it is reduced to facts.
 import { commandOf, programName, readCall } from './arguments';
+import { withEqualFlags } from './equal-flags';
 import { flagName } from './flag-facts';
 import { byName, nameSet } from './habits';
 import { PATTERN_COMES_FIRST } from './operands';
@@ -101,8 +102,36 @@ function withoutAssumedOperands(call: Call): Call {
         (words.length === 2
           ? word === words[0]
           : words.length === 3 && (word === words[1] || (word === words[0] && words[1]?.key === '1')))
-      : command === 'ip' && word === words[0] && /^(?:show|list|ls)$/.test(word.key);
+      : command === 'ip' && word === words[0] && /^(?:sh|show|list|ls)$/.test(word.key);
   return { ...call, args: call.args.filter((arg) => arg.kind !== 'operand' || !isAssumed(arg.word)) };
+}
+
+/** ssh -l bob host is ssh bob@host. */
+function withLoginInHost(call: Call): Call {
+  const login = call.args.find((arg) => arg.kind === 'flag' && arg.spelling === '-l');
+  const user = commandOf(call) === 'ssh' && login?.kind === 'flag' && login.values[0];
+  if (!user || operandsOf(call).length !== 1) return call;
+  const args = call.args
+    .filter((arg) => arg !== login)
+    .map((arg) =>
+      arg.kind === 'operand'
+        ? operand({ ...arg.word, key: `${user.key}@${arg.word.key}`, text: `${user.text}@${arg.word.text}` })
+        : arg,
+    );
+  return { ...call, args };
+}
+
+/** A lone dash names the input, which is what these read anyway. */
+function withoutDashForInput(call: Call): Call {
+  const command = commandOf(call);
+  const words = operandsOf(call);
+  const readsInput = FILTERS.has(command) || /^(?:md5|sha\d+)sum$/.test(command);
+  if (!readsInput || words.length !== patternOperands(call) + 1 || words[words.length - 1]?.key !== '-')
+    return call;
+  return {
+    ...call,
+    args: call.args.filter((arg) => arg.kind !== 'operand' || arg.word !== words[words.length - 1]),
+  };
 }
 
 /** echo puts one space between its words. */
@@ -142,10 +171,13 @@ function withInputAsOperand(call: Call): Call {
 
 export function rewriteCall(call: Call, lookup: Lookup): Call {
   const steps = [
+    withEqualFlags,
+    withLoginInHost,
     withPatternAsOperand,
     withDefaultOperand,
     withoutAssumedOperands,
     withEchoJoined,
+    withoutDashForInput,
     withInputAsOperand,
   ];
   return steps.reduce((current, step) => step(current), renamed(call, lookup));

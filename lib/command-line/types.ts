@@ -1,7 +1,10 @@
 import type { Command, Flag, Subcommand } from '@/lib/dictionary/types';
 
 /** What the parse needs to know of a dictionary entry. */
-export type Vocabulary = Pick<Command, 'id' | 'summary' | 'flags' | 'subcommands'>;
+export type Vocabulary = Pick<Command, 'id' | 'summary' | 'flags' | 'subcommands'> & {
+  /** Every long flag in its manual, if it lets them be cut short. */
+  abbreviable?: string[];
+};
 export type Lookup = (name: string) => Vocabulary | undefined;
 
 export type Word = {

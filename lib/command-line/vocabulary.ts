@@ -1,0 +1,40 @@
+// The dictionary as grading reads it: each entry's flags, and the rest of those that its real manual defines.
+import { findCommand } from '@/lib/dictionary/catalog';
+import type { Command, Flag } from '@/lib/dictionary/types';
+import { lazy } from '@/lib/lazy';
+
+import type { Lookup, Vocabulary } from './types';
+
+/** A flag is written "-m, --max-time=", with the last sign where it needs a value. */
+export type ManualFlags = { abbreviable: string[]; own: string[]; ofSubcommands: string[][] };
+
+// One JSON text per command, so that a line parses only those that it names.
+const manualTexts = lazy(() => require('@/content/compiled/manual-flags.json') as Record<string, string>);
+const opened = new Map<string, Vocabulary>();
+
+const asFlag = (definition: string): Flag => ({
+  flag: definition.replace(/=$/, ''),
+  value: definition.endsWith('=') ? 'VALUE' : undefined,
+  meaning: '',
+});
+
+function withManualFlags(command: Command): Vocabulary {
+  const text = manualTexts()[command.id];
+  if (!text) return command;
+  const { abbreviable, own, ofSubcommands } = JSON.parse(text) as ManualFlags;
+  return {
+    ...command,
+    abbreviable,
+    flags: [...own.map(asFlag), ...command.flags],
+    subcommands: command.subcommands.map((subcommand, at) => ({
+      ...subcommand,
+      flags: [...(ofSubcommands[at] ?? []).map(asFlag), ...subcommand.flags],
+    })),
+  };
+}
+
+export const findVocabulary: Lookup = (name) => {
+  const command = findCommand(name);
+  if (command && !opened.has(command.id)) opened.set(command.id, withManualFlags(command));
+  return command && opened.get(command.id);
+};
