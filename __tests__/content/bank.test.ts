@@ -23,6 +23,7 @@ describe('the compiled bank', () => {
     expect(hard.length).toBeGreaterThanOrEqual(1500);
     expect(hardQuestionIds('typeCommand').length).toBeGreaterThanOrEqual(600);
     expect(hard.filter((id) => findSummary(commandIdOf(id)).tier === 3)).toEqual([]);
+    expect(hard.filter((id) => /^(?:arp|keytool|hashcat)\//.test(id))).toEqual([]);
   });
 
   test('reaches each question by its position and by its own id', () => {
@@ -52,6 +53,11 @@ describe('the compiled bank', () => {
     }
   });
 
+  test('explains a script by its parts', () => {
+    const { explanation } = typed.find(({ answers }) => answers[0] === "sed '/^$/d' notes.txt");
+    expect(explanation).toMatch(/^Here \^\$ matches .* d deletes/);
+  });
+
   test('accepts each listed answer of a typed question, also with extra spaces around it', () => {
     const isRefused = ({ answers }) => answers.some((answer) => gradeAnswer([answer], ` ${answer}  `).verdict !== 'right');
     expect(idsOf(typed.filter(isRefused))).toEqual([]);
@@ -69,6 +75,14 @@ describe('derivation', () => {
     expect(typedFrom('head -n 3 data.csv', 'Show the first 30 lines of data.csv')).toEqual([]);
     expect(typedFrom('head -n 3 data.csv', 'Show the first 3 lines of the table')).toEqual([]);
     expect(typedFrom('head -n 3 data.csv > out.txt', 'Save the first 3 lines of data.csv')).toEqual([]);
+  });
+
+  test('one flag and one value is not hard', () => {
+    expect(typedFrom('head -v data.csv', 'Show data.csv under a banner')[0].hard).toBe(false);
+    expect(typedFrom('head -v -n 3 data.csv', 'Show 3 lines of data.csv under a banner')[0]).toMatchObject({
+      hard: true,
+      prompt: 'Use the head command to show 3 lines of data.csv under a banner.',
+    });
   });
 
   test('rewording and reordering an entry corrects its questions and keeps their ids', () => {

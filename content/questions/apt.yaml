@@ -28,3 +28,16 @@
     - It takes autoremove in place of remove
     - It takes delete in place of remove
   explanation: remove keeps a package's configuration, and purge deletes that too.
+- type: task
+  explain: Install git without its recommended packages
+  code: sudo apt install --no-install-recommends git
+- type: task
+  explain: Refresh the package lists and, if that works, upgrade without being asked to confirm
+  code: sudo apt update && sudo apt upgrade -y
+- type: task
+  explain: Simulate uninstalling nginx, without changing anything
+  code: apt remove -s nginx
+- type: task
+  explain: Uninstall the dependencies that are no longer needed, along with their configuration
+  code: sudo apt autoremove --purge
+  also: [sudo apt autopurge]

@@ -64,3 +64,28 @@
     - The second column is $1
     - The program has to start with BEGIN
   explanation: awk splits at spaces and tabs unless -F names another separator.
+- type: task
+  explain: Print the colon-separated field 1 of /etc/passwd
+  code: "awk -F: '{print $1}' /etc/passwd"
+- type: task
+  explain: Print the comma-separated fields 2 and 5 of data.csv, with a space between them
+  code: awk -F, '{print $2, $5}' data.csv
+  also: ['awk -F, ''{print $2 " " $5}'' data.csv']
+- type: task
+  explain: Print the last colon-separated field of each line of /etc/passwd
+  code: "awk -F: '{print $NF}' /etc/passwd"
+- type: task
+  explain: Print the lines of access.log whose field 10 is greater than 1000
+  code: awk '$10 > 1000' access.log
+  also: ["awk '$10 > 1000 {print}' access.log"]
+- type: task
+  explain: Print only line 3 of notes.txt
+  code: awk 'NR == 3' notes.txt
+  also: ["awk 'NR == 3 {print}' notes.txt"]
+- type: task
+  explain: Print how many fields each line of app.log has
+  code: awk '{print NF}' app.log
+- type: task
+  explain: List the distinct values of field 9 of access.log, in order
+  code: awk '{print $9}' access.log | sort -u
+  also: ["awk '{print $9}' access.log | sort | uniq"]

@@ -24,3 +24,12 @@
   answer: a b a
   wrong: [b a a, a a, a a b]
   explanation: A lone dash stands for standard input, at that place in the list.
+- type: task
+  explain: Print notes.txt with every line numbered and a $ at each line's end
+  code: cat -nE notes.txt
+- type: task
+  explain: Print notes.txt with runs of blank lines squeezed to one and every line numbered
+  code: cat -sn notes.txt
+- type: task
+  explain: Save notes.txt with every line numbered as numbered.txt
+  code: cat -n notes.txt > numbered.txt

@@ -48,3 +48,21 @@
     - The file has to be executable
     - The group has to be able to write to it
   explanation: ssh refuses a private key that anyone else can read, so use 600.
+- type: task
+  explain: Give site and everything in it the mode 755
+  code: chmod -R 755 site
+- type: task
+  explain: Take write permission on docs and everything in it away from the group and others
+  code: chmod -R go-w docs
+- type: task
+  explain: Add execute permission on hello.sh for its owner alone
+  code: chmod u+x hello.sh
+- type: task
+  explain: Set data.csv so that its owner can read and write, its group can read, and others can do nothing
+  code: chmod 640 data.csv
+- type: task
+  explain: Set backup.sh so that its owner can do everything and nobody else can do anything
+  code: chmod 700 backup.sh
+- type: task
+  explain: Set backup.sh so that its owner can do everything, its group can read and execute, and others can do nothing
+  code: chmod 750 backup.sh

@@ -18,3 +18,12 @@
     - It changes the group rather than the owner
     - It changes all but the hidden files
   explanation: chown goes inside a directory only with -R, whether or not the name ends in a slash.
+- type: task
+  explain: Give docs and everything in it to the user bob, leaving the groups as they are
+  code: sudo chown -R bob docs
+- type: task
+  explain: Give project and everything in it to the user alice and the group developers
+  code: sudo chown -R alice:developers project
+- type: task
+  explain: Give logs and everything in it to bob, reporting only the files that really change
+  code: sudo chown -Rc bob logs

@@ -14,3 +14,7 @@
     - -12 compares only the first twelve lines
     - The files have to be the same length
   explanation: comm walks both files in step, so it misses matches unless they are sorted.
+- type: task
+  explain: Show the lines of basket.txt that are not in fruits.txt
+  code: comm -13 fruits.txt basket.txt
+  also: [comm -23 basket.txt fruits.txt]

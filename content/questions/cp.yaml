@@ -24,3 +24,22 @@
     - site-old has to be created first
     - The two names are the wrong way round
   explanation: cp skips directories unless it has -r or -a.
+- type: task
+  explain: Copy the directory site into backups, reporting each file copied
+  code: cp -rv site backups
+  also: [cp -av site backups]
+- type: task
+  explain: Copy the directory docs into backups, skipping files that are already up to date there
+  code: cp -ru docs backups
+  also: [cp -au docs backups]
+- type: task
+  explain: Copy the directory site into backups, asking before anything is overwritten
+  code: cp -ri site backups
+  also: [cp -ai site backups]
+- type: task
+  explain: Copy the directory docs into backups, never overwriting a file
+  code: cp -rn docs backups
+  also: [cp -an docs backups]
+- type: task
+  explain: Copy new.txt over old.txt, asking first
+  code: cp -i new.txt old.txt

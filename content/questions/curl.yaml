@@ -25,3 +25,25 @@
     - '&& runs echo whatever happens'
     - curl succeeds only when it saves a file
   explanation: curl fails on an HTTP error only with -f.
+- type: task
+  explain: Save https://example.com/latest as app.tgz, following redirects
+  code: curl -L -o app.tgz https://example.com/latest
+  also: [curl -L https://example.com/latest > app.tgz]
+- type: task
+  explain: Fetch only the headers of https://example.com, following redirects
+  code: curl -IL https://example.com
+- type: task
+  explain: Fetch https://example.com with no progress meter, but with errors still shown
+  code: curl -sS https://example.com
+- type: task
+  explain: Send the form data name=bob to https://example.com/api with the method PUT
+  code: curl -X PUT -d name=bob https://example.com/api
+- type: task
+  explain: Fetch https://example.com/admin as the user alice with the password secret
+  code: curl -u alice:secret https://example.com/admin
+- type: task
+  explain: Show the headers and the body of https://192.0.2.10, without checking its certificate
+  code: curl -ik https://192.0.2.10
+- type: task
+  explain: Download https://example.com/app.zip under its own name, failing on an HTTP error
+  code: curl -fO https://example.com/app.zip

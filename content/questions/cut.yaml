@@ -32,3 +32,22 @@
     - A space is not allowed as a delimiter
     - cut needs a dash in order to read from a pipe
   explanation: cut does not merge delimiters, so use awk '{print $2}' or squeeze them with tr -s.
+- type: task
+  explain: Print the comma-separated fields 2 and 4 of data.csv
+  code: cut -d, -f2,4 data.csv
+- type: task
+  explain: Print the comma-separated fields of data.csv from field 3 to the end
+  code: cut -d, -f3- data.csv
+- type: task
+  explain: Print the space-separated field 1 of access.log
+  code: cut -d' ' -f1 access.log
+- type: task
+  explain: Print the colon-separated field 1 of /etc/passwd in alphabetical order
+  code: 'cut -d: -f1 /etc/passwd | sort'
+- type: task
+  explain: List the distinct values of the comma-separated field 3 of data.csv, in order
+  code: cut -d, -f3 data.csv | sort -u
+  also: ['cut -d, -f3 data.csv | sort | uniq']
+- type: task
+  explain: Count how often each value occurs in the comma-separated field 4 of data.csv
+  code: cut -d, -f4 data.csv | sort | uniq -c

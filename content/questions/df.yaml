@@ -8,3 +8,9 @@
     - It leaves out the subdirectories
     - It counts the files rather than their bytes
   explanation: df describes filesystems, and du -sh logs measures a directory.
+- type: task
+  explain: Show free space in readable units for ext4 filesystems only
+  code: df -h -t ext4
+- type: task
+  explain: Show the inode use of each filesystem, along with its type
+  code: df -iT

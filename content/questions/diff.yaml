@@ -16,3 +16,12 @@
     - The patch has to be saved with -o
     - It needs -p to produce a patch
   explanation: diff describes how to get from its first file to its second.
+- type: task
+  explain: Compare old.txt with new.txt in the unified layout, ignoring all white space
+  code: diff -uw old.txt new.txt
+- type: task
+  explain: Compare old.txt with new.txt side by side, ignoring case
+  code: diff -yi old.txt new.txt
+- type: task
+  explain: Compare the directories site and docs at every depth, in the unified layout
+  code: diff -ru site docs

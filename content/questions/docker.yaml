@@ -28,3 +28,22 @@
     - A container is named by its ID alone
     - The shell has to follow -c
   explanation: To enter a container that is running, use docker exec -it web sh.
+- type: task
+  explain: Start nginx in the background as a container named web
+  code: docker run -d --name web nginx
+- type: task
+  explain: Start postgres in the background with the variable POSTGRES_PASSWORD set to secret
+  code: docker run -d -e POSTGRES_PASSWORD=secret postgres
+- type: task
+  explain: Start redis in the background with the volume cache mounted at /data
+  code: docker run -d -v cache:/data redis
+- type: task
+  explain: Print only the IDs of all containers, stopped ones included
+  code: docker ps -aq
+  also: [docker container ls -aq]
+- type: task
+  explain: Show the last 20 lines of output of the container web and keep following it
+  code: docker logs -f --tail 20 web
+- type: task
+  explain: Build the current directory into an image named app, without using the cache
+  code: docker build --no-cache -t app .

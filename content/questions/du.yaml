@@ -8,3 +8,12 @@
     - -s prints one total for everything
     - The sizes are in the second column
   explanation: sort -n ignores the units, so pair du -h with sort -h.
+- type: task
+  explain: Show one total for logs, in megabytes
+  code: du -sm logs
+- type: task
+  explain: Show readable sizes for project and its directories, down to a depth of 2
+  code: du -h -d 2 project
+- type: task
+  explain: Show one readable total for /, staying on that filesystem
+  code: du -shx /

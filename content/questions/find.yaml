@@ -80,3 +80,52 @@
     - Larger than takes a minus sign
     - -size has to come before -type to take effect
   explanation: Give the unit, as in -size +100M.
+- type: task
+  explain: List the directories named src anywhere under project
+  code: find project -type d -name src
+- type: task
+  explain: List the empty regular files under the current directory
+  code: find . -type f -empty
+- type: task
+  explain: Delete the empty directories under the current directory
+  code: find . -type d -empty -delete
+- type: task
+  explain: List the regular files under logs that were last modified more than 30 days ago
+  code: find logs -type f -mtime +30
+- type: task
+  explain: List the regular files under the current directory modified in the last 10 minutes
+  code: find . -type f -mmin -10
+- type: task
+  explain: List the regular files directly in project, going only 1 level deep
+  code: find project -maxdepth 1 -type f
+- type: task
+  explain: List the regular files under /var that are larger than 100M
+  code: find /var -type f -size +100M
+- type: task
+  explain: List the regular files under project whose names do not end in .o
+  code: find project -type f -not -name '*.o'
+- type: task
+  explain: List the regular files under /tmp that belong to bob
+  code: find /tmp -type f -user bob
+- type: task
+  explain: List the regular files under docs that were modified later than notes.txt
+  code: find docs -type f -newer notes.txt
+- type: task
+  explain: List the regular files under site whose mode is exactly 777
+  code: find site -type f -perm 777
+- type: task
+  explain: Delete the .log files under logs that were last modified more than 7 days ago
+  code: find logs -name '*.log' -mtime +7 -delete
+- type: task
+  explain: Count the regular files anywhere under project
+  code: find project -type f | wc -l
+- type: task
+  explain: List the .jpg files under photos, whatever the case of their names
+  code: find photos -iname '*.jpg'
+- type: task
+  explain: Run chmod 755 on every directory under site
+  code: find site -type d -exec chmod 755 {} +
+  also: ['find site -type d -exec chmod 755 {} \;']
+- type: task
+  explain: Search / for anything named hosts, discarding the error messages
+  code: find / -name hosts 2> /dev/null

@@ -50,3 +50,48 @@
     - The branch has to be pushed before any commit
     - The new branch starts with no files
   explanation: git branch only creates the branch, while git switch -c also moves to it.
+- type: task
+  explain: Stage every change to tracked files and commit with the message Tidy, in one step
+  code: git commit -am Tidy
+- type: task
+  explain: Replace the message of the latest commit with Release
+  code: git commit --amend -m Release
+- type: task
+  explain: Show the latest 5 commits, one line each
+  code: git log --oneline -n 5
+- type: task
+  explain: Draw the history as a graph, with one line for each commit
+  code: git log --oneline --graph
+- type: task
+  explain: Show the latest 2 commits with the changes that they made
+  code: git log -p -n 2
+- type: task
+  explain: Summarise the staged changes as a count of lines for each file
+  code: git diff --staged --stat
+- type: task
+  explain: Unstage notes.txt and keep your edits to it
+  code: git restore --staged notes.txt
+  also:
+    - git reset notes.txt
+    - git reset -- notes.txt
+    - git reset HEAD notes.txt
+    - git reset HEAD -- notes.txt
+- type: task
+  explain: Stop tracking config.ini but keep the file on disk
+  code: git rm --cached config.ini
+- type: task
+  explain: Clone only the latest 1 commit of the branch stable from https://example.com/app
+  code: git clone --depth 1 -b stable https://example.com/app
+- type: task
+  explain: Merge the branch feature, making a merge commit even if a fast-forward is possible
+  code: git merge --no-ff feature
+- type: task
+  explain: Rename the branch master to main
+  code: git branch -m master main
+- type: task
+  explain: Set user.name to Alice for all your repositories
+  code: git config --global user.name Alice
+- type: task
+  explain: Shelve your changes, untracked files included
+  code: git stash -u
+  also: [git stash push -u]

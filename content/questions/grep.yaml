@@ -102,3 +102,61 @@
     - aux needs a dash before it
     - ps leaves out programs run as services
   explanation: The grep has nginx in its own command line, which pgrep nginx avoids.
+- type: task
+  explain: Count the lines of app.log that do not contain INFO
+  code: grep -vc INFO app.log
+- type: task
+  explain: Count the lines of notes.txt that contain linux in any case
+  code: grep -ic linux notes.txt
+- type: task
+  explain: Show the lines of notes.txt that contain todo in any case, with their line numbers
+  code: grep -in todo notes.txt
+- type: task
+  explain: Name the files anywhere under project that contain TODO, without the matching lines
+  code: grep -rl TODO project
+- type: task
+  explain: Name the files anywhere under project that do not contain TODO
+  code: grep -rL TODO project
+- type: task
+  explain: Search everything under site for title in any case
+  code: grep -ri title site
+- type: task
+  explain: Show the lines of notes.txt that have backup as a whole word, in any case
+  code: grep -wi backup notes.txt
+- type: task
+  explain: Show each line of app.log that contains ERROR, and the 3 lines after it
+  code: grep -A 3 ERROR app.log
+- type: task
+  explain: Show each line of app.log that contains ERROR and the 2 lines before it, with line numbers
+  code: grep -n -B 2 ERROR app.log
+- type: task
+  explain: Show only the first 2 lines of app.log that contain WARN
+  code: grep -m 2 WARN app.log
+- type: task
+  explain: Show the lines of app.log that do not contain info in any case
+  code: grep -vi info app.log
+- type: task
+  explain: Search only the .c files anywhere under project for main, matching their names with *.c
+  code: grep -r --include='*.c' main project
+- type: task
+  explain: Search everything under project for TODO, skipping directories named build
+  code: grep -r --exclude-dir=build TODO project
+- type: task
+  explain: Count the lines of names.txt that are exactly Alice and nothing more
+  code: grep -cx Alice names.txt
+  also: [grep -c '^Alice$' names.txt]
+- type: task
+  explain: Count every occurrence of Linux in notes.txt, even several on one line
+  code: grep -o Linux notes.txt | wc -l
+- type: task
+  explain: Print found only if app.log contains ERROR, without showing any matching line
+  code: grep -q ERROR app.log && echo found
+- type: task
+  explain: Save the lines of app.log that do not contain INFO as problems.log
+  code: grep -v INFO app.log > problems.log
+- type: task
+  explain: Show the lines of config.ini that start with port, with their line numbers
+  code: grep -n '^port' config.ini
+- type: task
+  explain: Show the lines of basket.txt that match none of the patterns listed in fruits.txt
+  code: grep -v -f fruits.txt basket.txt

@@ -16,3 +16,16 @@
     - -r unpacks rather than packs
     - Only the top level of logs is packed
   explanation: gzip has no archive format, so use tar -czf logs.tar.gz logs.
+- type: task
+  explain: Compress access.log as tightly as possible and keep the original
+  code: gzip -9k access.log
+- type: task
+  explain: Print the contents of logs/old.log.gz, leaving the file compressed
+  code: gzip -dc logs/old.log.gz
+- type: task
+  explain: Decompress every compressed file under logs
+  code: gzip -dr logs
+- type: task
+  explain: Write a compressed copy of data.csv to saved.gz
+  code: gzip -c data.csv > saved.gz
+  also: [gzip < data.csv > saved.gz]

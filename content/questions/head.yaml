@@ -10,3 +10,16 @@
   answer: 6 7
   wrong: [7 8, 19 20, 8 9]
   explanation: head passes on lines 1 to 7, and tail keeps the last two of those.
+- type: task
+  explain: Save the first 5 lines of access.log as sample.log
+  code: head -n 5 access.log > sample.log
+- type: task
+  explain: Append the first line of data.csv to todo.txt
+  code: head -n 1 data.csv >> todo.txt
+- type: task
+  explain: Print only line 4 of notes.txt
+  code: head -n 4 notes.txt | tail -n 1
+  also: [tail -n +4 notes.txt | head -n 1]
+- type: task
+  explain: Print the first 2 lines of todo.txt under a banner with the file's name
+  code: head -v -n 2 todo.txt

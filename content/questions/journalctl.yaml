@@ -8,3 +8,18 @@
     - It takes 2, since 1 is this boot
     - It takes -p, since -b shows the last lines
   explanation: Positive numbers count from the start of the journal, and negative ones back from now.
+- type: task
+  explain: Follow the log of the unit nginx as it grows
+  code: journalctl -f -u nginx
+- type: task
+  explain: Show the log of the unit ssh for the current boot only
+  code: journalctl -b -u ssh
+- type: task
+  explain: Show the messages of the unit nginx at priority err or worse
+  code: journalctl -p err -u nginx
+- type: task
+  explain: Show the last 30 kernel messages
+  code: journalctl -k -n 30
+- type: task
+  explain: Show the log of the unit cron since yesterday, newest first
+  code: journalctl -r -u cron --since yesterday

@@ -42,3 +42,9 @@
     - The two names are the wrong way round
     - -f cannot be combined with -s
   explanation: ln follows a link to a directory unless it has -n, so use ln -sfn.
+- type: task
+  explain: Make a symbolic link named web that points at site, reporting what was done
+  code: ln -sv site web
+- type: task
+  explain: Make a symbolic link named todo.txt that points at notes.txt, asking before the old file is replaced
+  code: ln -si notes.txt todo.txt

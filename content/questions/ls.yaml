@@ -31,3 +31,35 @@
     - -t has to come before -l
     - -l cancels any sorting
   explanation: -R descends into subdirectories, and -r is the one that reverses the order.
+- type: task
+  explain: List the names in logs by age, with the oldest first
+  code: ls -tr logs
+  also: [ls -1tr logs, ls -ltr logs]
+- type: task
+  explain: Show photos in the long layout with readable sizes, largest first
+  code: ls -lhS photos
+- type: task
+  explain: Show logs in the long layout, with the newest file at the bottom
+  code: ls -ltr logs
+- type: task
+  explain: Show project in the long layout with hidden files, but without the . and .. entries
+  code: ls -lA project
+- type: task
+  explain: List the names in photos from the smallest file to the largest
+  code: ls -Sr photos
+  also: [ls -1Sr photos, ls -lSr photos]
+- type: task
+  explain: Show notes.txt in the long layout along with its inode number
+  code: ls -li notes.txt
+- type: task
+  explain: List the names in project and all its subdirectories, hidden ones included
+  code: ls -Ra project
+  also: [ls -RA project]
+- type: task
+  explain: Print just the name of the newest file in logs
+  code: ls -t logs | head -n 1
+  also: [ls -1t logs | head -n 1]
+- type: task
+  explain: Count the entries in the current directory, hidden ones included but not . and ..
+  code: ls -A | wc -l
+  also: [ls -1A | wc -l]

@@ -23,3 +23,12 @@
     - Lists of names take square brackets
     - Braces match only directories that already exist
   explanation: A brace list must be one word, so this makes "app/{src," and "docs}".
+- type: task
+  explain: Create work/2027/jan with any missing parents, reporting each directory made
+  code: mkdir -pv work/2027/jan
+- type: task
+  explain: Create keys/ssh with any missing parents, giving the last directory the mode 700
+  code: mkdir -p -m 700 keys/ssh
+- type: task
+  explain: Create the directory build and enter it only if that worked
+  code: mkdir build && cd build

@@ -24,3 +24,12 @@
     - mv needs -r to handle several files
     - The new pattern has to come before the old one
   explanation: The shell expands each pattern on its own and mv sees a plain list, so use a for loop or rename.
+- type: task
+  explain: Move notes.txt into docs, asking before overwriting and reporting the move
+  code: mv -iv notes.txt docs
+- type: task
+  explain: Move todo.txt into docs, unless the copy there is as new or newer
+  code: mv -u todo.txt docs
+- type: task
+  explain: Move new.txt into docs, never overwriting a file, and report the move
+  code: mv -nv new.txt docs

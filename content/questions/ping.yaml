@@ -8,3 +8,12 @@
     - The port has to follow the name
     - ping accepts only numeric addresses
   explanation: ping knows nothing of the web, so give it just example.com.
+- type: task
+  explain: Send 3 echo requests to example.com over IPv4
+  code: ping -4 -c 3 example.com
+- type: task
+  explain: Send 10 echo requests to 192.0.2.1, 2 seconds apart
+  code: ping -c 10 -i 2 192.0.2.1
+- type: task
+  explain: Send 5 echo requests with 1400 bytes of data each to 192.0.2.1
+  code: ping -c 5 -s 1400 192.0.2.1

@@ -8,3 +8,12 @@
     - pkill accepts only process IDs
     - pkill sends nothing unless a signal is named
   explanation: pkill matches the program's name, here python3, and -f makes it match the whole command line.
+- type: task
+  explain: Kill outright, with no chance to clean up, every process whose command line contains worker.py
+  code: pkill -9 -f worker.py
+- type: task
+  explain: Ask the processes of bob whose name matches sleep to stop
+  code: pkill -u bob sleep
+- type: task
+  explain: Ask the oldest process named exactly vim to stop
+  code: pkill -ox vim

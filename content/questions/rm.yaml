@@ -40,3 +40,12 @@
     - The first line needs double quotes
     - The variable has to be exported first
   explanation: An unquoted variable is split at spaces, with or without braces, so write rm "$f".
+- type: task
+  explain: Delete the directory logs and its contents, asking about each file
+  code: rm -ri logs
+- type: task
+  explain: Delete the directory cache and its contents, with no prompts and no error if it is missing
+  code: rm -rf cache
+- type: task
+  explain: Delete the directory photos and its contents, reporting each removal
+  code: rm -rv photos

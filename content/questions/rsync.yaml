@@ -18,3 +18,15 @@
     - Files that exist in backup are never updated
     - The copies get today's date
   explanation: rsync only adds and updates unless it has --delete.
+- type: task
+  explain: In archive mode, rehearse making mirror/ an exact copy of site/, extra files removed, without changing anything
+  code: rsync -an --delete site/ mirror/
+- type: task
+  explain: Copy the contents of docs/ to mirror/ in archive mode, skipping files that are newer there
+  code: rsync -au docs/ mirror/
+- type: task
+  explain: Copy the contents of site/ to mirror/ in archive mode, comparing files by checksum
+  code: rsync -ac site/ mirror/
+- type: task
+  explain: Copy the contents of project/ to mirror/ in archive mode, leaving out whatever matches *.o
+  code: rsync -a --exclude='*.o' project/ mirror/

@@ -18,3 +18,12 @@
     - It puts the file in the server's root directory
     - It needs -u before the user's name
   explanation: Only a colon marks a name as remote, so end it with one.
+- type: task
+  explain: Upload the directory docs into /srv on 192.0.2.10 as bob, using port 2222
+  code: scp -r -P 2222 docs bob@192.0.2.10:/srv
+- type: task
+  explain: Download the directory /var/www from 192.0.2.10 as bob into backups
+  code: scp -r bob@192.0.2.10:/var/www backups
+- type: task
+  explain: Upload data.csv into /tmp on 192.0.2.10 as bob, with the key file deploy_key
+  code: scp -i deploy_key data.csv bob@192.0.2.10:/tmp

@@ -94,3 +94,33 @@
     - -i makes the match ignore case
     - -i has to be given a backup ending
   explanation: With -i the file receives what sed prints, and with -n and no p that is nothing.
+- type: task
+  explain: Print only line 5 of notes.txt
+  code: sed -n 5p notes.txt
+  also: [sed '5!d' notes.txt, sed '5q;d' notes.txt]
+- type: task
+  explain: Print notes.txt without lines 2 to 4
+  code: sed 2,4d notes.txt
+- type: task
+  explain: Print app.log without the lines that contain INFO
+  code: sed /INFO/d app.log
+  also: [sed -n '/INFO/!p' app.log]
+- type: task
+  explain: Print only the lines of app.log that contain ERROR
+  code: sed -n /ERROR/p app.log
+  also: [sed '/ERROR/!d' app.log]
+- type: task
+  explain: Replace every TODO with DONE in notes.txt, changing the file itself
+  code: sed -i 's/TODO/DONE/g' notes.txt
+- type: task
+  explain: Delete line 1 of data.csv, changing the file itself
+  code: sed -i 1d data.csv
+- type: task
+  explain: Print notes.txt without its last line
+  code: sed '$d' notes.txt
+- type: task
+  explain: Save notes.txt as gnu.txt with the first Linux on each line replaced by GNU
+  code: sed 's/Linux/GNU/' notes.txt > gnu.txt
+- type: task
+  explain: Replace every false with true in config.ini itself, keeping a backup that ends in .bak
+  code: sed -i.bak 's/false/true/g' config.ini

@@ -40,3 +40,35 @@
     - The separator is set with -d
     - -k5 starts at the fifth character
   explanation: Without -n, 100000 sorts before 52000.
+- type: task
+  explain: Print numbers.txt in numeric order with duplicates removed
+  code: sort -nu numbers.txt
+  also: [sort -n numbers.txt | uniq]
+- type: task
+  explain: Print names.txt in reverse alphabetical order with duplicates removed
+  code: sort -ru names.txt
+  also: [sort -r names.txt | uniq]
+- type: task
+  explain: Order scores.tsv by the number in field 2, highest first
+  code: sort -k2,2nr scores.tsv
+  also: [sort -k2 -nr scores.tsv]
+- type: task
+  explain: Order /etc/passwd by the number in its colon-separated field 3
+  code: 'sort -t: -k3,3n /etc/passwd'
+  also: ['sort -t: -k3 -n /etc/passwd']
+- type: task
+  explain: Order data.csv alphabetically by its comma-separated field 2
+  code: sort -t, -k2,2 data.csv
+  also: ['sort -t, -k2 data.csv']
+- type: task
+  explain: Sort names.txt with duplicates removed, saving over the same file
+  code: sort -u -o names.txt names.txt
+- type: task
+  explain: Print names.txt in order with duplicates removed, treating capitals and small letters alike
+  code: sort -fu names.txt
+- type: task
+  explain: Print the 3 smallest numbers in numbers.txt, smallest first
+  code: sort -n numbers.txt | head -n 3
+- type: task
+  explain: Check that numbers.txt is already in numeric order, without printing it
+  code: sort -cn numbers.txt

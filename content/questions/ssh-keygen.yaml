@@ -10,3 +10,9 @@
     - '>> removes the keys already there'
     - ssh cannot pass piped text to a remote command
   explanation: Only the .pub file goes to a server, and the private key never leaves your machine.
+- type: task
+  explain: Create an ed25519 key pair in the file deploy_key
+  code: ssh-keygen -t ed25519 -f deploy_key
+- type: task
+  explain: Print the public key that belongs to the private key file deploy_key
+  code: ssh-keygen -y -f deploy_key

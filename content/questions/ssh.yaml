@@ -18,3 +18,15 @@
     - A remote command has to follow -c
     - ssh passes on only the first word of the command
   explanation: Your own shell handles >, unless the whole remote command is in quotes.
+- type: task
+  explain: Log in to 192.0.2.10 as bob on port 2200, with the key file deploy_key
+  code: ssh -p 2200 -i deploy_key bob@192.0.2.10
+- type: task
+  explain: Run top on 192.0.2.10 as bob, forcing a terminal for it
+  code: ssh -t bob@192.0.2.10 top
+- type: task
+  explain: Open a SOCKS proxy on local port 1080 through 192.0.2.10 as bob, running no remote command
+  code: ssh -N -D 1080 bob@192.0.2.10
+- type: task
+  explain: Log in to 192.0.2.10 as bob on port 2222, printing debugging messages
+  code: ssh -v -p 2222 bob@192.0.2.10

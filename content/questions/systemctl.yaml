@@ -18,3 +18,16 @@
     - The unit has to be enabled again first
     - Such changes apply only after a reboot
   explanation: systemd keeps unit files in memory until daemon-reload makes it read them again.
+- type: task
+  explain: Stop nginx now and keep it from starting at boot, in one step
+  code: sudo systemctl disable --now nginx
+- type: task
+  explain: List the loaded units of type service whose state is running
+  code: systemctl list-units --type=service --state=running
+  also: [systemctl --type=service --state=running]
+- type: task
+  explain: Restart syncthing in your own user's service manager
+  code: systemctl --user restart syncthing
+- type: task
+  explain: Print only the property MainPID of nginx
+  code: systemctl show -p MainPID nginx

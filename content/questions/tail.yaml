@@ -20,3 +20,22 @@
     - It locks the file against renaming
     - It prints the whole file again on each change
   explanation: -f follows the file that was opened, and -F reopens the name.
+- type: task
+  explain: Show the last 50 lines of app.log and then keep following it
+  code: tail -n 50 -f app.log
+  also: [tail -n 50 -F app.log]
+- type: task
+  explain: Show the last 20 lines of app.log and keep following it by name, even when it is rotated
+  code: tail -n 20 -F app.log
+- type: task
+  explain: Follow app.log as it grows, showing only the lines that contain ERROR
+  code: tail -f app.log | grep ERROR
+  also:
+    - tail -F app.log | grep ERROR
+    - tail -f app.log | grep --line-buffered ERROR
+- type: task
+  explain: Count the lines of data.csv from line 2 onwards
+  code: tail -n +2 data.csv | wc -l
+- type: task
+  explain: Save data.csv from line 2 onwards as rows.csv
+  code: tail -n +2 data.csv > rows.csv

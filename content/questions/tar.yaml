@@ -46,3 +46,29 @@
     - Nothing below logs is packed without -r
     - The two names are the wrong way round
   explanation: When packing, tar ignores the name's ending unless it has -a, so add -z.
+- type: task
+  explain: Pack logs into logs.tar.xz, compressed with xz
+  code: tar -cJf logs.tar.xz logs
+  also: [tar -caf logs.tar.xz logs]
+- type: task
+  explain: Pack docs into docs.tar.bz2, compressed with bzip2
+  code: tar -cjf docs.tar.bz2 docs
+  also: [tar -caf docs.tar.bz2 docs]
+- type: task
+  explain: Pack site into site.tgz with gzip compression, naming each file as it goes in
+  code: tar -czvf site.tgz site
+- type: task
+  explain: List the contents of docs.tar with each file's size and permissions
+  code: tar -tvf docs.tar
+- type: task
+  explain: Unpack docs.tar into the directory /tmp
+  code: tar -xf docs.tar -C /tmp
+- type: task
+  explain: Add todo.txt to the end of the existing archive docs.tar
+  code: tar -rf docs.tar todo.txt
+- type: task
+  explain: Unpack app.tar, dropping the first directory from each path
+  code: tar -xf app.tar --strip-components=1
+- type: task
+  explain: Print the file docs/report.txt from docs.tar without unpacking it to disk
+  code: tar -xOf docs.tar docs/report.txt

@@ -17,3 +17,9 @@
     - tee needs > before the file's name
     - tee needs -a to create a file
   explanation: A pipe carries only standard output, so write make 2>&1 | tee build.log.
+- type: task
+  explain: Show the lines of app.log that contain ERROR, and append them to errors.log too
+  code: grep ERROR app.log | tee -a errors.log
+- type: task
+  explain: Show the first 3 lines of data.csv and save them as top.csv too
+  code: head -n 3 data.csv | tee top.csv

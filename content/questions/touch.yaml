@@ -4,3 +4,9 @@
   answer: '3'
   wrong: ['0', '2', '1']
   explanation: touch changes only the times of an existing file, which still holds two letters and a line break.
+- type: task
+  explain: Set only the access time of notes.txt to the date 2026-06-01
+  code: touch -a -d 2026-06-01 notes.txt
+- type: task
+  explain: Copy only the modification time of old.txt onto new.txt
+  code: touch -m -r old.txt new.txt

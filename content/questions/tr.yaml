@@ -32,3 +32,12 @@
     - The ranges are the wrong way round
     - tr needs -u to change case
   explanation: tr takes no file names, so write tr a-z A-Z < notes.txt.
+- type: task
+  explain: Print poem.txt with each space turned into a newline
+  code: tr ' ' '\n' < poem.txt
+- type: task
+  explain: Print /etc/passwd with each colon turned into a comma
+  code: 'tr : , < /etc/passwd'
+- type: task
+  explain: Print data.csv with every comma deleted
+  code: tr -d , < data.csv

@@ -26,3 +26,12 @@
   answer: c
   wrong: [a c, a b c, c c]
   explanation: -d prints one copy of each run of equal neighbours, and the two a lines are not neighbours.
+- type: task
+  explain: Sort names.txt and show only the repeated lines, each once with its count
+  code: sort names.txt | uniq -cd
+- type: task
+  explain: Merge neighbouring equal lines of names.txt whatever their case, and count them
+  code: uniq -ci names.txt
+- type: task
+  explain: Merge neighbouring lines of app.log that are equal after their first 2 fields
+  code: uniq -f 2 app.log

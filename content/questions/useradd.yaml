@@ -5,3 +5,9 @@
   answer: It lacks -m
   wrong: [It lacks -h, It lacks -r, It lacks -M]
   explanation: On Debian useradd makes no home directory unless it has -m.
+- type: task
+  explain: Create dave with a home directory, the shell /bin/bash and the extra group sudo
+  code: sudo useradd -m -s /bin/bash -G sudo dave
+- type: task
+  explain: Create erin with the user ID 1600 and the primary group developers
+  code: sudo useradd -u 1600 -g developers erin

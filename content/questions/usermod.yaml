@@ -8,3 +8,6 @@
     - -G sets her primary group
     - -G takes a number rather than a name
   explanation: -G sets the whole list of extra groups, so adding one takes -aG.
+- type: task
+  explain: Add alice to the groups docker and sudo, keeping her other groups
+  code: sudo usermod -aG docker,sudo alice

@@ -8,3 +8,9 @@
     - watch needs -d to notice a change
     - ls prints one line when run by watch
   explanation: Quote the whole pipeline, so that watch runs all of it each time.
+- type: task
+  explain: Run free every 1 second, highlighting what changes
+  code: watch -d -n 1 free
+- type: task
+  explain: Run uptime every 10 seconds, without the heading
+  code: watch -t -n 10 uptime

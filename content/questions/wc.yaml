@@ -32,3 +32,13 @@
     - The exit status is what gets stored
     - Counting lines takes a capital -L
   explanation: 'wc prints the name after the count, unless it reads its input: wc -l < notes.txt.'
+- type: task
+  explain: Count both the lines and the words of notes.txt, but not the bytes
+  code: wc -lw notes.txt
+- type: task
+  explain: Print the number of lines in data.csv without the file's name
+  code: wc -l < data.csv
+- type: task
+  explain: Count the distinct lines of names.txt
+  code: sort -u names.txt | wc -l
+  also: [sort names.txt | uniq | wc -l]

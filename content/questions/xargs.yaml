@@ -44,3 +44,15 @@
     - find needs -print before it lists anything
     - rm needs -f when it is in a pipeline
   explanation: rm takes names only as arguments, so put xargs before it or use find's -delete.
+- type: task
+  explain: Run echo once for each word in fruits.txt, passing one at a time
+  code: xargs -n 1 echo < fruits.txt
+  also: [xargs -n 1 < fruits.txt, xargs -n 1 -a fruits.txt echo]
+- type: task
+  explain: Run touch on the names listed in fruits.txt, printing the command line first
+  code: xargs -t touch < fruits.txt
+  also: [xargs -t -a fruits.txt touch]
+- type: task
+  explain: Run gzip on the names in list.txt, one name to a run and 4 runs at once
+  code: xargs -n 1 -P 4 gzip < list.txt
+  also: [xargs -n 1 -P 4 -a list.txt gzip]

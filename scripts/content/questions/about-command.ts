@@ -2,7 +2,8 @@
 import { spellingsOf } from '@/lib/command-line/flags';
 
 import { type Draft, GAP, type Subject } from './draft';
-import { areAlike, choiceQuestion, firstSentence, inSentence, mixed, wholeWord } from './wording';
+import { aboutCommand } from './why';
+import { areAlike, choiceQuestion, inSentence, mixed, wholeWord } from './wording';
 
 /** Choices are drawn from this many of the nearest commands. */
 const NEAREST = 5;
@@ -27,7 +28,7 @@ export function namingQuestion(subject: Subject, name: string, prompt: string, c
 
 export function commandQuestions(subject: Subject): Draft[] {
   const { entry } = subject;
-  const explanation = `${entry.name}: ${firstSentence(entry.description)}`;
+  const explanation = aboutCommand(entry);
   return [
     ...namingQuestion(subject, 'which', `Which command would you use to ${inSentence(entry.summary)}?`).map((draft) => ({ ...draft, explanation })),
     ...choiceQuestion({

@@ -24,6 +24,14 @@ const OVERLAPPING = byName({
   readlink: ['-f -e -m'],
   diff: ['-w -b', '-u -c'],
   xargs: ['-n -L'],
+  ping: ['-w -W'],
+  ps: ['-f -l -F'],
+  curl: ['-i -v'],
+  wget: ['-r -m'],
+  ln: ['-n -T'],
+  mtr: ['-r -w'],
+  test: ['-e -d -r -w -x', '-e -f -r -w -s'],
+  gofmt: ['-l -d'],
 });
 
 const isRoutine = ({ flag }: Flag) => /--(?:help|version)$/.test(flag);

@@ -15,9 +15,9 @@ import { isGivenAway } from './wording';
 
 export const LEAST_QUESTIONS = 4;
 
-/** How many of each sort, by tier. Classic draws evenly from the bank, so the most used commands get the most. */
+/** How many of each sort, by tier, besides every hard one. Classic draws evenly from the bank, so the most used commands get the most. */
 const MOST = {
-  1: { flags: 6, subcommands: 10, typed: 10, gaps: 4, readings: 4, pairs: 2 },
+  1: { flags: 6, subcommands: 10, typed: 10, gaps: 3, readings: 3, pairs: 1 },
   2: { flags: 2, subcommands: 3, typed: 4, gaps: 2, readings: 1, pairs: 1 },
   3: { flags: 1, subcommands: 1, typed: 0, gaps: 1, readings: 0, pairs: 0 },
 };
@@ -43,7 +43,10 @@ function questionsAbout(subject: Subject): Draft[] {
   const chosen: Draft[] = [];
   const take = (make: () => Draft[], count: number) => {
     const isNew = (draft: Draft) => !chosen.some(({ name }) => name === draft.name);
-    if (count > 0) chosen.push(...make().filter((draft) => isNew(draft) && !isGivenAway(draft)).slice(0, count));
+    if (count <= 0) return;
+    const fair = make().filter((draft) => isNew(draft) && !isGivenAway(draft));
+    const hard = fair.filter((draft) => draft.hard);
+    chosen.push(...hard, ...fair.filter((draft) => !draft.hard).slice(0, count));
   };
   for (const [make, count] of sorts) take(make, count);
   for (const [make] of sorts) take(make, LEAST_QUESTIONS - chosen.length);

@@ -26,6 +26,3 @@ export type Subject = {
 
 export const WRONG_CHOICES = 3;
 export const GAP = '___';
-
-/** Hard questions are never about an obscure tool. */
-export const isWorthKnowing = ({ tier }: CommandSource) => tier <= 2;

@@ -1,15 +1,14 @@
 // An entry's example, parsed for the questions that are made from it.
 import { commandOf } from '@/lib/command-line/arguments';
 import { gradeAnswer } from '@/lib/command-line/grade';
+import { nameSet } from '@/lib/command-line/habits';
 import { callsIn, parseLine } from '@/lib/command-line/parse';
 import type { Call, FlagUse, Item, Lookup, Word } from '@/lib/command-line/types';
 import { hashText } from '@/lib/random';
 
 import type { CommandSource } from '../command-schema';
 import { remembered } from '../remembered';
-import { spelledOut } from './about-flags';
-import { isWorthKnowing } from './draft';
-import { inSentence, listed } from './wording';
+import { isWorthKnowing } from './worth-knowing';
 
 export type ExampleLine = {
   /** Follows the code alone, so that rewording or reordering examples keeps their ids. */
@@ -32,14 +31,27 @@ export function valuesOf(call: Call): Word[] {
   return [...call.assignments, ...values, ...call.redirections.filter(({ operator }) => !operator.endsWith('&')).map(({ target }) => target)];
 }
 
+/** A flag that does all that another does, in the ways that a task can ask for. */
+const STAND_INS: [RegExp, string][] = [
+  [/^(grep -[a-z]*)r/, '$1R'],
+  [/^(cp -[a-z]*)r/, '$1a'],
+  [/^(tail (?:-n \d+ )?)-f/, '$1-F'],
+];
+
+function answersTo(entry: CommandSource, explain: string, listed: string[]): string[] {
+  const lines = [...listed, ...STAND_INS.map(([flag, standIn]) => listed[0]?.replace(flag, standIn) ?? '')];
+  // Unless the task is about gaining root's rights, the learner may be logged in as root.
+  const needsSudo = entry.name === 'sudo' || explain.includes("root's rights");
+  const asRoot = needsSudo ? [] : lines.map((line) => line.replace(/(^|[|&] )sudo (?!-)/g, '$1'));
+  return [...new Set([...lines, ...asRoot])];
+}
+
 export const exampleLines = remembered((entry: CommandSource, lookup: Lookup): ExampleLine[] => {
   return entry.examples.map(({ code, explain, also }) => {
     const { items } = parseLine(code, lookup);
     const calls = callsIn(items).filter((call) => entry.name === 'sudo' || commandOf(call) !== 'sudo' || flagsOf(call).length > 0);
-    // No prompt says who the learner is logged in as, so sudo is optional.
-    const asRoot = entry.name === 'sudo' ? [] : [code, ...also].map((line) => line.replace(/(^|[|&] )sudo (?!-)/g, '$1'));
     const own = calls.find((call) => commandOf(call) === entry.name);
-    return { tag: hashText(code).toString(36), code, explain, answers: [...new Set([code, ...also, ...asRoot])], items, calls, own };
+    return { tag: hashText(code).toString(36), code, explain, answers: answersTo(entry, explain, [code, ...also]), items, calls, own };
   });
 });
 
@@ -47,22 +59,14 @@ export const exampleLines = remembered((entry: CommandSource, lookup: Lookup): E
 export const decisionsIn = ({ calls }: ExampleLine) =>
   calls.length - 1 + calls.flatMap(({ args, redirections }) => [...redirections, ...args.filter(({ kind }) => kind === 'flag' || kind === 'subcommand')]).length;
 
-/** Hard takes more than one recalled fact: two decisions, or one that has values to put in their places. */
-export const isHard = (entry: CommandSource, line: ExampleLine) =>
-  isWorthKnowing(entry) && decisionsIn(line) + Math.min(2, line.calls.flatMap(valuesOf).length) >= 2;
+/** Their operands are written in a notation of their own, which is one more thing to get right. */
+const HAS_NOTATION = nameSet('awk chmod date jq printf rename sed test tr');
 
-export const doesTheJob = (line: ExampleLine, code: string, lookup: Lookup) => gradeAnswer(line.answers, code, lookup).verdict === 'right';
-
-/** What each flag adds to the line. Where it has none, the entry's own account of how the command works. */
-export function whyItWorks(entry: CommandSource, { calls }: ExampleLine): string {
-  const gloss = (text: string, meaning: string) => `${text} means "${inSentence(meaning.replace(/; .*/, ''))}"`;
-  const clauses = calls.flatMap(({ args, name, entry: known }) => {
-    const owner = calls.length > 1 ? `${name?.text} ` : '';
-    const parts = args.flatMap((arg) => {
-      if (arg.kind === 'subcommand') return gloss(owner + arg.word.text, arg.subcommand.meaning);
-      return arg.kind === 'flag' && arg.flag ? gloss(owner ? owner + arg.spelling : spelledOut(arg.flag, arg.spelling), arg.flag.meaning) : [];
-    });
-    return parts.length === 0 && owner && known ? gloss(owner.trim(), known.summary) : parts;
-  });
-  return clauses.length > 0 ? `Here ${listed([...new Set(clauses)])}.` : `${entry.name}: ${entry.description}`;
+/** Hard takes more than one recalled fact: two decisions, or one with two values to put in their places. */
+export function isHard(entry: CommandSource, line: ExampleLine): boolean {
+  const values = line.calls.flatMap(valuesOf).length;
+  const decisions = decisionsIn(line) + Number(values > 0 && HAS_NOTATION.has(entry.name));
+  return isWorthKnowing(entry) && (decisions >= 2 || (decisions === 1 && values >= 2));
 }
+
+export const doesTheJob = (line: ExampleLine, code: string, lookup: Lookup) => gradeAnswer(line.answers, code, { lookup }).verdict === 'right';

@@ -1,21 +1,26 @@
 // What does this line do. Every choice speaks of the same files and numbers, so that only the command tells them apart.
 import { isLiteral } from '@/lib/command-line/words';
+import type { Flag } from '@/lib/dictionary/types';
 
 import { remembered } from '../remembered';
 import { rivalFlags, shortSpelling } from './about-flags';
-import { type Draft, isWorthKnowing, type Subject, WRONG_CHOICES } from './draft';
-import { doesTheJob, type ExampleLine, exampleLines, flagsOf, isHard, valuesOf, whyItWorks } from './example-line';
-import { flagsOpenTo, MAX_SHOWN_CODE } from './gaps';
+import { type Draft, type Subject, WRONG_CHOICES } from './draft';
+import { doesTheJob, type ExampleLine, exampleLines, flagsOf, isHard, valuesOf } from './example-line';
+import { flagsBeside, MAX_SHOWN_CODE } from './gaps';
+import { whyItWorks } from './why';
 import { choiceQuestion, likeness, listed, mixed, stemsOf, wholeWord } from './wording';
+import { isWorthKnowing } from './worth-knowing';
 
 /** Two explanations that share this much, apart from their values, may describe the same result. */
 const SAME_RESULT = { sameCommand: 0.75, otherCommand: 0.5 };
+/** An explanation of so few words says little beyond its verb. */
+const VAGUE_STEMS = 3;
 /** Two meanings, one under the other, must still fit a choice's button. */
 const MAX_PAIRED_MEANING = 64;
 
 /** A value is swapped only for one of its own sort. */
 const SORTS = [
-  /^\d+$/,
+  /^\d{1,3}$/,
   /^\w+:\/\//,
   /^\/dev\//,
   /^\d+\.\d+\.\d+\.\d+$|example\.\w+$/,
@@ -54,6 +59,13 @@ function shapeOf(line: ExampleLine): string[] {
   return [...parts, ...unnamed];
 }
 
+/** "Run ls, ignoring any alias" is plainly about a line with ls in it. */
+function quotesItsOwnLine(other: ExampleLine, explain: string, line: ExampleLine): boolean {
+  const words = other.calls.flatMap((call) => [...(call === other.own ? [] : [call.name?.key]), ...valuesOf(call).map(({ key }) => key)]);
+  const names = words.join(' ').match(/[A-Za-z]{2,}/g) ?? [];
+  return names.some((name) => new RegExp(`\\b${name}\\b`).test(explain) && !line.code.includes(name));
+}
+
 function readingQuestion({ entry, lookup }: Subject, line: ExampleLine, siblings: ExampleLine[], strangers: ExampleLine[][]): Draft[] {
   const values = namedValues(line);
   const valueStems = stemsOf(values.join(' '));
@@ -63,17 +75,23 @@ function readingQuestion({ entry, lookup }: Subject, line: ExampleLine, siblings
   const isBelievable = (explain: string) =>
     gist(explain).size > 1 && (explain.match(PARTICULARS) ?? []).every((name) => `${line.code} ${line.explain}`.includes(name));
 
+  // "Stop the service" is true enough of a line that stops it and does more.
+  const verbOf = (explain: string) => [...stemsOf(explain.split(' ')[0] ?? '')][0];
+  const isVaguer = (explain: string) =>
+    verbOf(explain) !== undefined && verbOf(explain) === verbOf(line.explain) && gist(explain).size <= VAGUE_STEMS;
+
   const wrongChoices = (others: ExampleLine[], sameResult: number) =>
     mixed(others, line.tag, ({ tag }) => tag).flatMap((other) => {
       const told = retold(other, values);
       if (!told || !isBelievable(told.explain) || likeness(gist(told.explain), gist(line.explain)) >= sameResult) return [];
+      if (quotesItsOwnLine(other, told.explain, line) || isVaguer(told.explain)) return [];
       // A line that does all that another does would make the other's explanation true as well.
       const isPartOfIt = shapeOf(other).every((part) => shape.includes(part));
       return isPartOfIt || doesTheJob(line, told.code, lookup) ? [] : told.explain;
     });
 
   const wrong = wrongChoices(siblings, SAME_RESULT.sameCommand);
-  const hard = isHard(entry, line) && wrong.length > 1;
+  const hard = isHard(entry, line) && wrong.length >= WRONG_CHOICES;
   for (const others of strangers) if (wrong.length < WRONG_CHOICES) wrong.push(...wrongChoices(others, SAME_RESULT.otherCommand));
   return choiceQuestion({
     name: `read:${line.tag}`,
@@ -88,8 +106,7 @@ function readingQuestion({ entry, lookup }: Subject, line: ExampleLine, siblings
 
 export function readingQuestions(subject: Subject, lines: ExampleLine[]): Draft[] {
   const strangers = subject.neighbours.map((entry) => exampleLines(entry, subject.lookup));
-  return lines.filter(({ code, own }) => own && code.length <= MAX_SHOWN_CODE && code !== subject.entry.name).flatMap((line) => readingQuestion(subject, line, lines, strangers))
-.sort((a, b) => Number(b.hard) - Number(a.hard));
+  return lines.filter(({ code, own }) => own && code.length <= MAX_SHOWN_CODE && code !== subject.entry.name).flatMap((line) => readingQuestion(subject, line, lines, strangers));
 }
 
 /** Two flags at once. Each meaning, right or wrong, is in two of the four choices, so counting finds nothing. */
@@ -99,9 +116,9 @@ export function flagPairQuestions({ entry }: Subject, lines: ExampleLine[]): Dra
     const used = flagsOf(own).flatMap(({ flag }) => flag ?? []);
     const [first, second] = flagsOf(own).filter(({ flag, spelling }) => flag && fits(flag) && spelling === shortSpelling(flag) && !spelling.startsWith('--'));
     if (!own || !first?.flag || !second?.flag || first.flag === second.flag || code.length > MAX_SHOWN_CODE) return [];
-    const unused = flagsOpenTo(own).filter((flag) => fits(flag) && !used.includes(flag));
-    const notFirst = rivalFlags(entry.name, first.flag, unused, tag)[0];
-    const notSecond = rivalFlags(entry.name, second.flag, unused, tag).find((flag) => flag !== notFirst);
+    const rivalsOf = (flag: Flag) => rivalFlags(entry.name, flag, flagsBeside(own, flag).filter((other) => fits(other) && !used.includes(other)), tag);
+    const notFirst = rivalsOf(first.flag)[0];
+    const notSecond = rivalsOf(second.flag).find((flag) => flag !== notFirst);
     if (!notFirst || !notSecond) return [];
     const choices = [first.flag, notFirst].flatMap((one) => [second.flag, notSecond].map((two) => `${first.spelling}: ${one.meaning}\n${second.spelling}: ${two?.meaning}`));
     return choiceQuestion({

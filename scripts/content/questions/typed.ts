@@ -4,9 +4,10 @@ import { PATTERN_COMES_FIRST } from '@/lib/command-line/operands';
 import type { Call, Word } from '@/lib/command-line/types';
 import { ignoringQuotes } from '@/lib/command-line/words';
 
-import { type Draft, isWorthKnowing, type Subject } from './draft';
-import { decisionsIn, type ExampleLine, flagsOf, isHard, valuesOf, whyItWorks } from './example-line';
-import { listed } from './wording';
+import type { Draft, Subject } from './draft';
+import { decisionsIn, type ExampleLine, flagsOf, isHard, valuesOf } from './example-line';
+import { whyItWorks } from './why';
+import { inSentence, listed } from './wording';
 
 /** Beyond these, a line is a chore on a phone and has too many equals to list. */
 const MOST = { characters: 72, commands: 3, flags: 4, programCharacters: 22 };
@@ -44,6 +45,8 @@ function isStated(prompt: string, word: Word, call: Call): boolean {
   const isFirstOperand = call.args.find((arg) => arg.kind === 'operand' && arg.word === word) === call.args.find(({ kind }) => kind === 'operand');
   if (command === 'chmod' && isFirstOperand) return true;
   if (command === 'find' && /^[fdl]$/.test(text)) return true;
+  if (/^(?:head|tail)$/.test(command) && text === '1' && /\b(?:only|just)\b/.test(prompt)) return true;
+  if (/^(?:cut|sort)$/.test(command) && /^\d+(?:-|,\d+[nr]+)$/.test(text)) return states(prompt, text.replace(/\D.*/, ''));
   if (command === 'ps' && text === 'aux') return true;
   if (PATTERN_COMES_FIRST.has(command) && isFirstOperand) {
     const names = text.replace(/\b(?:print|N[RF])\b/g, '').match(/[A-Za-z]{2,}|\d+/g) ?? [];
@@ -67,6 +70,12 @@ function isTypeable({ code, explain, items, calls, own }: ExampleLine): boolean 
   );
 }
 
+function withTools(explain: string, tools: string[]): string {
+  const named = `the ${listed(tools)} command${tools.length > 1 ? 's' : ''}`;
+  const opensWithClause = /^(?:As|For|From|In|With) /.test(explain);
+  return opensWithClause ? `${explain}, using ${named}.` : `Use ${named} to ${inSentence(explain)}.`;
+}
+
 export function typedQuestions({ entry }: Subject, lines: ExampleLine[]): Draft[] {
   return lines.filter(isTypeable).flatMap((line) => {
     const { calls, explain, answers } = line;
@@ -74,13 +83,13 @@ export function typedQuestions({ entry }: Subject, lines: ExampleLine[]): Draft[
     // Where the tool's name is the whole answer it cannot be told, so every tool that would do must be accepted.
     const namesTools = decisionsIn(line) > 0 || hasProgram || entry.name === 'chmod';
     const twinsAreListed = entry.twins.every((twin) => answers.some((answer) => answer.split(' ').includes(twin)));
-    if (!namesTools && !(twinsAreListed && isWorthKnowing(entry))) return [];
+    if (!namesTools && !(twinsAreListed && entry.tier <= 2)) return [];
     const names = calls.flatMap((call) => (call === line.own || !states(explain, call.name?.text ?? '') ? (call.name?.text ?? []) : []));
     const tools = [...new Set(names)].sort();
     return {
       name: `type:${line.tag}`,
       hard: namesTools && isHard(entry, line),
-      prompt: namesTools ? `${explain}. Command${tools.length > 1 ? 's' : ''} to use: ${listed(tools)}.` : `${explain}.`,
+      prompt: namesTools ? withTools(explain, tools) : `${explain}.`,
       answers,
       wrong: [],
       explanation: whyItWorks(entry, line),

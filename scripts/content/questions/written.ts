@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { lazy } from '@/lib/lazy';
 
+import type { CommandSource } from '../command-schema';
 import { readSources } from '../sources';
 import type { Draft } from './draft';
 
@@ -27,10 +28,22 @@ const writtenQuestion = z
   ])
   .refine(({ answer, wrong }) => new Set([answer, ...wrong]).size === 4, 'the four choices must differ');
 
-export const writtenSources = lazy(() => readSources('content/questions', z.array(writtenQuestion)));
+/** A line too involved for the entry's examples. Questions are derived from it as they are from those. */
+const task = z.strictObject({ type: z.literal('task'), explain: text, code: text, also: z.array(text).default([]) });
+
+export const writtenSources = lazy(() =>
+  readSources('content/questions', z.array(z.discriminatedUnion('type', [writtenQuestion, task]))),
+);
+
+const writtenFor = (command: string) => writtenSources().find(({ slug }) => slug === command)?.data ?? [];
+
+export function withTasks(entry: CommandSource): CommandSource {
+  const tasks = writtenFor(entry.name).filter((each) => each.type === 'task');
+  return { ...entry, examples: [...entry.examples, ...tasks.map((each) => ({ ...each, destructive: false }))] };
+}
 
 export function writtenQuestions(command: string): Draft[] {
-  const questions = writtenSources().find(({ slug }) => slug === command)?.data ?? [];
+  const questions = writtenFor(command).filter((each) => each.type !== 'task');
   return questions.map((question) => ({
     name: question.id,
     hard: question.difficulty === 'hard',

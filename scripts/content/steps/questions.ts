@@ -2,7 +2,7 @@ import type { BankIndex, PackedCommand, PackedQuestion } from '@/lib/quiz/questi
 
 import { deriveQuestions } from '../questions/derive';
 import type { Draft } from '../questions/draft';
-import { writtenQuestions } from '../questions/written';
+import { withTasks, writtenQuestions } from '../questions/written';
 import { commandSources } from '../sources';
 import type { Step } from '../step';
 
@@ -22,7 +22,7 @@ function pack(drafts: Draft[]): PackedCommand {
 export default {
   inputs: ['content/commands', 'content/questions', 'lib/command-line'],
   build() {
-    const derived = deriveQuestions(commandSources().map(({ data }) => data));
+    const derived = deriveQuestions(commandSources().map(({ data }) => withTasks(data)));
     const bank = [...derived].map(([id, drafts]) => ({ id, drafts: [...drafts, ...writtenQuestions(id)] }));
     const hardIds = (typed: boolean) =>
       bank

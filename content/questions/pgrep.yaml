@@ -1,0 +1,12 @@
+- type: task
+  explain: List the IDs of the processes of bob whose name matches python
+  code: pgrep -u bob python
+- type: task
+  explain: Print the ID of the oldest process named exactly nginx
+  code: pgrep -ox nginx
+- type: task
+  explain: Count the processes that belong to www-data
+  code: pgrep -c -u www-data
+- type: task
+  explain: List the ID and full command line of each process whose command line contains worker
+  code: pgrep -af worker

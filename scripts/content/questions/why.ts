@@ -1,0 +1,85 @@
+// One sentence on why an example does what it says.
+import { commandOf } from '@/lib/command-line/arguments';
+import { byName } from '@/lib/command-line/habits';
+import { redirectionMeaning } from '@/lib/command-line/syntax-meanings';
+import type { Call } from '@/lib/command-line/types';
+import { ignoringQuotes } from '@/lib/command-line/words';
+
+import type { CommandSource } from '../command-schema';
+import { spelledOut } from './about-flags';
+import type { ExampleLine } from './example-line';
+import { firstSentence, inSentence, listed } from './wording';
+
+type Notation = [pattern: RegExp, clause: (...match: string[]) => string];
+
+const rightsIn = (digit: string) =>
+  listed(['read', 'write', 'execute'].filter((_, at) => Number(digit) & (4 >> at))) || 'nothing';
+const CLASSES = byName({ u: 'the owner', g: 'the group', o: 'others', go: 'the group and others', a: 'everyone', '': 'everyone' });
+const RIGHTS = byName({ r: 'read', w: 'write', x: 'execute' });
+
+const ANCHORS: Notation[] = [
+  [/\^\$/, () => '^$ matches a line with nothing between its start and its end'],
+  [/(?<!\[)\^(?!\$)/, () => '^ stands for the start of a line'],
+];
+
+/** The small languages in which a command's first operand is written. */
+const NOTATIONS = byName<Notation[]>({
+  sed: [
+    [/^s\W.*\Wg$/, () => 's/old/new/ replaces, with g for every match on a line'],
+    [/^s\W.*\W$/, () => 's/old/new/ replaces the first match on each line'],
+    [/^(\d+),(\d+)/, (range, from, to) => `${range} picks lines ${from} to ${to}`],
+    [/^(\d+)[a-z]$/, (_, line) => `${line} picks line ${line}`],
+    ...ANCHORS,
+    [/^[^s].*d$/, () => 'd deletes the lines picked'],
+    [/^[^s].*p$/, () => 'p prints the lines picked'],
+  ],
+  awk: [
+    [/\$([1-9]\d*)/, (field, number) => `${field} is field ${number} of each line`],
+    [/\$NF/, () => 'NF counts the fields, so $NF is the last'],
+    [/\bNR\b/, () => 'NR is the number of the line'],
+    [/\bEND\b/, () => 'END runs once after the last line'],
+    [/\w+\[\$0\]\+\+/, (count) => `${count} is 0 only when a line is new`],
+    [/^[^{]*$/, () => 'a test with no action prints the lines that pass'],
+  ],
+  grep: ANCHORS,
+  chmod: [
+    [/^(\d)(\d)(\d)$/, (_, owner, group, others) => `${owner} gives the owner ${rightsIn(owner)}, ${group} gives the group ${rightsIn(group)}, and ${others} gives others ${rightsIn(others)}`],
+    [/^([ugoa]?|go)([-+])([rwx])$/, (mode, who, sign, right) => `${mode} ${sign === '+' ? 'grants' : 'withdraws'} ${RIGHTS.get(right)} permission for ${CLASSES.get(who)}`],
+  ],
+});
+
+function notationClauses(call: Call): string[] {
+  const first = call.args.find((arg) => arg.kind === 'operand');
+  const text = ignoringQuotes(first?.word.key ?? '');
+  return (NOTATIONS.get(commandOf(call)) ?? []).flatMap(([pattern, clause]) => {
+    const match = pattern.exec(text);
+    return match ? clause(...match) : [];
+  });
+}
+
+/** The entry's opening words as a whole sentence: "tail prints the final ten lines." */
+export function aboutCommand({ name, description }: CommandSource): string {
+  const opening = firstSentence(description);
+  const opensWithVerb = /^(?!(?:This|Its|As) )[A-Z][a-z]*s\b(?!')/.test(opening);
+  const isDefinition = /^(?:An?|The) [^,]*$/.test(opening) && !/ (?:is|are|has) /.test(opening);
+  if (opensWithVerb || isDefinition) return `${name} ${isDefinition ? 'is ' : ''}${inSentence(opening)}`;
+  return opening.startsWith(name) ? opening : `${name}: ${opening}`;
+}
+
+/** What each flag and notation adds to the line. Where there is none, how the command works unaided. */
+export function whyItWorks(entry: CommandSource, { calls }: ExampleLine): string {
+  const gloss = (text: string, meaning: string) => `${text} means "${inSentence(meaning.replace(/; .*/, ''))}"`;
+  const clauses = calls.flatMap((call) => {
+    const { args, name, entry: known, redirections } = call;
+    const owner = calls.length > 1 ? `${name?.text} ` : '';
+    const parts = args.flatMap((arg) => {
+      if (arg.kind === 'subcommand') return gloss(owner + arg.word.text, arg.subcommand.meaning);
+      if (arg.kind !== 'flag' || !arg.flag) return [];
+      return gloss(owner ? owner + arg.spelling : spelledOut(arg.flag, arg.spelling), arg.flag.meaning);
+    });
+    parts.push(...notationClauses(call));
+    if (parts.length === 0 && (owner || redirections.length > 0) && known) parts.push(gloss(name?.text ?? '', known.summary));
+    return [...parts, ...redirections.map((each) => gloss(each.text, redirectionMeaning(each)))];
+  });
+  return clauses.length > 0 ? `Here ${listed([...new Set(clauses)])}.` : aboutCommand(entry).replace(/\.$/, ', and needs no flag for this.');
+}
