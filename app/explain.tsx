@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useRoute } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useState } from 'react';
 
 import { LineParts } from '@/components/dictionary/LineParts';
@@ -13,7 +13,8 @@ export { ScreenError as ErrorBoundary } from '@/components/frame/ScreenError';
 const SAMPLE_LINE = 'tar -xzf site.tgz -C /srv | wc -l';
 
 export default function ExplainScreen() {
-  const { line: linked } = useLocalSearchParams<{ line?: string }>();
+  // useLocalSearchParams would decode the line a second time, and garble printf's %10s.
+  const linked = (useRoute().params as { line?: string } | undefined)?.line;
   const [typed, setTyped] = useState(String(linked ?? ''));
   const line = useDeferredValue(typed);
   const explanation = useMemo(() => (line.trim() === '' ? null : explainLine(line)), [line]);

@@ -46,19 +46,19 @@ export default function SettingsScreen() {
               icon="workspace-premium"
               title="Pro"
               detail={isPro ? 'Unlocked' : 'Purchase or restore'}
-              onPress={() => router.push('/pro')}
+              onPress={() => router.navigate('/pro')}
             />
             <Row
               icon="inventory-2"
               title="Packages"
               detail="More shells and tools for real tabs"
-              onPress={() => router.push('/packages')}
+              onPress={() => router.navigate('/packages')}
             />
             <Row
               icon="info-outline"
               title="About"
               detail="Privacy, content and licences"
-              onPress={() => router.push('/about')}
+              onPress={() => router.navigate('/about')}
             />
           </RowGroup>
         </Section>

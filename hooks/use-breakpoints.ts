@@ -2,8 +2,17 @@ import { useWindowDimensions } from 'react-native';
 
 const NARROW_BELOW = 380;
 const TWO_PANES_FROM = 600;
+/** A phone on its side. */
+const SHORT_BELOW = 500;
+/** Two tiles fit across a small phone, and one when the system's text is large. */
+const TILE_WIDTH = 144;
 
 export function useBreakpoints() {
-  const { width } = useWindowDimensions();
-  return { isNarrow: width < NARROW_BELOW, hasTwoPanes: width >= TWO_PANES_FROM };
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    isNarrow: width < NARROW_BELOW,
+    hasTwoPanes: width >= TWO_PANES_FROM,
+    isShort: height < SHORT_BELOW,
+    tile: { flexGrow: 1, flexBasis: TILE_WIDTH * fontScale },
+  };
 }

@@ -33,7 +33,15 @@ const setActivity = (id: string, now: Activity | undefined) =>
 const reasonFor = (error: unknown) =>
   error instanceof PackageFailure ? error.message : 'Something went wrong on this device.';
 
-const pause = () => new Promise<void>((resolve) => setTimeout(resolve));
+/** On Android a pause lasts until the next frame, so one is taken only after this much work. */
+const WORK_SLICE_MS = 50;
+let resumedAt = 0;
+
+async function pause() {
+  if (Math.abs(Date.now() - resumedAt) < WORK_SLICE_MS) return;
+  await new Promise((resolve) => setTimeout(resolve));
+  resumedAt = Date.now();
+}
 
 export const loadInstalledPackages = lazy(async () =>
   usePackages.setState({ installedIds: await findInstalled(packageDisk) }),

@@ -54,10 +54,13 @@ test('a category chip narrows the list, and a miss offers the nearest names', as
   await expect(app.text('No command matches')).toBeVisible();
 });
 
-test('a detail leads to its comparison card', async ({ app }) => {
+test('a detail leads to its comparison card, in columns even on a phone', async ({ app }) => {
   await app.open('/command/less');
   await app.button(/ · /).first().click();
-  await expect(app.text('Pick it when')).toBeVisible();
+  const [first, second] = await Promise.all(
+    [0, 1].map((at) => app.text('Pick it when').nth(at).boundingBox()),
+  );
+  expect(second.y).toBe(first.y);
 });
 
 test('links open a command, and unknown ones a way on', async ({ page, app }) => {

@@ -80,6 +80,7 @@ test("the daily goal is the learner's to choose, and a level's path leads to pra
   await app.button(/^Beginner/).click();
   await app.button(/^Advanced/).click();
   await app.button('Practise the next commands').click();
+  await app.button('Start the questions').click();
   await expect(app.text('Practice: Advanced commands')).toBeVisible();
 });
 

@@ -10,10 +10,10 @@ import { useBreakpoints } from '@/hooks/use-breakpoints';
 export { ScreenError as ErrorBoundary } from '@/components/frame/ScreenError';
 
 export default function DictionaryScreen() {
-  const { hasTwoPanes } = useBreakpoints();
+  const { hasTwoPanes, isShort } = useBreakpoints();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   return (
-    <Screen title="Dictionary">
+    <Screen title={isShort ? undefined : 'Dictionary'}>
       <View className="flex-1 flex-row">
         <View className={hasTwoPanes ? 'w-2/5 max-w-md border-r border-border' : 'flex-1'}>
           <CommandList

@@ -20,7 +20,7 @@ import { useToday } from '@/store/today';
 
 export { ScreenError as ErrorBoundary } from '@/components/frame/ScreenError';
 
-const openSettings = () => router.push('/settings');
+const openSettings = () => router.navigate('/settings');
 
 export default function ProfileScreen() {
   const learner = useLearner();
@@ -41,13 +41,13 @@ export default function ProfileScreen() {
                   icon="bar-chart"
                   title="History"
                   detail="XP, activity and past quizzes"
-                  onPress={() => router.push('/history')}
+                  onPress={() => router.navigate('/history')}
                 />
                 <Row
                   icon="trending-up"
                   title="Levels"
                   detail="The ladder and its paths"
-                  onPress={() => router.push('/levels')}
+                  onPress={() => router.navigate('/levels')}
                 />
               </RowGroup>
             </>

@@ -1,12 +1,20 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { Redirect, router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, useState } from 'react';
 
 import { LeaveGuard } from '@/components/quiz/LeaveGuard';
+import { Primer } from '@/components/quiz/Primer';
 import { QuestionScreen } from '@/components/quiz/QuestionScreen';
 import { getQuestion } from '@/lib/quiz/bank';
+import { commandsToIntroduce } from '@/lib/quiz/practice';
 import { useEndedSession, useProgress } from '@/store/progress';
 
 export { ScreenError as ErrorBoundary } from '@/components/frame/ScreenError';
+
+/** A Redirect would stack a second set of tabs on the first. */
+function BackToLearn() {
+  useFocusEffect(useCallback(() => router.dismissTo('/'), []));
+  return null;
+}
 
 export default function QuizScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -15,20 +23,27 @@ export default function QuizScreen() {
   const session = running ?? ended;
   // The session ends with its last answer, while that answer's feedback is still on screen.
   const [index, setIndex] = useState(session?.answers.length ?? 0);
+  const [newIds, setNewIds] = useState(() =>
+    running ? commandsToIntroduce(running, useProgress.getState().cards) : [],
+  );
 
-  if (!session) return <Redirect href="/" />;
+  if (!session) return <BackToLearn />;
   const question = getQuestion(session.questionIds[index] ?? '');
   if (!question || ended?.state === 'abandoned')
     return <Redirect href={{ pathname: '/results/[id]', params: { id } }} />;
   return (
     <>
-      <QuestionScreen
-        key={index}
-        session={session}
-        index={index}
-        question={question}
-        onNext={() => setIndex(index + 1)}
-      />
+      {newIds.length > 0 ? (
+        <Primer commandIds={newIds} onStart={() => setNewIds([])} />
+      ) : (
+        <QuestionScreen
+          key={index}
+          session={session}
+          index={index}
+          question={question}
+          onNext={() => setIndex(index + 1)}
+        />
+      )}
       <LeaveGuard session={session} isRunning={!ended} />
     </>
   );

@@ -1,5 +1,4 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { View } from 'react-native';
 
 import { NotFound } from '@/components/frame/NotFound';
 import { BadgeGrid } from '@/components/progress/BadgeGrid';
@@ -11,6 +10,7 @@ import { ScorePanel } from '@/components/quiz/ScorePanel';
 import { Button } from '@/components/ui/Button';
 import { Page, Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { TapGuard } from '@/components/ui/TapGuard';
 import { formatDate } from '@/lib/calendar/wording';
 import { BADGES } from '@/lib/progress/badges';
 import { titleOf } from '@/lib/quiz/session';
@@ -27,7 +27,7 @@ export default function ResultsScreen() {
   const newBadges = BADGES.filter((badge) => session.newBadgeIds.includes(badge.id));
 
   const footer = (
-    <View className="flex-row gap-2">
+    <TapGuard className="flex-row gap-2">
       <Button
         kind={canReplay ? 'quiet' : 'primary'}
         label="Home"
@@ -43,7 +43,7 @@ export default function ResultsScreen() {
           onPress={() => beginQuiz('classic', 'replace')}
         />
       )}
-    </View>
+    </TapGuard>
   );
   return (
     <Screen title="Results" footer={isFresh && footer}>

@@ -43,7 +43,7 @@ function Shortcuts({ onOpen }: Pick<Props, 'onOpen'>) {
           icon="compare-arrows"
           label="Compare"
           className="grow px-2"
-          onPress={() => router.push('/compare')}
+          onPress={() => router.navigate('/compare')}
         />
       </View>
       {recentIds.length > 0 && (

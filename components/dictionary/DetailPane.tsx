@@ -18,7 +18,7 @@ export function DetailPane({
   const command = commandId === null ? undefined : findCommand(commandId);
   if (!command) {
     return (
-      <View className="flex-1 justify-center">
+      <View className="flex-1 justify-center overflow-hidden">
         <EmptyState
           icon="menu-book"
           title="Pick a command"

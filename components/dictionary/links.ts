@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 
-export const openCommand = (id: string) => router.push({ pathname: '/command/[id]', params: { id } });
+// navigate, not push: a double tap then opens one screen.
 
-export const openExplanation = (line?: string) => router.push({ pathname: '/explain', params: { line } });
+export const openCommand = (id: string) => router.navigate({ pathname: '/command/[id]', params: { id } });
 
-export const openComparison = (id: string) => router.push({ pathname: '/compare/[id]', params: { id } });
+export const openExplanation = (line?: string) => router.navigate({ pathname: '/explain', params: { line } });
+
+export const openComparison = (id: string) => router.navigate({ pathname: '/compare/[id]', params: { id } });

@@ -6,8 +6,6 @@ import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
 import { useOpenWeeklyTask } from '@/hooks/weekly/use-open-weekly-task';
 import type { DateKey } from '@/lib/calendar/date-key';
-import { totalXp } from '@/lib/progress/ledger';
-import { levelFor } from '@/lib/progress/levels';
 import { reviewQueue, RIGHT_IN_A_ROW_TO_MASTER } from '@/lib/progress/mastery';
 import { type NextStep, nextStep } from '@/lib/progress/next-step';
 import type { Learner } from '@/lib/progress/records';
@@ -21,7 +19,8 @@ type Advice = { text: string; label: string; act: () => void };
 
 function adviceFor(step: NextStep, learner: Learner, today: DateKey): Advice {
   const { active, cards } = learner.progress;
-  const level = levelToPractise(levelFor(totalXp(learner)), cards);
+  // XP rises much faster than mastery, so the learner's own level would skip the basics.
+  const level = levelToPractise('Beginner', cards);
   const practise = () => beginQuiz({ kind: 'level', level });
   switch (step) {
     case 'resume':

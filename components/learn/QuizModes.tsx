@@ -53,13 +53,13 @@ export function QuizModes() {
         title={SOURCE_TITLES.review}
         detail="What you mastered"
         trailing={<StatusPill tone={due > 0 ? 'warn' : 'muted'} label={`${due} due`} />}
-        onPress={() => router.push('/review')}
+        onPress={() => router.navigate('/review')}
       />
       <Row
         icon="fitness-center"
         title={SOURCE_TITLES.practice}
         detail="Pick what to master"
-        onPress={() => router.push('/practice')}
+        onPress={() => router.navigate('/practice')}
       />
     </RowGroup>
   );

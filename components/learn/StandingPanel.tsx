@@ -9,6 +9,7 @@ import { Panel } from '@/components/ui/Panel';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useBreakpoints } from '@/hooks/use-breakpoints';
 import { DAILY_GOALS } from '@/lib/appearance/settings';
 import { sum, totalXp, xpOn } from '@/lib/progress/ledger';
 import { streakOn } from '@/lib/progress/streak';
@@ -39,6 +40,7 @@ function GoalSheet({ onClose }: { onClose: () => void }) {
 export function StandingPanel() {
   const learner = useLearner();
   const today = useToday();
+  const { tile } = useBreakpoints();
   const goal = useSettings((settings) => settings.dailyGoal);
   const [isChoosingGoal, setIsChoosingGoal] = useState(false);
   const earned = sum(xpOn(learner, today));
@@ -46,11 +48,11 @@ export function StandingPanel() {
   const { days, hasTodayCounted } = streakOn(learner.progress.streak, today);
   return (
     <View className="gap-2">
-      <Panel onPress={() => router.push('/levels')}>
+      <Panel onPress={() => router.navigate('/levels')}>
         <LevelBar xp={totalXp(learner)} />
       </Panel>
       <View className="flex-row flex-wrap gap-2">
-        <Panel className="grow basis-36 gap-1" onPress={() => setIsChoosingGoal(true)}>
+        <Panel style={tile} className="gap-1" onPress={() => setIsChoosingGoal(true)}>
           <View className="flex-row items-center justify-between">
             <Text variant="label" tone={isGoalMet ? 'good' : 'muted'} className="shrink">
               {isGoalMet ? 'Goal met' : 'Daily goal'}
@@ -64,7 +66,7 @@ export function StandingPanel() {
             <ProgressBar label="Today's XP" fraction={earned / goal} tone={isGoalMet ? 'good' : 'accent'} />
           </View>
         </Panel>
-        <Panel className="grow basis-36 gap-1" onPress={() => router.push('/history')}>
+        <Panel style={tile} className="gap-1" onPress={() => router.navigate('/history')}>
           <View className="flex-row items-center justify-between">
             <Text variant="label" tone="muted">
               Streak

@@ -4,6 +4,7 @@ import { cn } from '@/components/ui/cn';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
+import { useBreakpoints } from '@/hooks/use-breakpoints';
 import { formatDate } from '@/lib/calendar/wording';
 import { type Badge, type Measure, measureOf } from '@/lib/progress/badges';
 import { withCommas } from '@/lib/wording';
@@ -29,6 +30,7 @@ const ICONS: Partial<Record<Measure, IconName>> = {
 
 export function BadgeGrid({ badges }: { badges: Badge[] }) {
   const learner = useLearner();
+  const { tile } = useBreakpoints();
   return (
     <View className="flex-row flex-wrap gap-2">
       {badges.map(({ id, title, rule, measure, goal }) => {
@@ -36,11 +38,7 @@ export function BadgeGrid({ badges }: { badges: Badge[] }) {
         const soFar =
           goal > 1 ? ` · ${withCommas(Math.min(goal, measureOf(learner, measure)))}/${withCommas(goal)}` : '';
         return (
-          <Panel
-            key={id}
-            accessible
-            className={cn('grow basis-36 gap-1', date ? 'border-accent bg-tint' : 'bg-transparent')}
-          >
+          <Panel key={id} accessible style={tile} className={cn('gap-1', date && 'border-accent')}>
             <Icon
               name={date ? (ICONS[measure] ?? 'military-tech') : 'lock-outline'}
               tone={date ? 'accent' : 'muted'}

@@ -26,8 +26,8 @@ export function LevelLadder({ xp }: { xp: number }) {
           <View key={level}>
             {rung > 0 && <View className={cn('ml-6 h-3 w-0.5', isReached ? 'bg-accent' : 'bg-border')} />}
             <Panel
-              className={cn('flex-row items-center gap-3', isCurrent && 'border-accent bg-tint')}
-              onPress={() => router.push({ pathname: '/levels/[level]', params: { level } })}
+              className={cn('flex-row items-center gap-3', isCurrent && 'border-accent')}
+              onPress={() => router.navigate({ pathname: '/levels/[level]', params: { level } })}
             >
               <Icon
                 name={
@@ -37,10 +37,12 @@ export function LevelLadder({ xp }: { xp: number }) {
                 size={24}
               />
               <View className="flex-1">
-                <Text variant="heading">
-                  {level}
-                  <Text variant="small" tone="muted">{`  ${withCommas(LEVEL_THRESHOLDS[level])} XP`}</Text>
-                </Text>
+                <View className="flex-row flex-wrap items-baseline gap-x-3">
+                  <Text variant="heading">{level}</Text>
+                  <Text variant="small" tone="muted">
+                    {withCommas(LEVEL_THRESHOLDS[level])} XP
+                  </Text>
+                </View>
                 <Text variant="small" tone={isReached ? 'accent' : 'muted'}>
                   {isReached ? reached : `${withCommas(LEVEL_THRESHOLDS[level] - xp)} XP to go`}
                 </Text>

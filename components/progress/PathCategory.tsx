@@ -23,7 +23,7 @@ export function PathCategory({ category, commands, mastered, level, startsOpen }
         role="button"
         aria-expanded={isOpen}
         onPress={() => setIsOpen(!isOpen)}
-        className="min-h-12 flex-row items-center gap-3 px-3 active:bg-tint"
+        className="min-h-12 flex-row items-center gap-3 px-3 py-2 active:bg-tint"
       >
         <Text weight="medium" className="flex-1">
           {category.name}

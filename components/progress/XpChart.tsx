@@ -100,7 +100,7 @@ export function XpChart({ days, today }: { days: History['days']; today: DateKey
       <View accessible role="img" aria-label={`XP by ${span}. ${spoken}`}>
         <StackedBars bars={bars} top={top || 1} />
       </View>
-      <View className="flex-row justify-between">
+      <View className="flex-row flex-wrap justify-between gap-x-3">
         {[start, end].map((date) => (
           <Text key={date} variant="small" tone="muted">
             {formatDate(date)}

@@ -10,11 +10,20 @@ import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
+import { RIGHT_IN_A_ROW_TO_MASTER } from '@/lib/progress/mastery';
 import type { Session } from '@/lib/progress/records';
 import type { Question } from '@/lib/quiz/bank';
 import { markAnswer } from '@/lib/quiz/marking';
+import { useProgress } from '@/store/progress';
 
 const MOST_OTHER_ANSWERS = 3;
+
+function MasteryPill({ commandId }: { commandId: string }) {
+  const card = useProgress((progress) => progress.cards[commandId]);
+  if (!card) return null;
+  if (card.schedule) return <StatusPill tone="good" label={`${commandId}: mastered`} />;
+  return <StatusPill label={`${commandId}: ${card.correctStreak} of ${RIGHT_IN_A_ROW_TO_MASTER} in a row`} />;
+}
 
 export function Feedback({ question, answer }: { question: Question; answer: Session['answers'][number] }) {
   const { correct, given, xp } = answer;
@@ -52,7 +61,13 @@ export function Feedback({ question, answer }: { question: Question; answer: Ses
           )}
         </>
       )}
+      {question.kind === 'choice' && !correct && (
+        <Section title="Right answer">
+          {question.choicesAreCode ? <CodeBlock code={best!} /> : <Text weight="bold">{best}</Text>}
+        </Section>
+      )}
       <Text>{question.explanation}</Text>
+      {correct && <MasteryPill commandId={question.commandId} />}
       <Button
         icon="menu-book"
         label={`Read about ${question.commandId}`}

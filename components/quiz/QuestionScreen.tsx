@@ -1,11 +1,11 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { Keyboard, type ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { CodeBlock } from '@/components/ui/Code';
-import { CommandField } from '@/components/ui/CommandField';
 import { Page, Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { TapGuard } from '@/components/ui/TapGuard';
 import { Text } from '@/components/ui/Text';
 import type { Session } from '@/lib/progress/records';
 import type { Question } from '@/lib/quiz/bank';
@@ -18,9 +18,7 @@ import { submitAnswer } from '@/store/quiz';
 import { ChoiceList } from './ChoiceList';
 import { Feedback } from './Feedback';
 import { StepMarks } from './StepMarks';
-
-/** Next takes the place of Check, so the second half of a double tap would skip the feedback. */
-const NEXT_DELAY_MS = 350;
+import { TypedAnswer } from './TypedAnswer';
 
 type Props = { session: Session; index: number; question: Question; onNext: () => void };
 
@@ -30,72 +28,34 @@ export function QuestionScreen({ session, index, question, onNext }: Props) {
   const total = session.questionIds.length;
   const choices = useMemo(() => choicesInOrder(question, session), [question, session]);
   const page = useRef<ScrollView>(null);
-  const [given, setGiven] = useState('');
-  const [refusal, setRefusal] = useState<string | null>(null);
-  const [canGoOn, setCanGoOn] = useState(false);
+  const [picked, setPicked] = useState('');
 
-  useEffect(() => {
-    if (!answer) return;
-    const timer = setTimeout(() => setCanGoOn(true), NEXT_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [answer]);
-
-  function submit(text: string, correct: boolean) {
+  function submit(given: string, correct: boolean) {
     submitAnswer({
       sessionId: session.id,
       index,
       commandId: question.commandId,
       isTyped,
-      given: text,
+      given,
       correct,
     });
     Keyboard.dismiss();
     haptics[correct ? 'success' : 'failure']();
   }
 
-  function check() {
-    const { verdict, remark } = markAnswer(question, given);
-    if (verdict === 'invalid') setRefusal(remark);
-    else submit(given, verdict === 'right');
-  }
-
   const footer = answer ? (
-    <Button
-      kind="primary"
-      label={index + 1 < total ? 'Next' : 'See results'}
-      disabled={!canGoOn}
-      onPress={onNext}
-    />
+    <TapGuard>
+      <Button kind="primary" label={index + 1 < total ? 'Next' : 'See results'} onPress={onNext} />
+    </TapGuard>
   ) : (
-    <>
-      {isTyped && (
-        <CommandField
-          label="Your command"
-          placeholder="Type the command"
-          autoFocus
-          enterKeyHint="done"
-          submitBehavior="submit"
-          blurOnSubmit={false}
-          value={given}
-          error={refusal}
-          onSubmitEditing={check}
-          onChangeText={(text) => {
-            setGiven(text);
-            setRefusal(null);
-          }}
-        />
-      )}
-      <View className="flex-row gap-2">
-        {isTyped && <Button kind="quiet" label="I don't know" onPress={() => submit('', false)} />}
-        <Button
-          kind="primary"
-          label="Check"
-          className="flex-1"
-          disabled={!isTyped && given === ''}
-          onPress={check}
-        />
-      </View>
-    </>
+    !isTyped && (
+      <Button
+        kind="primary"
+        label="Check"
+        disabled={picked === ''}
+        onPress={() => submit(picked, markAnswer(question, picked).verdict === 'right')}
+      />
+    )
   );
 
   return (
@@ -123,18 +83,19 @@ export function QuestionScreen({ session, index, question, onNext }: Props) {
           <ChoiceList
             question={question}
             choices={choices}
-            picked={given}
+            picked={picked}
             isMarked={!!answer}
-            onPick={setGiven}
+            onPick={setPicked}
           />
         )}
+        {isTyped && !answer && <TypedAnswer question={question} onAnswer={submit} />}
         {isTyped && !!answer?.given && (
           <Section title="You typed">
             <CodeBlock code={answer.given} />
           </Section>
         )}
         {answer && (
-          <View onLayout={() => page.current?.scrollToEnd()}>
+          <View onLayout={({ nativeEvent }) => page.current?.scrollTo({ y: nativeEvent.layout.y })}>
             <Feedback question={question} answer={answer} />
           </View>
         )}

@@ -23,7 +23,7 @@ export function ScorePanel({ session, isFresh }: { session: EndedSession; isFres
             {scoreOf(session)} / {session.questionIds.length}
           </Text>
         </View>
-        <View className="items-end">
+        <View>
           <Text variant="label" tone="muted">
             Earned
           </Text>
@@ -44,7 +44,9 @@ export function ScorePanel({ session, isFresh }: { session: EndedSession; isFres
             <Text variant="small" tone="muted" className="shrink">
               {label}
             </Text>
-            <Text variant="small">{xp} XP</Text>
+            <Text variant="small" className="shrink-0">
+              {xp} XP
+            </Text>
           </View>
         ))}
       </View>

@@ -9,7 +9,7 @@ export function StepMarks({ session, index }: { session: Session; index: number 
     <View aria-hidden className="flex-row gap-1">
       {session.questionIds.map((id, step) => {
         const answer = session.answers[step];
-        const waiting = step === index ? 'border-accent bg-tint' : 'border-border';
+        const waiting = step === index ? 'border-accent bg-tint' : 'border-border bg-panel';
         const marked = answer?.correct ? 'border-good bg-good' : 'border-bad';
         return <View key={id} className={cn('h-2 flex-1 rounded-sm border', answer ? marked : waiting)} />;
       })}

@@ -14,7 +14,7 @@ export const openQuiz = (id: string, how: Navigation = 'push') =>
   router[how]({ pathname: '/quiz/[id]', params: { id } });
 
 export const openPastSession = (id: string) =>
-  router.push({ pathname: '/results/[id]', params: { id, past: '1' } });
+  router.navigate({ pathname: '/results/[id]', params: { id, past: '1' } });
 
 export function startAndOpen(request: QuizRequest, how?: Navigation) {
   const id = startQuiz(request);

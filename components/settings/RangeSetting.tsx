@@ -32,7 +32,7 @@ export function RangeSetting({ label, range, value, describe, onChange, waitsFor
           onPress={() => change(value - range.step)}
         />
         <Slider
-          aria-label={label}
+          accessibilityLabel={label}
           aria-valuenow={value}
           aria-valuemin={range.min}
           aria-valuemax={range.max}

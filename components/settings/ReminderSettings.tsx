@@ -41,7 +41,7 @@ export function ReminderSettings() {
           detail="It may come up to an hour late"
           trailing={
             <Switch
-              aria-label={TITLE}
+              accessibilityLabel={TITLE}
               hitSlop={12}
               value={reminderOn}
               trackColor={{ false: border, true: accent }}

@@ -7,8 +7,8 @@ import { Text } from './Text';
 const KINDS = {
   primary: { classes: 'border-accent bg-accent', tone: 'on-accent' },
   outline: { classes: 'border-accent bg-tint', tone: 'accent' },
-  quiet: { classes: 'border-border', tone: 'text' },
-  danger: { classes: 'border-bad', tone: 'bad' },
+  quiet: { classes: 'border-border bg-panel', tone: 'text' },
+  danger: { classes: 'border-bad bg-panel', tone: 'bad' },
 } as const;
 
 type Props = Omit<PressableProps, 'children'> & { label: string; icon?: IconName; kind?: keyof typeof KINDS };

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
-export const openScenario = (id: string) => router.push(`/weekly/${id}`);
-export const openPractice = (id: string) => router.push(`/weekly/practice/${id}`);
-export const openArchive = () => router.push('/weekly/archive');
+export const openScenario = (id: string) => router.navigate(`/weekly/${id}`);
+export const openPractice = (id: string) => router.navigate(`/weekly/practice/${id}`);
+export const openArchive = () => router.navigate('/weekly/archive');

@@ -4,15 +4,17 @@ import { type CategoryId, categoryName } from '@/lib/dictionary/categories';
 import type { CommandSummary } from '@/lib/dictionary/types';
 import { type Level, LEVELS } from '@/lib/progress/levels';
 import { isMastered, RIGHT_IN_A_ROW_TO_MASTER } from '@/lib/progress/mastery';
-import type { Progress } from '@/lib/progress/records';
+import type { Progress, Session } from '@/lib/progress/records';
 import { type Random, shuffled } from '@/lib/random';
 
-import { getQuestion, questionsOf } from './bank';
+import { commandIdOf, getQuestion, questionsOf } from './bank';
 import type { QuizPlan } from './session';
 
 const COMMANDS_A_SESSION = 3;
 const QUESTIONS_ON_ONE_COMMAND = 5;
 const MISTAKES_A_SESSION = 10;
+/** Finding the way around, then files: nobody should start with cal or rm. */
+const FIRST_COMMANDS = ['pwd', 'ls', 'cd', 'cat', 'mkdir', 'touch', 'cp', 'mv', 'rm', 'echo', 'man', 'less'];
 
 export type PracticeScope =
   | { kind: 'command'; commandId: string }
@@ -21,10 +23,11 @@ export type PracticeScope =
   | { kind: 'level'; level: Level }
   | { kind: 'mistakes' };
 
-/** Unmastered before mastered, then the begun, the easiest and the most used. Ties keep the given order. */
+/** Unmastered before mastered, then the first commands, the easiest, the most used and the begun. */
 export function inLearningOrder(commands: CommandSummary[], cards: Progress['cards']): CommandSummary[] {
   const rank = ({ id, level, tier, categoryId }: CommandSummary) => {
     if (isMastered(cards, id)) return 1000;
+    if (FIRST_COMMANDS.includes(id)) return FIRST_COMMANDS.indexOf(id) - FIRST_COMMANDS.length;
     const isBegun = (cards[id]?.correctStreak ?? 0) > 0;
     return (
       LEVELS.indexOf(level) * 100 + tier * 10 + (categoryId === 'basic-linux' ? 0 : 2) + (isBegun ? 0 : 1)
@@ -93,4 +96,14 @@ export function practicePlan(
     hands.flatMap((hand) => hand[round]?.id ?? []),
   );
   return { mode: 'practice', topic, questionIds: questionIds.flat() };
+}
+
+/** Commands never asked before, to be shown before practice starts. A lone command's entry was just read. */
+export function commandsToIntroduce(
+  { mode, questionIds, answers }: Session,
+  cards: Progress['cards'],
+): string[] {
+  const commandIds = [...new Set(questionIds.map(commandIdOf))];
+  if (mode !== 'practice' || answers.length > 0 || commandIds.length === 1) return [];
+  return commandIds.filter((id) => !cards[id]);
 }

@@ -1,0 +1,175 @@
+// The ways through the app that nobody plans: double taps, Back, stale links and midnight.
+import { questionsOf } from '../../lib/quiz/bank';
+import { expect, test } from './app';
+import { answerOne, goOn, playToEnd, progressWith, startDaily } from './quiz-player';
+
+const WEDNESDAY = '2027-03-10T12:00Z';
+
+/** Both taps land before the screen changes, as they do on a slow phone. */
+const tapTwice = (locator) =>
+  locator.evaluate((element) => {
+    element.click();
+    element.click();
+  });
+
+test('a double tap opens a screen once', async ({ page, app }) => {
+  await app.open('/');
+  for (const name of [/^Review/, /^Practice/, /^\$ /, /^Classic Quiz/]) {
+    await tapTwice(app.button(name));
+    await app.button('Back').click();
+    await expect(page.getByRole('tab', { name: 'Learn' })).toBeVisible();
+  }
+});
+
+/** The second tap lands on whatever has taken the button's place. */
+async function tapTwiceInPlace(page, locator) {
+  await locator.click({ trial: true });
+  const { x, y, width, height } = await locator.boundingBox();
+  await page.mouse.dblclick(x + width / 4, y + height / 2, { delay: 60 });
+}
+
+test('a double tap on the last button of a quiz does not skip its results', async ({ page, app }) => {
+  await app.open('/', { stored: progressWith({ mistakes: [questionsOf('ls')[0].id] }) });
+  await app.button(/^Practice/).click();
+  await app.button(/^My mistakes/).click();
+  await answerOne(page, app);
+  await expect(app.text('ls: 1 of 3 in a row')).toBeVisible();
+  await tapTwiceInPlace(page, app.button('See results'));
+  await expect(app.text('+5 XP')).toBeVisible();
+  await app.button('Home').click();
+});
+
+test("the browser's Back button asks before it ends a quiz", async ({ page, app }) => {
+  await app.open('/', { now: WEDNESDAY });
+  await startDaily(app);
+  await answerOne(page, app);
+  await goOn(app);
+  await page.goBack();
+  await app.button('Keep going').click();
+  await expect(app.text('2 / 8')).toBeVisible();
+  await expect(page).toHaveURL(/quiz/);
+  await page.goBack();
+  await expect(page).toHaveURL(/quiz/);
+  await app.button('Leave and score it').click();
+  await expect(app.button(/^Daily Challenge/)).toHaveText(/Score 1\/8.*Done/);
+  await expect(page).not.toHaveURL(/quiz/);
+});
+
+test('a beginner meets the first commands before being asked about them', async ({ page, app }) => {
+  await app.open('/');
+  await app.button('Learn my first commands').click();
+  await expect(app.button(/^Read about/)).toHaveText([/pwd/, /ls/, /cd/]);
+  await app
+    .button(/^Read about/)
+    .first()
+    .click();
+  await app.button(/^Quiz me on/).click();
+  await app.button('Back').click();
+  await app.button('Back').click();
+  await expect(page.getByRole('tablist', { includeHidden: true })).toHaveCount(1);
+
+  await app.button('Learn my first commands').click();
+  await app.button('Start the questions').click();
+  await playToEnd(page, app);
+  await app.button('Home').click();
+  await app.tab('Profile');
+  await expect(app.text('Mastered').locator('..')).toHaveText('3Mastered');
+});
+
+test('the next step stays with the basics, however much XP the learner has', async ({ app }) => {
+  const awards = [{ serial: 1, key: 'weekly:many', source: 'weekly', date: '2027-03-09', xp: 2000 }];
+  await app.open('/', { now: WEDNESDAY, stored: progressWith({ lastSerial: 1, awards }) });
+  await app.button('Learn my first commands').click();
+  await app.button('Start the questions').click();
+  await expect(app.text('Practice: Beginner commands')).toBeVisible();
+});
+
+test('on a short screen a typed question, its field and its verdict can all be seen', async ({
+  page,
+  app,
+}) => {
+  const { id, prompt } = questionsOf('ls').find(({ kind }) => kind === 'typeCommand');
+  await page.setViewportSize({ width: 844, height: 240 });
+  await app.open('/practice', { stored: progressWith({ mistakes: [id] }) });
+  await app.button(/^My mistakes/).click();
+  await expect(app.text(prompt)).toBeInViewport({ ratio: 1 });
+  await answerOne(page, app, false);
+  await expect(app.text('Wrong')).toBeInViewport({ ratio: 1 });
+});
+
+async function readAboutFromAQuiz(page, app) {
+  await app.open('/command/ls', { now: WEDNESDAY });
+  await app.button('Quiz me on ls').click();
+  await answerOne(page, app);
+  await app.button('Read about ls').click();
+}
+
+test('trying an example in the middle of a quiz leaves the quiz waiting', async ({ page, app }) => {
+  await readAboutFromAQuiz(page, app);
+  await app.button('Try in virtual shell').first().click();
+  await app.tab('Learn');
+  await app.button('Resume').click();
+  await expect(app.text('2 / 5')).toBeVisible();
+});
+
+test('"Quiz me" in the middle of a quiz replaces that quiz', async ({ page, app }) => {
+  await readAboutFromAQuiz(page, app);
+  await app.button('Quiz me on ls').click();
+  await app.button('Start the new quiz').click();
+  await playToEnd(page, app);
+  await app.button('Home').click();
+  await expect(page.getByRole('tab', { name: 'Learn' })).toBeVisible();
+});
+
+test('"Quiz me" asks before it ends a Daily Challenge', async ({ page, app }) => {
+  await app.open('/', { now: WEDNESDAY });
+  await startDaily(app);
+  await answerOne(page, app);
+  await app.button(/^Read about/).click();
+  await app.button(/^Quiz me on/).click();
+  await expect(app.text(/This ends your unfinished Daily Challenge/)).toBeVisible();
+  await app.button('Not now').click();
+  await app.button('Back').click();
+  await expect(app.text('+25 XP')).toBeVisible();
+});
+
+test('links to sessions that are over or gone lead somewhere', async ({ page, app }) => {
+  await app.open('/quiz/s99', { now: WEDNESDAY });
+  await startDaily(app);
+  await answerOne(page, app);
+  await app.restart(new URL(page.url()).pathname);
+  await expect(app.text('Left after 1 of 8')).toBeVisible();
+  await app.restart('/results/s99');
+  await expect(app.text('That session is no longer kept')).toBeVisible();
+});
+
+test('a reset ends the quiz that was waiting', async ({ page, app }) => {
+  await app.open('/');
+  await app.button(/^Classic Quiz/).click();
+  await answerOne(page, app);
+  await app.restart('/settings');
+  await app.button('Reset progress').click();
+  await app.button('Erase my progress').click();
+  await app.button('Back').click();
+  await expect(app.text('500 XP to Novice')).toBeVisible();
+  await expect(app.button('Resume')).toHaveCount(0);
+});
+
+test('midnight opens the next Daily Challenge while Learn is in view', async ({ page, app }) => {
+  await app.open('/', { now: WEDNESDAY });
+  await startDaily(app);
+  await app.button('Back').click();
+  await app.button('Leave and score it').click();
+  await app.setClock('2027-03-10T23:59:00Z');
+  await app.restart();
+  await expect(app.button(/^Daily Challenge/)).toHaveText(/Done/);
+  await page.clock.fastForward('02:00');
+  await expect(app.button(/^Daily Challenge/)).toHaveText(/Start/);
+});
+
+test('a line with a percent sign reaches Explain unchanged', async ({ page, app }) => {
+  await app.open('/dictionary');
+  await page.getByLabel('Search commands').fill("printf '%10s' a | wc -c");
+  await app.button('Explain this line').click();
+  await expect(page.getByLabel('Command line')).toHaveValue("printf '%10s' a | wc -c");
+});

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { CommandField } from '@/components/ui/CommandField';
+import { TapGuard } from '@/components/ui/TapGuard';
+import { useBreakpoints } from '@/hooks/use-breakpoints';
+import type { Question } from '@/lib/quiz/bank';
+import { markAnswer } from '@/lib/quiz/marking';
+
+type Props = { question: Question; onAnswer: (given: string, correct: boolean) => void };
+
+/** Scrolls with the question, since a keyboard can leave too little room for both. */
+export function TypedAnswer({ question, onAnswer }: Props) {
+  const { isShort } = useBreakpoints();
+  const [given, setGiven] = useState('');
+  const [refusal, setRefusal] = useState<string | null>(null);
+
+  function check() {
+    const { verdict, remark } = markAnswer(question, given);
+    if (verdict === 'invalid') setRefusal(remark);
+    else onAnswer(given, verdict === 'right');
+  }
+
+  return (
+    <>
+      <CommandField
+        label="Your command"
+        placeholder="Type the command"
+        autoFocus={!isShort}
+        enterKeyHint="done"
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        value={given}
+        error={refusal}
+        onSubmitEditing={check}
+        onChangeText={(text) => {
+          setGiven(text);
+          setRefusal(null);
+        }}
+      />
+      <TapGuard className="flex-row flex-wrap-reverse gap-2">
+        <Button kind="quiet" label="I don't know" className="grow" onPress={() => onAnswer('', false)} />
+        <Button kind="primary" label="Check" className="grow-[4]" onPress={check} />
+      </TapGuard>
+    </>
+  );
+}
