@@ -109,6 +109,7 @@ scp a host: ## scp a host:~/ ## scp a host:.
 rsync -aP a b ## rsync -a --progress --partial a b
 curl -m 5 -d a=1 url ## curl -X POST url --data a=1 --max-time 5
 make -j4 ## make -j 4
+journalctl -b -1 ## journalctl --boot=-1 ## journalctl -b-1
 git push -f ## git push --force
 docker run -w /a -e A=1 -e B=2 debian ls ## docker run -e B=2 -e A=1 --workdir=/a debian ls
 mount -o ro,loop a b ## mount -o loop,ro a b
@@ -202,6 +203,7 @@ docker run -e A=1 -e A=2 debian ## docker run -e A=2 -e A=1 debian
 git commit -s ## git commit --no-signoff
 git checkout --ours f ## git checkout --theirs f
 cp a dir ## cp -t a dir
+journalctl -b -1 ## journalctl -1 -b ## journalctl -b 1
 frob -x 1 -y 2 ## frob -y 1 -x 2
 frob -x a b ## frob a -x b
 `);

@@ -19,6 +19,7 @@ flags:
 examples:
 - code: age -p -o notes.enc notes.txt
   explain: Encrypt notes.txt with a passphrase into notes.enc
+  also: [age -p notes.txt > notes.enc]
 - code: age -R team.pub -o data.enc data.csv
   explain: Encrypt data.csv into data.enc for the public keys in team.pub
 - code: age -d -i key.txt data.enc

@@ -67,6 +67,8 @@ export const DASHLESS_LETTERS = nameSet('tar jar');
 /** An optional value must be attached to its flag, except these, which are known by their look. */
 export const OPTIONAL_VALUE_APART = byName({
   'lsof -i': /^(?:[:@]|tcp|udp)/i,
+  'journalctl -b': /^[-+]?\d+$/,
+  'journalctl --boot': /^[-+]?\d+$/,
   'make -j': /^\d+$/,
   'make --jobs': /^\d+$/,
 });
