@@ -2,7 +2,7 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import fs from 'node:fs';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Linking, Modal } from 'react-native';
 
 import { comparisons } from '@/lib/dictionary/catalog';
 import { getQuestion } from '@/lib/quiz/bank';
@@ -10,6 +10,8 @@ import { adSlot } from '@/platform/ads';
 import { payWeeklyMarks, useProgress } from '@/store/progress';
 import { startQuiz, submitAnswer } from '@/store/quiz';
 import { changeSettings } from '@/store/settings';
+
+import './native-styles';
 
 // The router's test kit swaps in Reanimated's mock, which lacks this hook.
 require('react-native-reanimated').useReducedMotion = () => true;
@@ -20,6 +22,12 @@ async function open(initialUrl) {
   jest.useFakeTimers({ now: new Date('2027-01-06T12:00') });
   renderRouter('./app', { initialUrl });
   await screen.findAllByRole('button');
+}
+
+/** Android hands over the link that started the app only after the first render. */
+function launchBy(link) {
+  Linking.getInitialURL.mockResolvedValueOnce(link);
+  return open(null);
 }
 
 function finishedSession() {
@@ -36,6 +44,14 @@ function finishedSession() {
   }
   return sessionId;
 }
+
+/** Props that work in a browser, and that have reached a native view which knows nothing of them. */
+const ignoredByAndroid = () =>
+  screen.UNSAFE_root.findAll(
+    ({ type, props }) =>
+      (/^(RN|Android|RCTScroll)/.test(type) && props['aria-label'] && !props.accessibilityLabel) ||
+      (typeof type === 'string' && props.className),
+  ).map(({ type, props }) => `${type}: ${props.className ?? props['aria-label']}`);
 
 const ROUTES = {
   '(tabs)/index': ['/', 'Next step'],
@@ -69,6 +85,7 @@ test.each(Object.entries(ROUTES))('%s renders', async (_, [address, text]) => {
   await open(typeof address === 'string' ? address : address());
   expect(await screen.findAllByText(text)).not.toHaveLength(0);
   expect(screen.queryByText('This screen stopped working')).toBeNull();
+  expect(ignoredByAndroid()).toEqual([]);
 });
 
 test('every route is listed here, and has its own error boundary', () => {
@@ -77,6 +94,41 @@ test('every route is listed here, and has its own error boundary', () => {
   expect(
     routes.filter((file) => !fs.readFileSync(`app/${file}`, 'utf8').includes('as ErrorBoundary')),
   ).toEqual([]);
+});
+
+test.each([
+  ['linuxlearn://command/g%2B%2B', '/command/g++'],
+  ['linuxlearn:///command/ls', '/command/ls'],
+  ['linuxlearn://', '/'],
+])('the link %s opens %s', async (link, pathname) => {
+  await launchBy(link);
+  expect(screen).toHavePathname(pathname);
+});
+
+test('a link carries a command line whole', async () => {
+  const line = 'date +%F && echo #1';
+  await launchBy(`linuxlearn://explain?line=${encodeURIComponent(line)}`);
+  expect(screen.getByDisplayValue(line)).toBeTruthy();
+});
+
+const pressBack = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+test('the back button leads to Learn from another tab, and from a screen that a link opened', async () => {
+  await open('/profile');
+  pressBack();
+  expect(screen).toHavePathname('/');
+  screen.unmount();
+  await launchBy('linuxlearn://command/ls');
+  pressBack();
+  expect(screen).toHavePathname('/');
+});
+
+test('the back button asks before leaving a quiz, and then closes the question', async () => {
+  await open(`/quiz/${startQuiz('daily')}`);
+  pressBack();
+  act(screen.UNSAFE_getByType(Modal).props.onRequestClose);
+  expect(screen.queryByText('Leave the Daily Challenge?')).toBeNull();
+  expect(useProgress.getState().active.mode).toBe('daily');
 });
 
 test('a screen that throws offers a way back', async () => {

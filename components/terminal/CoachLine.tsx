@@ -11,6 +11,9 @@ import type { Token } from '@/lib/appearance/themes';
 import { DRILLS } from '@/lib/terminal/coaching/drills';
 import type { NoteAction } from '@/lib/terminal/coaching/notes';
 
+/** Any larger, and a note takes the whole pane on a small phone. */
+const MOST_TEXT_SCALE = 1.3;
+
 type LineProps = { icon: IconName; tone: Token; heading?: string; text: string; children?: ReactNode };
 
 export function Line({ icon, tone, heading, text, children }: LineProps) {
@@ -19,11 +22,13 @@ export function Line({ icon, tone, heading, text, children }: LineProps) {
       <Icon name={icon} tone={tone} size={18} />
       <View role="status" aria-live="polite" className="flex-1">
         {heading !== undefined && (
-          <Text variant="label" tone={tone}>
+          <Text variant="label" tone={tone} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
             {heading}
           </Text>
         )}
-        <Text variant="small">{text}</Text>
+        <Text variant="small" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+          {text}
+        </Text>
       </View>
       <View className="flex-row">{children}</View>
     </View>

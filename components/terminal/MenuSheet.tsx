@@ -44,8 +44,12 @@ export function MenuSheet({ tab, onDrill, onEdit, onReset, onClose }: Props) {
       </Section>
       <RowGroup>
         {tab && <Row icon="edit" title="Rename or close this tab" onPress={() => onEdit(tab)} />}
-        <Row icon="download" title="Packages" onPress={closeThen(() => router.push('/packages'))} />
-        <Row icon="palette" title="Font and colours" onPress={closeThen(() => router.push('/settings'))} />
+        <Row icon="download" title="Packages" onPress={closeThen(() => router.navigate('/packages'))} />
+        <Row
+          icon="palette"
+          title="Font and colours"
+          onPress={closeThen(() => router.navigate('/settings'))}
+        />
         <Row icon="restart-alt" title="Reset the sandbox" onPress={onReset} />
       </RowGroup>
     </Sheet>

@@ -45,7 +45,7 @@ export function NewTabSheet({ onClose }: { onClose: () => void }) {
             label="Install more shells"
             onPress={() => {
               onClose();
-              router.push('/packages');
+              router.navigate('/packages');
             }}
           />
           {isLowOnMemory && <Notice kind="warning" text={LOW_MEMORY} />}

@@ -21,7 +21,7 @@ export function TabLimitSheet({ onClose }: { onClose: () => void }) {
           label="Get Pro"
           onPress={() => {
             onClose();
-            router.push('/pro');
+            router.navigate('/pro');
           }}
         />
       )}

@@ -9,7 +9,7 @@ import {
   useSyncExternalStore,
   type Ref,
 } from 'react';
-import { Platform, View, type TextInput } from 'react-native';
+import { Platform, View, type LayoutChangeEvent, type TextInput } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/ui/Button';
@@ -34,6 +34,10 @@ import { KeyboardField } from './KeyboardField';
 const FOCUS_AFTER_MS = Platform.OS === 'android' ? 150 : 0;
 /** A click in a browser would move the focus to the key that was clicked. */
 const KEEP_FOCUS = Platform.select({ web: { onMouseDown: (event: Event) => event.preventDefault() } });
+
+/** In a pane shorter than these, as under a keyboard on its side, each would leave no room for the prompt. */
+const NOTES_FROM = 260;
+const ASSIST_FROM = 200;
 
 const KILLED_TEXT =
   'Android ended this shell, most likely to free memory or because apps had too many processes. ' +
@@ -69,6 +73,8 @@ export function TerminalPane({ terminal, wantsFocus = false, onReset, onDrills, 
   const coach = useCoach(terminal, shell, onDrills !== undefined);
   const [sheet, setSheet] = useState<'history' | 'jobs'>();
   const [hasFocus, setHasFocus] = useState(false);
+  const [hasRoomForNotes, setHasRoomForNotes] = useState(true);
+  const [hasRoomForAssist, setHasRoomForAssist] = useState(true);
   const field = useRef<TextInput>(null);
   const buffer = useRef<BufferHandle>(null);
   useImperativeHandle(ref, () => ({ startDrill: coach.startDrill }));
@@ -102,21 +108,30 @@ export function TerminalPane({ terminal, wantsFocus = false, onReset, onDrills, 
     refocus();
   }
 
+  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    setHasRoomForNotes(layout.height >= NOTES_FROM);
+    setHasRoomForAssist(layout.height >= ASSIST_FROM);
+  }
+
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={onLayout}>
       <View className="flex-1" {...KEEP_FOCUS}>
         <ContextLine isReal={terminal.kind === 'real'} status={status} hasExited={exitCode !== null} />
         <KeyboardField ref={field} {...{ input, hasFocus }} onFocusChange={setHasFocus} onCopy={copy} />
         <Buffer ref={buffer} {...{ session, input, isShown, hasFocus }} onTap={showKeyboard} />
-        <CoachLine coach={coach} onRun={run} {...{ onReset, onDrills }} />
+        {(hasRoomForNotes || coach.drill) && (
+          <CoachLine coach={coach} onRun={run} {...{ onReset, onDrills }} />
+        )}
         {exitCode === null ? (
           <>
             {isShown && <KeepAwake />}
-            <AssistStrip
-              {...{ input, shell, status }}
-              onHistory={() => setSheet('history')}
-              onJobs={() => setSheet('jobs')}
-            />
+            {hasRoomForAssist && (
+              <AssistStrip
+                {...{ input, shell, status }}
+                onHistory={() => setSheet('history')}
+                onJobs={() => setSheet('jobs')}
+              />
+            )}
             <ExtraKeys input={input} onSticky={showKeyboard} />
           </>
         ) : (

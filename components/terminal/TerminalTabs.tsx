@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ConfirmSheet } from '@/components/ui/Sheet';
 import { useActiveTerminal } from '@/hooks/terminal/use-active-terminal';
+import { useIsCramped } from '@/hooks/use-is-cramped';
 import type { TerminalTab } from '@/lib/terminal/tabs';
 import { isAtTabLimit, resetSandbox } from '@/store/tabs';
 import { showToast } from '@/store/toast';
@@ -24,6 +25,7 @@ export function TerminalTabs() {
   const { isLoaded, tab, terminal } = useActiveTerminal();
   const [sheet, setSheet] = useState<'new' | 'limit' | 'menu' | 'reset' | TerminalTab>();
   const pane = useRef<PaneHandle>(null);
+  const isCramped = useIsCramped();
   const close = () => setSheet(undefined);
   const askForNewTab = () => setSheet(isAtTabLimit() ? 'limit' : 'new');
   const openMenu = () => setSheet('menu');
@@ -31,7 +33,9 @@ export function TerminalTabs() {
 
   return (
     <>
-      <TabStrip activeId={tab?.id} onEdit={setSheet} onNew={askForNewTab} onTools={openMenu} />
+      {!isCramped && (
+        <TabStrip activeId={tab?.id} onEdit={setSheet} onNew={askForNewTab} onTools={openMenu} />
+      )}
       {tab && terminal && (
         <TerminalPane
           key={tab.id}

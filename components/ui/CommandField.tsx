@@ -50,7 +50,7 @@ export function CommandField({ value, onChangeText, ...rest }: Props) {
           setPlacedCaret(undefined);
         }}
         leading={
-          <Text tone="accent" weight="bold" aria-hidden>
+          <Text tone="accent" weight="bold" aria-hidden className="self-start py-[11px]">
             $
           </Text>
         }

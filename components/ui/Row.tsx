@@ -1,5 +1,5 @@
 import { Children, Fragment, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Panel } from './Panel';
@@ -8,9 +8,15 @@ import { Text } from './Text';
 type Props = { title: string; detail?: string; icon?: IconName; trailing?: ReactNode; onPress?: () => void };
 
 const ROW = 'min-h-12 flex-row items-center gap-3 px-3 py-2.5';
+/** From this text size, something beside the title would squeeze it until its words break. */
+const STACKED_FROM_SCALE = 1.5;
 
 /** A line of a `RowGroup`. With `onPress` it leads somewhere. */
 export function Row({ title, detail, icon, trailing, onPress }: Props) {
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FROM_SCALE;
+  const end = trailing !== undefined && (
+    <View className={isStacked ? 'items-start pt-2' : undefined}>{trailing}</View>
+  );
   const content = (
     <>
       {icon && <Icon name={icon} tone="accent" />}
@@ -21,8 +27,9 @@ export function Row({ title, detail, icon, trailing, onPress }: Props) {
             {detail}
           </Text>
         )}
+        {isStacked && end}
       </View>
-      {trailing !== undefined && <View>{trailing}</View>}
+      {!isStacked && end}
     </>
   );
   if (!onPress) return <View className={ROW}>{content}</View>;

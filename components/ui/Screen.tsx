@@ -5,6 +5,8 @@ import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsCramped } from '@/hooks/use-is-cramped';
+
 import { Backdrop } from './Backdrop';
 import { cn } from './cn';
 import { IconButton } from './IconButton';
@@ -30,6 +32,7 @@ export function Screen({ title, actions, footer, children }: Props) {
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   // The tab bar covers the bottom inset, and so does an open keyboard.
   const bottomInset = isTab ? 0 : bottom;
+  const isCramped = useIsCramped();
   return (
     <View className="flex-1 bg-ground">
       <Backdrop />
@@ -38,7 +41,7 @@ export function Screen({ title, actions, footer, children }: Props) {
           className="flex-1"
           style={{ paddingTop: top, paddingBottom: bottomInset, paddingLeft: left, paddingRight: right }}
         >
-          {title !== undefined && (
+          {title !== undefined && !isCramped && (
             <View
               className={cn(
                 'min-h-[52px] flex-row items-center border-b border-border pr-1',

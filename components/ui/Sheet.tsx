@@ -9,6 +9,7 @@ import { useAppearance } from '@/store/appearance';
 import { Button } from './Button';
 import { cn } from './cn';
 import { IconButton } from './IconButton';
+import { TapGuard } from './TapGuard';
 import { Text } from './Text';
 import { ThemeScope } from './ThemeScope';
 
@@ -24,6 +25,7 @@ type Props = {
 export function Sheet({ title, onClose, scrolls = true, children }: Props) {
   const { hasTwoPanes } = useBreakpoints();
   const { top, bottom } = useSafeAreaInsets();
+  const bottomInset = hasTwoPanes ? 0 : bottom;
   const backgroundColor = useAppearance((appearance) => appearance.colours.ground);
   return (
     <Modal
@@ -34,38 +36,41 @@ export function Sheet({ title, onClose, scrolls = true, children }: Props) {
       aria-label={title}
     >
       <ThemeScope>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-scrim" />
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={{
-            flex: 1,
-            pointerEvents: 'box-none',
-            justifyContent: hasTwoPanes ? 'center' : 'flex-end',
-            marginTop: top + 24,
-          }}
-        >
-          <View
-            className={cn(
-              'w-full max-w-xl shrink self-center rounded-t-md border border-border',
-              hasTwoPanes && 'mb-6 rounded-md',
-            )}
-            style={{ backgroundColor, paddingBottom: hasTwoPanes ? 0 : bottom }}
+        <TapGuard className="flex-1">
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-scrim" />
+          <KeyboardAvoidingView
+            behavior="padding"
+            keyboardVerticalOffset={-bottomInset}
+            style={{
+              flex: 1,
+              pointerEvents: 'box-none',
+              justifyContent: hasTwoPanes ? 'center' : 'flex-end',
+              marginTop: top + 24,
+            }}
           >
-            <View className="flex-row items-center border-b border-border py-1 pl-4 pr-1">
-              <Text role="heading" variant="heading" className="flex-1">
-                {title}
-              </Text>
-              <IconButton icon="close" label="Close" onPress={onClose} />
+            <View
+              className={cn(
+                'w-full max-w-xl shrink self-center rounded-t-md border border-border',
+                hasTwoPanes && 'mb-6 rounded-md',
+              )}
+              style={{ backgroundColor, paddingBottom: bottomInset }}
+            >
+              <View className="flex-row items-center border-b border-border py-1 pl-4 pr-1">
+                <Text role="heading" variant="heading" className="flex-1">
+                  {title}
+                </Text>
+                <IconButton icon="close" label="Close" onPress={onClose} />
+              </View>
+              {scrolls ? (
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-4">
+                  {children}
+                </ScrollView>
+              ) : (
+                children
+              )}
             </View>
-            {scrolls ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-4">
-                {children}
-              </ScrollView>
-            ) : (
-              children
-            )}
-          </View>
-        </KeyboardAvoidingView>
+          </KeyboardAvoidingView>
+        </TapGuard>
       </ThemeScope>
     </Modal>
   );

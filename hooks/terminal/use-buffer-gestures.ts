@@ -20,17 +20,18 @@ export function useBufferGestures(options: Options) {
     latest.current = options;
   });
   return useMemo(() => {
-    let draggedRows = 0;
+    // In an object, because the worklets plugin gives each callback its own copy of a variable.
+    const dragged = { rows: 0 };
     return Gesture.Race(
       Gesture.Pan()
         .runOnJS(true)
         .enabled(dragsArrows)
-        .onBegin(() => (draggedRows = 0))
+        .onBegin(() => (dragged.rows = 0))
         .onUpdate(({ translationY }) => {
-          const steps = Math.trunc(translationY / rowHeight) - draggedRows;
+          const steps = Math.trunc(translationY / rowHeight) - dragged.rows;
           for (let done = 0; done < Math.abs(steps); done++)
             input.press({ key: steps > 0 ? 'ArrowUp' : 'ArrowDown' });
-          draggedRows += steps;
+          dragged.rows += steps;
         }),
       Gesture.LongPress()
         .runOnJS(true)
