@@ -1,6 +1,6 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/(build|dist|android|ios|content/home)/'];
-const esmOnlyPackages = 'unbash|@noble|stemmer|@michaelhomer';
+const esmOnlyPackages = 'unbash|@noble|stemmer';
 
 module.exports = {
   testTimeout: 60_000,
