@@ -39,6 +39,12 @@ test('a double tap on the last button of a quiz does not skip its results', asyn
   await app.button('Home').click();
 });
 
+test("a double tap on a sheet's opener confirms nothing", async ({ page, app }) => {
+  await app.open('/settings');
+  await tapTwiceInPlace(page, app.button('Reset progress'));
+  await expect(app.button('Erase my progress')).toBeVisible();
+});
+
 test("the browser's Back button asks before it ends a quiz", async ({ page, app }) => {
   await app.open('/', { now: WEDNESDAY });
   await startDaily(app);

@@ -72,6 +72,12 @@ describe('Practice', () => {
     );
   });
 
+  test('starts a newcomer on finding the way around, with the normal questions', () => {
+    const practice = plan({ kind: 'level', level: 'Beginner' });
+    expect(commandsIn(practice)).toEqual(['pwd', 'ls', 'cd']);
+    expect(questionsIn(practice).map(({ difficulty }) => difficulty)).toEqual(Array(9).fill('normal'));
+  });
+
   test('keeps to its scope', () => {
     expect(commandsIn(plan({ kind: 'command', commandId: 'tar' }))).toEqual(['tar']);
     expect(commandsIn(plan({ kind: 'bookmarks', commandIds: ['ls', 'gone', 'cp'] })).sort()).toEqual([

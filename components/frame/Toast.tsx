@@ -7,12 +7,16 @@ import { useToast } from '@/store/toast';
 /** Sits over the header, where it hides no content and the keyboard cannot cover it. */
 export function Toast() {
   const message = useToast((toast) => toast.message);
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   if (!message) return null;
   return (
-    <View className="pointer-events-none absolute inset-x-4 items-center" style={{ top: top + 6 }}>
-      <View role="alert" aria-live="polite" className="rounded bg-accent px-4 py-2">
-        <Text tone="on-accent" weight="medium">
+    <View className="pointer-events-none absolute items-center px-1" style={{ top: top + 4, left, right }}>
+      <View
+        role="alert"
+        aria-live="polite"
+        className="min-h-11 w-full max-w-md justify-center rounded border border-accent bg-ground px-4 py-2"
+      >
+        <Text tone="accent" weight="bold" className="text-center">
           {message}
         </Text>
       </View>

@@ -7,7 +7,7 @@ import { isMastered, RIGHT_IN_A_ROW_TO_MASTER } from '@/lib/progress/mastery';
 import type { Progress, Session } from '@/lib/progress/records';
 import { type Random, shuffled } from '@/lib/random';
 
-import { commandIdOf, getQuestion, questionsOf } from './bank';
+import { commandIdOf, getQuestion, type Question, questionsOf } from './bank';
 import type { QuizPlan } from './session';
 
 const COMMANDS_A_SESSION = 3;
@@ -66,7 +66,7 @@ function commandsIn(scope: Exclude<PracticeScope, { kind: 'mistakes' }>): [topic
   }
 }
 
-/** `isSpent` tells which questions have already paid today; they are asked last. */
+/** `isSpent` tells which questions have already paid today; they are asked last. Hard ones wait for mastery. */
 export function practicePlan(
   scope: PracticeScope,
   { cards, mistakes }: Progress,
@@ -85,9 +85,14 @@ export function practicePlan(
   const [topic, pool] = commandsIn(scope);
   const commands = inLearningOrder(shuffled(pool, random), cards).slice(0, COMMANDS_A_SESSION);
   const rounds = commands.length === 1 ? QUESTIONS_ON_ONE_COMMAND : RIGHT_IN_A_ROW_TO_MASTER;
+  const isTooHard = ({ commandId, difficulty }: Question) =>
+    difficulty === 'hard' && !isMastered(cards, commandId);
   const hands = commands.map(({ id }) =>
     shuffled(questionsOf(id), random)
-      .sort((a, b) => Number(isSpent(a.id)) - Number(isSpent(b.id)))
+      .sort(
+        (a, b) =>
+          Number(isSpent(a.id)) - Number(isSpent(b.id)) || Number(isTooHard(a)) - Number(isTooHard(b)),
+      )
       .slice(0, rounds)
       // Recognising comes before recalling.
       .sort((a, b) => Number(a.kind === 'typeCommand') - Number(b.kind === 'typeCommand')),

@@ -85,8 +85,15 @@ export const idsToMark = (record: WeeklyRecord, today: DateKey): string[] =>
 
 export const idsOwed = (record: WeeklyRecord): string[] => idsWhere(record, ({ isOwed }) => isOwed);
 
-export const idsUnseen = (record: WeeklyRecord, today: DateKey): string[] =>
-  idsWhere(record, ({ isUnseen }, id) => isUnseen && stateOf(record, id, today) === 'revealed');
+/** Only of the last week that was answered: older results would pile up, and they are in the archive. */
+export function idsUnseen(record: WeeklyRecord, today: DateKey): string[] {
+  const marked = idsWhere(
+    record,
+    ({ answer }, id) => answer !== null && stateOf(record, id, today) === 'revealed',
+  );
+  const lastWeek = marked.map(weekOfScenario).at(-1);
+  return marked.filter((id) => weekOfScenario(id) === lastWeek && attemptOn(record, id).isUnseen);
+}
 
 export const firstUnanswered = (record: WeeklyRecord, week: WeekId, today: DateKey): string | undefined =>
   scenarioIdsOf(week).find((id) => stateOf(record, id, today) === 'open');
