@@ -98,7 +98,7 @@ export function TaskForm({
               label="Your answer"
               placeholder={isRun(scenario) ? 'One line or several' : 'One command'}
               multiline
-              rows={rowsFor(text)}
+              numberOfLines={rowsFor(text)}
               value={text}
               onChangeText={(typed) => saveDraft(scenario.id, typed)}
               error={refusal?.text === text ? refusal.problem : null}
