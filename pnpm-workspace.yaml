@@ -1,3 +1,6 @@
+# Named, or pnpm takes the sandbox's sample package.json for a project and installs before every script.
+packages:
+  - .
 nodeLinker: hoisted
 verifyDepsBeforeRun: install
 onlyBuiltDependencies:
