@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { beginQuiz } from '@/components/quiz/begin';
@@ -24,46 +24,13 @@ import { ExampleCard } from './ExampleCard';
 import { FlagTable, SubcommandTable } from './FlagTable';
 import { openComparison } from './links';
 
-export function CommandDetail({ command, onOpen }: { command: Command; onOpen: (id: string) => void }) {
-  const { id, aliases, flags, subcommands, successorId, checkedAgainst } = command;
-  const hasMastered = useProgress((progress) => isMastered(progress.cards, id));
-  const cards = comparisonsWith(id);
-  useEffect(() => noteLookUp(id), [id]);
+type Props = { command: Command; onOpen: (id: string) => void };
 
+function Usage({ command, onOpen }: Props) {
+  const { id, checkedAgainst } = command;
+  const cards = comparisonsWith(id);
   return (
-    <Page>
-      <View className="gap-2">
-        <Text variant="heading">{command.summary}</Text>
-        <View className="flex-row flex-wrap gap-2">
-          <StatusPill label={categoryName(command.categoryId)} />
-          <StatusPill label={command.level} tone="accent" />
-          {hasMastered && <StatusPill label="Mastered" tone="good" />}
-        </View>
-        {aliases.length > 0 && (
-          <Text variant="small" tone="muted">
-            Also called {aliases.join(', ')}
-          </Text>
-        )}
-      </View>
-      {successorId && (
-        <Notice kind="warning" text={`${command.name} is outdated. Prefer ${successorId} for new work.`}>
-          <CommandChips ids={[successorId]} onOpen={onOpen} />
-        </Notice>
-      )}
-      <Section title="Syntax">
-        <CodeBlock code={command.syntax} />
-        <Text selectable>{command.description}</Text>
-      </Section>
-      {subcommands.length > 0 && (
-        <Section title="Subcommands">
-          <SubcommandTable subcommands={subcommands} />
-        </Section>
-      )}
-      {flags.length > 0 && (
-        <Section title="Flags">
-          <FlagTable flags={flags} />
-        </Section>
-      )}
+    <>
       <Section title="Examples" aside="Tap one to copy it">
         {command.examples.map((example) => (
           <ExampleCard key={example.code} example={example} />
@@ -108,6 +75,52 @@ export function CommandDetail({ command, onOpen }: { command: Command; onOpen: (
           ? `Flags checked against ${checkedAgainst}.`
           : 'Unchecked: its flags were not compared with a manual.'}
       </Text>
+    </>
+  );
+}
+
+export function CommandDetail({ command, onOpen }: Props) {
+  const { id, aliases, flags, subcommands, successorId } = command;
+  const hasMastered = useProgress((progress) => isMastered(progress.cards, id));
+  // The examples take the longest to draw and start below the fold, so they follow the first paint.
+  const isWhole = useDeferredValue(true, false);
+  useEffect(() => noteLookUp(id), [id]);
+
+  return (
+    <Page>
+      <View className="gap-2">
+        <Text variant="heading">{command.summary}</Text>
+        <View className="flex-row flex-wrap gap-2">
+          <StatusPill label={categoryName(command.categoryId)} />
+          <StatusPill label={command.level} tone="accent" />
+          {hasMastered && <StatusPill label="Mastered" tone="good" />}
+        </View>
+        {aliases.length > 0 && (
+          <Text variant="small" tone="muted">
+            Also called {aliases.join(', ')}
+          </Text>
+        )}
+      </View>
+      {successorId && (
+        <Notice kind="warning" text={`${command.name} is outdated. Prefer ${successorId} for new work.`}>
+          <CommandChips ids={[successorId]} onOpen={onOpen} />
+        </Notice>
+      )}
+      <Section title="Syntax">
+        <CodeBlock code={command.syntax} />
+        <Text selectable>{command.description}</Text>
+      </Section>
+      {subcommands.length > 0 && (
+        <Section title="Subcommands">
+          <SubcommandTable subcommands={subcommands} />
+        </Section>
+      )}
+      {flags.length > 0 && (
+        <Section title="Flags">
+          <FlagTable flags={flags} />
+        </Section>
+      )}
+      {isWhole && <Usage command={command} onOpen={onOpen} />}
     </Page>
   );
 }

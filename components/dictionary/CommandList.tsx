@@ -26,6 +26,9 @@ import { NoMatches } from './NoMatches';
 
 type Props = { selectedId: string | null; onOpen: (id: string) => void };
 
+/** While the keyboard opens, so that the first key is as quick as the rest. */
+const loadSearchSoon = () => setTimeout(() => matchesFor('list files'));
+
 function Shortcuts({ onOpen }: Pick<Props, 'onOpen'>) {
   const recentIds = useShelf((shelf) => shelf.recentIds);
   return (
@@ -85,6 +88,7 @@ export function CommandList({ selectedId, onOpen }: Props) {
           enterKeyHint="search"
           value={typed}
           onChangeText={setTyped}
+          onFocus={loadSearchSoon}
           leading={<Icon name="search" />}
           trailing={
             typed !== '' && <IconButton icon="close" label="Clear the search" onPress={() => setTyped('')} />
