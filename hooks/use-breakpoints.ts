@@ -1,6 +1,5 @@
 import { useWindowDimensions } from 'react-native';
 
-const NARROW_BELOW = 380;
 const TWO_PANES_FROM = 600;
 /** A phone on its side. */
 const SHORT_BELOW = 500;
@@ -10,7 +9,6 @@ const TILE_WIDTH = 144;
 export function useBreakpoints() {
   const { width, height, fontScale } = useWindowDimensions();
   return {
-    isNarrow: width < NARROW_BELOW,
     hasTwoPanes: width >= TWO_PANES_FROM,
     isShort: height < SHORT_BELOW,
     tile: { flexGrow: 1, flexBasis: TILE_WIDTH * fontScale },
