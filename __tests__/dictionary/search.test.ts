@@ -191,3 +191,9 @@ describe('meaning', () => {
     expect(missed.slice(Math.floor(tasks.length * 0.03))).toEqual([]);
   });
 });
+
+test('a long flag that no entry lists is looked up in the manuals', () => {
+  expect(searchCommands('—strip-trailing-slashes').hits).toEqual(
+    ['cp', 'mv'].map((id) => ({ id, reason: '--strip-trailing-slashes is in its manual' })),
+  );
+});

@@ -19,7 +19,7 @@ flags:
 - {flag: '-d, --dir', meaning: 'Accept directories too, provided they are empty'}
 - {flag: '-v, --verbose', meaning: Name each file as it goes}
 - {flag: --one-file-system, meaning: Stay out of other filesystems mounted inside the tree}
-- {flag: --preserve-root, meaning: 'Refuse to recurse from /, which is the default'}
+- {flag: --no-preserve-root, meaning: 'Lift the guard that stops a recursive delete of / itself'}
 examples:
 - code: rm empty.txt
   explain: Delete the file empty.txt

@@ -1,3 +1,5 @@
+import { plainReadings } from '@/lib/command-line/tidy';
+import { commandsWithManualFlag } from '@/lib/command-line/vocabulary';
 import { lazy } from '@/lib/lazy';
 
 import { commandIndex, findCommand } from '../catalog';
@@ -12,4 +14,14 @@ const search = lazy(() =>
   ),
 );
 
-export const searchCommands = (query: string): SearchResult => search()(query);
+export function searchCommands(query: string): SearchResult {
+  const result = search()(query);
+  if (result.hits.length > 0 || result.problem) return result;
+  // An entry lists only the flags that people mostly use.
+  const flag = /^--\w[\w-]+/.exec(plainReadings(query)[0].trim())?.[0];
+  if (!flag) return result;
+  return {
+    ...result,
+    hits: commandsWithManualFlag(flag).map((id) => ({ id, reason: `${flag} is in its manual` })),
+  };
+}
