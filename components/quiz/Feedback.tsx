@@ -28,7 +28,9 @@ function MasteryPill({ commandId }: { commandId: string }) {
 export function Feedback({ question, answer }: { question: Question; answer: Session['answers'][number] }) {
   const { correct, given, xp } = answer;
   const { remark } = useMemo(() => markAnswer(question, given), [question, given]);
-  const [best, ...others] = question.answers;
+  const best = question.answers[0]!;
+  const others = question.answers.filter((other) => other !== (correct ? given.trim() : best));
+  const isCode = question.kind === 'typeCommand' || question.choicesAreCode;
   const tone = correct ? 'good' : 'bad';
   return (
     <Panel aria-live="polite" className={correct ? 'gap-3 border-good' : 'gap-3 border-bad'}>
@@ -47,23 +49,16 @@ export function Feedback({ question, answer }: { question: Question; answer: Ses
         )}
       </View>
       {given !== '' && remark && <Text tone="warn">{remark}</Text>}
-      {question.kind === 'typeCommand' && (
-        <>
-          <Section title="Right answer">
-            <CodeBlock code={best!} />
-          </Section>
-          {others.length > 0 && (
-            <Section title="Also right">
-              {others.slice(0, MOST_OTHER_ANSWERS).map((other) => (
-                <CodeBlock key={other} code={other} />
-              ))}
-            </Section>
-          )}
-        </>
-      )}
-      {question.kind === 'choice' && !correct && (
+      {!correct && (
         <Section title="Right answer">
-          {question.choicesAreCode ? <CodeBlock code={best!} /> : <Text weight="bold">{best}</Text>}
+          {isCode ? <CodeBlock code={best} /> : <Text weight="bold">{best}</Text>}
+        </Section>
+      )}
+      {others.length > 0 && (
+        <Section title="Also right">
+          {others.slice(0, MOST_OTHER_ANSWERS).map((other) => (
+            <CodeBlock key={other} code={other} />
+          ))}
         </Section>
       )}
       <Text>{question.explanation}</Text>
