@@ -1,7 +1,6 @@
-import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { Disclosure } from '@/components/ui/Disclosure';
 import { RowGroup } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { Flag, Subcommand } from '@/lib/dictionary/types';
@@ -36,7 +35,6 @@ export function FlagTable({ flags }: { flags: Flag[] }) {
 }
 
 function SubcommandLine({ subcommand: { name, meaning, flags } }: { subcommand: Subcommand }) {
-  const [isOpen, setIsOpen] = useState(false);
   const heading = (
     <View className="flex-1">
       <Text tone="accent" weight="bold">
@@ -47,24 +45,13 @@ function SubcommandLine({ subcommand: { name, meaning, flags } }: { subcommand: 
   );
   if (flags.length === 0) return <View className="flex-row px-3 py-2">{heading}</View>;
   return (
-    <View>
-      <Pressable
-        role="button"
-        aria-expanded={isOpen}
-        onPress={() => setIsOpen(!isOpen)}
-        className="flex-row items-center gap-2 px-3 py-2 active:bg-tint"
-      >
-        {heading}
-        <Icon name={isOpen ? 'expand-less' : 'expand-more'} />
-      </Pressable>
-      {isOpen && (
-        <View className="mb-2 ml-3 border-l border-border">
-          {flags.map((flag, index) => (
-            <FlagLine key={index} flag={flag} />
-          ))}
-        </View>
-      )}
-    </View>
+    <Disclosure heading={heading}>
+      <View className="mb-2 ml-3 border-l border-border">
+        {flags.map((flag, index) => (
+          <FlagLine key={index} flag={flag} />
+        ))}
+      </View>
+    </Disclosure>
   );
 }
 

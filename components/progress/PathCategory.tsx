@@ -1,11 +1,10 @@
-import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { openCommand } from '@/components/dictionary/links';
 import { beginQuiz } from '@/components/quiz/begin';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
-import { Icon } from '@/components/ui/Icon';
+import { Disclosure } from '@/components/ui/Disclosure';
 import { Text } from '@/components/ui/Text';
 import type { Level } from '@/lib/progress/levels';
 import { isMastered } from '@/lib/progress/mastery';
@@ -16,42 +15,38 @@ type Props = CategoryMastery & { level: Level; startsOpen: boolean };
 
 export function PathCategory({ category, commands, mastered, level, startsOpen }: Props) {
   const cards = useProgress((progress) => progress.cards);
-  const [isOpen, setIsOpen] = useState(startsOpen);
   return (
-    <View>
-      <Pressable
-        role="button"
-        aria-expanded={isOpen}
-        onPress={() => setIsOpen(!isOpen)}
-        className="min-h-12 flex-row items-center gap-3 px-3 py-2 active:bg-tint"
-      >
-        <Text weight="medium" className="flex-1">
-          {category.name}
-        </Text>
-        <Text variant="small" tone={mastered === commands.length ? 'good' : 'muted'}>
-          {mastered}/{commands.length}
-        </Text>
-        <Icon name={isOpen ? 'expand-less' : 'expand-more'} />
-      </Pressable>
-      {isOpen && (
-        <View className="gap-3 px-3 pb-3">
-          <View className="flex-row flex-wrap gap-2">
-            {commands.map(({ id }) => (
-              <Chip
-                key={id}
-                label={id}
-                icon={isMastered(cards, id) ? 'check-circle' : undefined}
-                onPress={() => openCommand(id)}
-              />
-            ))}
-          </View>
-          <Button
-            kind="quiet"
-            label="Practise these"
-            onPress={() => beginQuiz({ kind: 'category', categoryId: category.id, level })}
-          />
+    <Disclosure
+      heading={
+        <>
+          {' '}
+          <Text weight="medium" className="flex-1">
+            {category.name}
+          </Text>
+          <Text variant="small" tone={mastered === commands.length ? 'good' : 'muted'}>
+            {mastered}/{commands.length}
+          </Text>
+        </>
+      }
+      startsOpen={startsOpen}
+    >
+      <View className="gap-3 px-3 pb-3">
+        <View className="flex-row flex-wrap gap-2">
+          {commands.map(({ id }) => (
+            <Chip
+              key={id}
+              label={id}
+              icon={isMastered(cards, id) ? 'check-circle' : undefined}
+              onPress={() => openCommand(id)}
+            />
+          ))}
         </View>
-      )}
-    </View>
+        <Button
+          kind="quiet"
+          label="Practise these"
+          onPress={() => beginQuiz({ kind: 'category', categoryId: category.id, level })}
+        />
+      </View>
+    </Disclosure>
   );
 }
