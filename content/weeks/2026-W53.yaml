@@ -68,7 +68,7 @@ scenarios:
     setup: |
       mkdir archive
       for j in bridge clinic library station; do stub jobs/$j/brief.txt jobs/$j/plans/$j.dwg; done
-      for j in $(by 'bridge library' 'clinic station' 'bridge station'); do touch jobs/$j/CLOSED; done
+      for j in $(by 'bridge library' clinic station); do touch jobs/$j/CLOSED; done
     check:
       files: [jobs]
       free: [archive]
