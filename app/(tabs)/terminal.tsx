@@ -3,7 +3,7 @@ import { Screen } from '@/components/ui/Screen';
 
 export { ScreenError as ErrorBoundary } from '@/components/frame/ScreenError';
 
-export default function TerminalScreen() {
+export default function TerminalRoute() {
   return (
     <Screen>
       <TerminalTabs />

@@ -1,4 +1,4 @@
-import { BLACK, type Tone, WHITE, withAlpha } from './colour';
+import { BLACK, type Tone, WHITE, atOpacity } from './colour';
 import type { Background } from './settings';
 
 /** As in CSS: 0 degrees runs upward and 90 to the right. */
@@ -19,7 +19,7 @@ export function bitmapOverlays({ brightness, contrast }: Tone): string[] {
     // No layer can stretch a picture's range, so more contrast deepens it behind the text.
     [BLACK, (contrast - 1) / 3],
   ];
-  return layers.filter(([, opacity]) => opacity > 0).map(([colour, opacity]) => withAlpha(colour, opacity));
+  return layers.filter(([, opacity]) => opacity > 0).map(([colour, opacity]) => atOpacity(colour, opacity));
 }
 
 export const SWATCHES = {

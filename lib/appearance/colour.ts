@@ -14,7 +14,7 @@ const toHex = (channel: number) =>
     .padStart(2, '0');
 const colourOf = (channels: number[]) => `#${channels.map(toHex).join('')}`;
 
-export const withAlpha = (colour: string, alpha: number): string => colour + toHex(alpha * 255);
+export const atOpacity = (colour: string, alpha: number): string => colour + toHex(alpha * 255);
 
 /** `top` laid over `base` at the given opacity. */
 export function mix(base: string, top: string, opacity: number): string {

@@ -10,7 +10,7 @@ import {
   TEXT_CONTRAST,
   type Tone,
   WHITE,
-  withAlpha,
+  atOpacity,
 } from './colour';
 import { type PaletteColours, PALETTES } from './palettes';
 import type { Background, Settings } from './settings';
@@ -77,7 +77,7 @@ function resolvePalette(choices: Choices, behind: string[]): Palette {
     separate(applyTone(colour, choices), WHITE, over(background), TEXT_CONTRAST);
   return {
     background,
-    surface: behind.length > 0 ? withAlpha(background, TERMINAL_OPACITY) : background,
+    surface: behind.length > 0 ? atOpacity(background, TERMINAL_OPACITY) : background,
     foreground: legible(foreground),
     cursor: legible(cursor),
     // Programs use black as a background, or as text on a bright one, so it stays dark.
@@ -115,9 +115,9 @@ export function resolveAppearance(choices: Choices): Appearance {
       ...legible,
       ground,
       well,
-      panel: kind === 'theme' ? panel : withAlpha(panel, PANEL_OPACITY),
+      panel: kind === 'theme' ? panel : atOpacity(panel, PANEL_OPACITY),
       border: separate(applyTone(border, choices), ink, [ground, panel], 1.4),
-      tint: withAlpha(tint, TINT_OPACITY),
+      tint: atOpacity(tint, TINT_OPACITY),
       'on-accent': separate(ground, inkFor(legible.accent), [legible.accent], TEXT_CONTRAST),
     },
     surfaces,
@@ -125,7 +125,7 @@ export function resolveAppearance(choices: Choices): Appearance {
       kind,
       colours: backdropColours,
       imageUri: choices.background.imageUri,
-      veil: withAlpha(ground, veilOpacity),
+      veil: atOpacity(ground, veilOpacity),
     },
     palette: resolvePalette(choices, behind),
   };
