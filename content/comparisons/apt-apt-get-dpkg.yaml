@@ -5,7 +5,7 @@ commands:
     keyFlags: -y, -s, --purge
     pickWhen: You are typing at a terminal.
   - name: apt-get
-    purpose: Does the same with an interface that never shifts.
+    purpose: Does the same, and stays compatible between releases.
     keyFlags: -y, -q, --no-install-recommends
     pickWhen: You are writing a script or Dockerfile.
   - name: dpkg

@@ -9,6 +9,6 @@ commands:
     keyFlags: -f, -l, -c
     pickWhen: It is a one-off.
   - name: anacron
-    purpose: Catches up on daily or weekly jobs.
+    purpose: Catches up on missed jobs that are a day or more apart.
     keyFlags: -f, -n, -T
     pickWhen: The machine is often off at the planned hour.

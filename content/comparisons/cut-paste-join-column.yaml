@@ -11,7 +11,7 @@ commands:
 - name: join
   purpose: Pairs rows that share a key.
   keyFlags: -t, -a, -v
-  pickWhen: The rows must be matched by an ID.
+  pickWhen: Both files are sorted on an ID that they share.
 - name: column
   purpose: Pads fields so that they line up.
   keyFlags: -t, -s

@@ -10,5 +10,5 @@ commands:
     pickWhen: You want figures to sort or script.
   - name: ncdu
     purpose: Browses folders by size.
-    keyFlags: -x, -r
+    keyFlags: -x, --exclude
     pickWhen: You want to hunt and delete interactively.

@@ -3,7 +3,7 @@ commands:
   - name: fdisk
     purpose: Edits at a prompt and saves at the end.
     keyFlags: -l, -x
-    pickWhen: You want the familiar tool that is always there.
+    pickWhen: You want the familiar tool that most systems have.
   - name: cfdisk
     purpose: Edits from a full-screen menu.
     keyFlags: -z, -r

@@ -9,7 +9,7 @@ commands:
     keyFlags: -s, -S, -t
     pickWhen: You suspect that the shortage is slowing things down.
   - name: smem
-    purpose: Shares out memory fairly among processes.
+    purpose: Counts each process's fair part of shared memory.
     keyFlags: -k, -u, -s
     pickWhen: You want to know who is really using it.
   - name: pmap

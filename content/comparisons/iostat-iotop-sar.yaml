@@ -11,4 +11,4 @@ commands:
   - name: sar
     purpose: Replays figures recorded earlier.
     keyFlags: -d, -f
-    pickWhen: The slowdown is already over.
+    pickWhen: The slowdown is over, and recording was switched on.

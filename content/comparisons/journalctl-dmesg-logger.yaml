@@ -5,7 +5,7 @@ commands:
     keyFlags: -u, -f, -b, -p
     pickWhen: A service failed, now or on an earlier boot.
   - name: dmesg
-    purpose: Prints the kernel's messages since boot.
+    purpose: Prints the kernel's latest messages.
     keyFlags: -T, -w, -l
     pickWhen: The trouble is with hardware or drivers.
   - name: logger

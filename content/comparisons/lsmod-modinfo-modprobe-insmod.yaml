@@ -2,7 +2,7 @@ title: Working with kernel modules
 commands:
   - name: lsmod
     purpose: Lists the loaded modules.
-    keyFlags: None
+    keyFlags: none
     pickWhen: You want to know whether a driver is active.
   - name: modinfo
     purpose: Describes one module.
@@ -14,5 +14,5 @@ commands:
     pickWhen: The module is installed on the system.
   - name: insmod
     purpose: Loads one file and nothing else.
-    keyFlags: None needed
+    keyFlags: none
     pickWhen: You have just compiled it yourself.

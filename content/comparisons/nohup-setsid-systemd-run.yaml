@@ -2,7 +2,7 @@ title: Keeping a job alive after logout
 commands:
   - name: nohup
     purpose: Makes a command ignore the hang-up signal.
-    keyFlags: None needed
+    keyFlags: none
     pickWhen: You are about to start a long job and need only its log.
   - name: setsid
     purpose: Starts a command in a session of its own.

@@ -13,6 +13,6 @@ commands:
   keyFlags: -v, -f
   pickWhen: You might change your mind.
 - name: shred
-  purpose: Overwrites the data before deleting.
+  purpose: Overwrites the data, and deletes the file only with -u.
   keyFlags: -u, -n, -z
   pickWhen: The file is sensitive and sits on a spinning disk.
