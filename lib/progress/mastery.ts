@@ -7,6 +7,8 @@ const FIRST_EASE = 2.5;
 const LEAST_EASE = 1.3;
 const EASE_LOST_BY_A_MISS = 0.2;
 const SECOND_INTERVAL_DAYS = 3;
+/** Only a wandering clock gets this far, and a due date past the year 9999 could not be stored. */
+const LONGEST_INTERVAL_DAYS = 36_500;
 
 type Schedule = NonNullable<Card['schedule']>;
 type Cards = Progress['cards'];
@@ -20,7 +22,8 @@ const scheduled = (ease: number, intervalDays: number, today: DateKey): Schedule
 function afterReview({ ease, intervalDays }: Schedule, correct: boolean, today: DateKey): Schedule {
   if (!correct)
     return scheduled(Math.max(LEAST_EASE, Math.round((ease - EASE_LOST_BY_A_MISS) * 10) / 10), 1, today);
-  return scheduled(ease, intervalDays === 1 ? SECOND_INTERVAL_DAYS : Math.round(intervalDays * ease), today);
+  const longer = intervalDays === 1 ? SECOND_INTERVAL_DAYS : Math.round(intervalDays * ease);
+  return scheduled(ease, Math.min(longer, LONGEST_INTERVAL_DAYS), today);
 }
 
 type Answer = { questionId: string; correct: boolean; isReview: boolean };

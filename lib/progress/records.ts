@@ -43,6 +43,8 @@ const card = z.object({
   lastQuestionId: z.string(),
 });
 
+const run = z.object({ count, lastActiveDate: dateKey.nullable() });
+
 const progress = z.object({
   /** Raised by Reset progress. A history of an earlier era counts for nothing but what it refuses. */
   era: count,
@@ -53,7 +55,8 @@ const progress = z.object({
   cards: z.record(z.string(), card),
   /** Questions whose last answer was wrong, oldest first. */
   mistakes: z.array(z.string()),
-  streak: z.object({ count, longest: count, lastActiveDate: dateKey.nullable() }),
+  /** `interrupted` is the run before a jump of the date, kept until the new one grows. */
+  streak: run.extend({ longest: count, interrupted: run.optional() }),
   levelDates: z.partialRecord(z.enum(LEVELS), dateKey),
   announcedLevel: z.enum(LEVELS),
   badgeDates: z.record(z.string(), dateKey),
