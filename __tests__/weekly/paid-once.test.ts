@@ -84,8 +84,9 @@ async function live(device, steps) {
     if (relaunch) app = await launch(device);
     await app.settleWeeks();
     await settle();
-    for (const [key, { answer, hintsUsed, marks }] of Object.entries(app.attempts())) {
-      if (marks !== null && !closed.has(key)) {
+    for (const [key, { answer, hintsUsed, marks, isUnseen }] of Object.entries(app.attempts())) {
+      const isPaidOrSeen = marks > 0 || (marks === 0 && !isUnseen);
+      if (isPaidOrSeen && !closed.has(key)) {
         expect(dateKeyOf(new Date()) >= '2026-12-13').toBe(true);
         closed.set(key, { answer, hintsUsed, marks });
       }

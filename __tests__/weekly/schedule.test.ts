@@ -101,6 +101,23 @@ describe('a scenario', () => {
     expect(stateOf(shown, '2027-W10-1', openingDay('2027-W10'))).toBe('open');
   });
 
+  test('that was marked wrong under a clock that ran ahead reopens, unless its solution was shown', () => {
+    const markedEarly = withVerdict(submitted(), ID, false);
+    expect([WEDNESDAY, SUNDAY].map((day) => stateOf(markedEarly, ID, day))).toEqual([
+      'submitted',
+      'revealed',
+    ]);
+    const replaced = withAnswer(markedEarly, ID, 'pwd', new Date(`${WEDNESDAY}T13:00`));
+    expect([stateOf(replaced, ID, SUNDAY), attemptOn(replaced, ID).answer]).toEqual(['marking', 'pwd']);
+    expect(stateOf(withSecretShown(markedEarly, ID, SUNDAY), ID, WEDNESDAY)).toBe('revealed');
+  });
+
+  test('keeps only so much of a huge paste that the record stays small and the answer is still too long', () => {
+    const { draft } = attemptOn(withDraft(EMPTY, ID, 'x'.repeat(3_000_000)), ID);
+    expect(draft.length).toBeGreaterThan(2000);
+    expect(draft.length).toBeLessThan(5000);
+  });
+
   test('is not zeroed by a look at it before it has been marked', () => {
     const record = submitted();
     expect(withSecretShown(record, ID, SUNDAY)).toBe(record);

@@ -1,6 +1,7 @@
-// The rules of an attempt. No latest-seen date is kept: only marks close a scenario for good, so a clock that
-// strays into the future costs nothing that the learner did not look at.
+// The rules of an attempt. No latest-seen date is kept: only marks earned or a solution seen close a scenario for
+// good, so a clock that strays into the future costs nothing that the learner did not look at.
 import { type DateKey, dateKeyOf } from '@/lib/calendar/date-key';
+import { MAX_LINE_LENGTH } from '@/lib/command-line/limits';
 
 import type { Attempt, WeeklyRecord } from './record';
 import type { Scenario, WeekId } from './types';
@@ -8,6 +9,9 @@ import { maxMarksOf, openingDay, revealDay, scenarioIdsOf, weekOfScenario } from
 
 /** `marking`: closed with an answer that has not been graded yet. */
 export type ScenarioState = 'hidden' | 'open' | 'submitted' | 'marking' | 'revealed';
+
+/** A pasted file must not outgrow what Android can read back. What is kept of it is still refused as too long. */
+const LONGEST_DRAFT = 2 * MAX_LINE_LENGTH;
 
 const UNTOUCHED: Attempt = {
   draft: null,
@@ -28,12 +32,12 @@ const changed = (record: WeeklyRecord, id: string, change: Partial<Attempt>): We
 });
 
 export function stateOf(record: WeeklyRecord, id: string, today: DateKey): ScenarioState {
-  const { answer, marks } = attemptOn(record, id);
+  const { answer, marks, isUnseen } = attemptOn(record, id);
   const week = weekOfScenario(id);
   if (today < openingDay(week)) return 'hidden';
-  if (marks !== null) return 'revealed';
-  if (today < revealDay(week)) return answer === null ? 'open' : 'submitted';
-  return answer === null ? 'revealed' : 'marking';
+  const isClosedForGood = marks !== null && (marks > 0 || !isUnseen);
+  if (today < revealDay(week) && !isClosedForGood) return answer === null ? 'open' : 'submitted';
+  return answer !== null && marks === null ? 'marking' : 'revealed';
 }
 
 export const takesAnswers = (state: ScenarioState): boolean => state === 'open' || state === 'submitted';
@@ -43,12 +47,19 @@ export const marksAfterHints = (id: string, hintsUsed: number): number =>
   Math.max(1, maxMarksOf(id) - hintsUsed);
 
 export function withDraft(record: WeeklyRecord, id: string, text: string): WeeklyRecord {
-  return changed(record, id, { draft: text === (attemptOn(record, id).answer ?? '') ? null : text });
+  const isSubmitted = text === (attemptOn(record, id).answer ?? '');
+  return changed(record, id, { draft: isSubmitted ? null : text.slice(0, LONGEST_DRAFT) });
 }
 
 export function withAnswer(record: WeeklyRecord, id: string, answer: string, now: Date): WeeklyRecord {
   if (!takesAnswers(stateOf(record, id, dateKeyOf(now)))) return record;
-  return changed(record, id, { answer, draft: null, submittedAt: now.getTime() });
+  return changed(record, id, {
+    answer,
+    draft: null,
+    submittedAt: now.getTime(),
+    marks: null,
+    isUnseen: false,
+  });
 }
 
 export function withNextHint(record: WeeklyRecord, { id, hints }: Scenario, today: DateKey): WeeklyRecord {

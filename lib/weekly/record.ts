@@ -10,7 +10,7 @@ const attempt = z.object({
   answer: z.string().nullable(),
   submittedAt: z.number().nullable(),
   hintsUsed: count,
-  /** Once set, the scenario is closed whatever the clock says. */
+  /** Null until the answer is graded or the solution is shown. */
   marks: count.nullable(),
   /** The marks have yet to reach the XP ledger. */
   isOwed: z.boolean(),
