@@ -273,3 +273,9 @@ describe('coaching', () => {
     expect(events.map((event) => noteFor(event, context)?.text ?? '').join('')).toMatch(note);
   });
 });
+
+test('output goes on whole after a question to the terminal, whose answer is echoed behind it', () => {
+  const rows = simulatedTab().type([String.raw`printf 'ab\e[6ncdef \e[c ghi\n'` + '\r']);
+  expect(rows[1]).toBe('abcdef  ghi');
+  expect(rows[2]).toContain('^[[2;3R^[[?1;2c');
+});

@@ -24,12 +24,15 @@ export class Screen {
   private readonly xterm: ReturnType<typeof openXterm>;
   private readonly old: Scrollback;
   private readonly packer = new CellPacker();
+  private readonly reply: ScreenOptions['reply'];
+  private unsentReply = '';
 
   constructor({ cols, rows, scrollback, reply }: ScreenOptions) {
     this.xterm = openXterm(cols, rows, ROWS_KEPT_IN_XTERM);
     this.old = new Scrollback(cols, scrollback - ROWS_KEPT_IN_XTERM);
     const { terminal, core } = this.xterm;
-    terminal.onData(reply);
+    this.reply = reply;
+    terminal.onData((text) => (this.unsentReply += text));
 
     const service = core._bufferService;
     const scroll = service.scroll.bind(service);
@@ -84,6 +87,10 @@ export class Screen {
 
   write(data: Uint8Array | string): void {
     this.xterm.core._inputHandler.parse(data);
+    // Only now: a virtual shell echoes a reply at once, and xterm cannot be written to while it parses.
+    const text = this.unsentReply;
+    this.unsentReply = '';
+    if (text !== '') this.reply(text);
   }
 
   rowAt(number: number): Row {
