@@ -28,4 +28,10 @@ export const modeOf = ({ mode }: FileState): string => mode.toString(8).padStart
 
 export const ownerOf = ({ uid, gid }: FileState): string => `${userName(uid)}:${groupName(gid)}`;
 
-export const TYPE_NAMES = { file: 'file', directory: 'folder', symlink: 'link', device: 'device' } as const;
+export const TYPE_NAMES = {
+  file: 'file',
+  directory: 'folder',
+  symlink: 'link',
+  device: 'device',
+  fifo: 'named pipe',
+} as const;

@@ -61,6 +61,7 @@ function seedOf(name: string, node: Inode): Variant['seeds'][number] {
   if (node.type === 'directory') return { ...shared, type: 'dir' };
   if (node.type === 'symlink') return { ...shared, type: 'symlink', target: node.target };
   if (node.type === 'device') return { ...shared, type: 'device', device: node.device };
+  if (node.type === 'fifo') throw new Error(`${name}: a scenario cannot start with a named pipe`);
   const { head, hole, tail, size } = node.contents;
   if (tail) return { ...shared, type: 'file', content: node.contents.read(0, size) };
   let end = head.length;

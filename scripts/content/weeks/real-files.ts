@@ -20,7 +20,7 @@ export function writeTree(root: string, variant: Variant): void {
   fs.mkdirSync(root);
   fs.chmodSync(root, 0o755);
   eachNode(disk, (name, node) => {
-    if (SUPPLIED_BY_JAIL.test(name) || node.type === 'device') return;
+    if (SUPPLIED_BY_JAIL.test(name) || node.type === 'device' || node.type === 'fifo') return;
     const [file, twin] = [bytes(root + name), written.get(node)];
     if (twin) return fs.linkSync(twin, file);
     written.set(node, file);
