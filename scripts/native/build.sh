@@ -1,11 +1,14 @@
 #!/bin/bash
 # Builds the arm64 programs and the package archives into build/native. See docs/android.md.
 . "$(dirname "$0")/common.sh"
+. "$NATIVE/sources.sh"
 
 LIBRARIES=(musl ncurses oniguruma pcre2 libstdcxx)
 PROGRAMS=(bash busybox dropbear)
 PACKAGES=(zsh jq fish)
+RECIPES=("${LIBRARIES[@]}" "${PROGRAMS[@]}" "${PACKAGES[@]}")
 DESTINATION=$PROJECT/build/native
+LICENCES=$DESTINATION/assets/real-shell/licences
 
 read_recipe() {
   . "$NATIVE/recipes/$1/recipe.sh"
@@ -22,7 +25,9 @@ output_of() (
 build_recipe() (
   read_recipe "$1"
   output=$(output_of "$1")
-  [ -d "$output" ] && return
+  # A result counts only beside the source that it came from, which must be offered with it.
+  [ -d "$output" ] && [ -d "$CACHE/sources/$source" ] && return
+  rm -rf "$output"
   require_tools aarch64-linux-gnu-g++ dpkg-source bison autoreconf libtoolize cmake tic
   libraries=()
   for need in "${needs[@]}"; do libraries+=("$(output_of "$need")"); done
@@ -51,12 +56,13 @@ pack() (
 mkdir -p "$CACHE/logs"
 # Two clones may share the cache.
 exec 9>"$CACHE/lock" && flock 9
-for name in "${LIBRARIES[@]}" "${PROGRAMS[@]}" "${PACKAGES[@]}"; do build_recipe "$name"; done
+for name in "${RECIPES[@]}"; do build_recipe "$name"; done
 
 rm -rf "$DESTINATION" && mkdir -p "$DESTINATION/assets/packages"
 for name in "${LIBRARIES[@]}" "${PROGRAMS[@]}"; do cp -r "$(output_of "$name")/app/." "$DESTINATION"; done
 # Debian's copyright files only point to these.
-cp /usr/share/common-licenses/GPL-{2,3} "$DESTINATION/assets/real-shell/licences"
+cp /usr/share/common-licenses/GPL-{2,3} "$LICENCES"
+for name in "${RECIPES[@]}"; do (read_recipe "$name" && fetched_source "$source"); done >"$LICENCES/sources.txt"
 entries=$(for name in "${PACKAGES[@]}"; do pack "$name"; done | paste -sd,)
 echo "[$entries]" >"$DESTINATION/assets/packages/catalogue.json"
 echo "The programs and packages are in build/native"

@@ -16,16 +16,34 @@ update_source_lists() {
   apt-get "${APT_OPTIONS[@]}" update -qq
 }
 
+# newest_revision VERSION OFFERED...: prints the newest that is the same upstream release, and no older than VERSION.
+newest_revision() {
+  local pinned=$1 offered newest=
+  for offered in "${@:2}"; do
+    if [ "${offered%-*}" = "${pinned%-*}" ] && dpkg --compare-versions "$offered" ge "${newest:-$pinned}"; then
+      newest=$offered
+    fi
+  done
+  echo "$newest"
+}
+
 # download_source NAME=VERSION: keeps the package's files in $CACHE/sources/NAME=VERSION.
+# Debian drops a revision once it has a fixed one, so a later one may be fetched. apt checks it against the signed index.
 download_source() {
-  local kept=$CACHE/sources/$1
+  local kept=$CACHE/sources/$1 name=${1%%=*} offered version
   [ -d "$kept" ] && return
   update_source_lists
+  mapfile -t offered < <(apt-cache "${APT_OPTIONS[@]}" showsrc --only-source "$name" | sed -n 's/^Version: //p')
+  version=$(newest_revision "${1#*=}" "${offered[@]}")
+  [ "$version" ] || fail "Debian has no revision of $1 or later. Name one of these in its recipe: ${offered[*]}"
   rm -rf "$kept.partial" && mkdir -p "$kept.partial"
-  (cd "$kept.partial" && apt-get "${APT_OPTIONS[@]}" source -qq --only-source --download-only "$1") ||
-    fail "Could not fetch $1. If Debian has replaced it, pin one of these in its recipe:
-$(apt-cache "${APT_OPTIONS[@]}" madison "${1%%=*}")"
+  (cd "$kept.partial" && apt-get "${APT_OPTIONS[@]}" source -qq --only-source --download-only "$name=$version")
   mv "$kept.partial" "$kept"
+}
+
+# fetched_source NAME=VERSION: prints the name and the version that was really fetched for it.
+fetched_source() {
+  echo "${1%%=*} $(sed -n '/^Version: /{s///p;q}' "$CACHE/sources/$1"/*.dsc)"
 }
 
 # unpack_source NAME=VERSION FOLDER: with Debian's patches applied.
