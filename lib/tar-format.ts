@@ -5,7 +5,7 @@ export const BLOCK = 512;
 const RECORD = 20 * BLOCK;
 const NAME_BYTES = 100;
 const CHECKSUM_AT = 148;
-const TYPE_FLAGS = { file: '0', hardlink: '1', symlink: '2', directory: '5' } as const;
+const TYPE_FLAGS = { file: '0', hardlink: '1', symlink: '2', directory: '5', fifo: '6' } as const;
 
 export type Member = {
   /** A directory's name ends with a slash. */
@@ -79,7 +79,8 @@ export function* unpackMembers(archive: string): Generator<Member | 'foreign' | 
     else if (flag === 'K') longTarget = untilNul(content);
     else {
       const type =
-        (['hardlink', 'symlink', 'directory'] as const).find((each) => TYPE_FLAGS[each] === flag) ?? 'file';
+        (['hardlink', 'symlink', 'directory', 'fifo'] as const).find((each) => TYPE_FLAGS[each] === flag) ??
+        'file';
       yield {
         name: longName ?? text(0, NAME_BYTES),
         type,

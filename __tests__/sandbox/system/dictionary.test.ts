@@ -75,9 +75,6 @@ describe("the dictionary's examples", () => {
   testAgainstBash(repeatable.map(withFilesAfter), { files: homeFiles });
 });
 
-/** The sandbox has no compressor but gzip, and says so. */
-const KNOWN_GAPS = ['tar -j', 'tar --bzip2', 'tar -J', 'tar --xz'];
-
 test('every program accepts the flags of its entry', () => {
   const uses = PROGRAM_NAMES.filter((name) => findCommand(name)?.id === name).flatMap((name) =>
     findCommand(name).flags.flatMap(({ flag, value }) =>
@@ -91,5 +88,5 @@ test('every program accepts the flags of its entry', () => {
     REFUSAL.test(runFresh(`${use} ${value}`).stderr.replace(/^.*\b1: .*/m, '')),
   );
   expect(uses.length).toBeGreaterThan(500);
-  expect(refused.map(([use]) => use)).toEqual(KNOWN_GAPS);
+  expect(refused.map(([use]) => use)).toEqual([]);
 });

@@ -38,7 +38,7 @@ const name = fc.constantFrom('a', 'b', '__proto__', 'docs', 'notes.txt', 'latest
 const path = fc.array(name, { minLength: 1, maxLength: 2 }).map((names) => names.join('/'));
 const bytes = fc.string({ unit: fc.constantFrom('x', '\0'.repeat(40), '\xff', '\n'), maxLength: 4 });
 const call = fc.oneof(
-  fc.tuple(fc.constantFrom('mkdir', 'rmdir', 'unlink', 'setTimes'), path),
+  fc.tuple(fc.constantFrom('mkdir', 'mkfifo', 'rmdir', 'unlink', 'setTimes'), path),
   fc.tuple(fc.constantFrom('rename', 'link', 'symlink'), path, path),
   fc.tuple(fc.constant('writeFile'), path, bytes),
   fc.tuple(fc.constant('truncate'), path, fc.constantFrom(0, 3, 2 ** 31)),
