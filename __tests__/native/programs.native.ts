@@ -144,3 +144,12 @@ test('every program is arm64, position-independent, aligned to 16 KB and needs o
     expect(all(/NEEDED.*\[(.*)\]/g)).toEqual(file.endsWith('libloader.so') ? [] : ['libc.so']);
   }
 });
+
+test('a shell starts when nothing can be written, so that it can clear a disk that it filled', async () => {
+  phone.driver.call('useNameServers', '127.0.0.1');
+  await (await phone.open()).run('chmod a-w ~/../bin ~/../etc');
+  await phone.stopApp();
+  phone.startApp();
+  const tab = await phone.open();
+  expect(await tab.run('chmod u+w ~/../bin ~/../etc && whoami')).toBe('learner');
+});
