@@ -1,5 +1,5 @@
 // The package client against our real host, started by its own command, over TLS on loopback.
-import { execFileSync, spawn } from 'node:child_process';
+import { execFileSync, spawn, spawnSync } from 'node:child_process';
 import { createHash, randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import fs from 'node:fs';
@@ -50,6 +50,8 @@ async function behind(relay) {
   return listener.address().port;
 }
 
+const MAIN = ['--require', require.resolve('tsx/cjs'), path.resolve('server/main.ts')];
+
 beforeAll(async () => {
   for (const folder of ['public', 'tree/bin']) fs.mkdirSync(path.join(scratch, folder), { recursive: true });
   fs.writeFileSync(path.join(scratch, 'tree/bin/tool'), tool);
@@ -63,8 +65,7 @@ beforeAll(async () => {
     url: 'tool-1.tgz',
   };
   fs.writeFileSync(served('packages'), '[]');
-  const main = ['--require', require.resolve('tsx/cjs'), path.resolve('server/main.ts')];
-  server = spawn(process.execPath, [...main, '--folder', 'public', '--port', '0'], { cwd: scratch });
+  server = spawn(process.execPath, [...MAIN, '--folder', 'public', '--port', '0'], { cwd: scratch });
   const [line] = await once(server.stdout, 'data');
   port = Number(/https:\/\/127\.0\.0\.1:(\d+)/.exec(line)[1]);
 });
@@ -76,6 +77,17 @@ afterEach(() => relays.splice(0).forEach((listener) => listener.close()));
 afterAll(() => {
   server.kill();
   fs.rmSync(scratch, { recursive: true });
+});
+
+test.each([
+  [() => ['--port', 'abc'], /^--port takes a number/],
+  [() => ['--port', String(port)], /^listen EADDRINUSE/],
+  [() => ['--cert', 'gone.pem', '--key', 'gone.pem'], /^ENOENT.*gone\.pem/],
+  [() => ['--prot', '1'], /^Unknown option '--prot'/],
+])('a host that cannot start says why in one line (%#)', (options, reason) => {
+  const args = [...MAIN, '--folder', 'public', ...options()];
+  const { status, stderr } = spawnSync(process.execPath, args, { cwd: scratch, encoding: 'utf8' });
+  expect([status, stderr.trimEnd().split('\n')]).toEqual([1, [expect.stringMatching(reason)]]);
 });
 
 const fetchTool = (host, changes = {}) => download(host, { ...entry, ...changes }, () => {});
