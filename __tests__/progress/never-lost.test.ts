@@ -46,7 +46,7 @@ const step = fc.oneof(
   fc.record({ scenario: fc.constantFrom('a', 'b', 'c') }),
   // Hours stand for a change of zone, days and years for the calendar or a wrong clock.
   { weight: 2, arbitrary: fc.record({ hours: fc.constantFrom(-11, 11, 24, -24, 96, -96, 30_000, -30_000) }) },
-  fc.constant({ quit: true }),
+  fc.constantFrom({ quit: true }, { quit: true }, { reset: true }),
 );
 
 /** Plays the steps. Returns the XP owed after each event, by a count of its own, with the writes made by then. */
@@ -55,6 +55,7 @@ async function live(device, steps) {
   jest.spyOn(Math, 'random').mockImplementation(require('@/lib/random').seededRandom('life'));
   const app = await launch(device);
   const owed = new Map();
+  const paidScenarios = new Set();
   const timeline = [];
   async function event(act) {
     const writesBefore = device.writes;
@@ -77,11 +78,22 @@ async function live(device, steps) {
       owed.set(`bonus ${date}`, 50);
   }
 
-  for (const { quiz, answers = [], scenario, hours, quit } of steps) {
+  function payFor(scenario) {
+    if (!paidScenarios.has(scenario)) owed.set(scenario, 3);
+    paidScenarios.add(scenario);
+    app.payWeeklyMarks(scenario, 3);
+  }
+  function startAfresh() {
+    owed.clear();
+    app.resetAllProgress();
+  }
+
+  for (const { quiz, answers = [], scenario, hours, quit, reset } of steps) {
     if (hours) jest.setSystemTime(Date.now() + hours * HOUR_MS);
     if (quiz) await event(() => app.startQuiz(quiz));
     if (quit) await event(app.quitQuiz);
-    if (scenario) await event(() => owed.set(scenario, 3) && app.payWeeklyMarks(scenario, 3));
+    if (reset) await event(startAfresh);
+    if (scenario) await event(() => payFor(scenario));
     for (const correct of answers) if (app.useProgress.getState().active) await event(() => give(correct));
   }
   return timeline;
