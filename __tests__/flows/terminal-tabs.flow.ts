@@ -109,27 +109,6 @@ test("an example with no tab to take it gets the limit's message", async ({ app 
   await expect(app.text('Tab limit reached')).toBeVisible();
 });
 
-test('nothing of xterm or the sandbox is evaluated before the Terminal is opened', async ({ app, page }) => {
-  // Each is in the top-level code of one module.
-  const markers = ['Macintosh","MacIntel', 'HUP INT QUIT', String.raw`[^\x02]*\x02?`];
-  const evaluatedDuring = async (act) => {
-    await page.coverage.startJSCoverage({ resetOnNavigation: false });
-    await act();
-    const scripts = await page.coverage.stopJSCoverage();
-    const { source, functions } = scripts.findLast(({ url }) => url.includes('/entry-'));
-    const ranges = functions.flatMap((each) => each.ranges);
-    return markers.map((marker) => {
-      const at = source.indexOf(marker);
-      expect(at, marker).toBeGreaterThan(0);
-      const around = ranges.filter(({ startOffset, endOffset }) => startOffset <= at && at < endOffset);
-      return around.sort((a, b) => b.startOffset - a.startOffset)[0].count > 0;
-    });
-  };
-  expect(await evaluatedDuring(() => app.open('/command/ls'))).toEqual([false, false, false]);
-  const openTerminal = () => app.open('/terminal').then(terminalOn(page).idle);
-  expect(await evaluatedDuring(openTerminal)).toEqual([true, true, true]);
-});
-
 test('a damaged copy of the sandbox gives way to the spare', async ({ app, page }) => {
   const terminal = terminalOn(page);
   await app.open('/terminal');

@@ -20,8 +20,8 @@ type Advice = { text: string; label: string; act: () => void };
 function adviceFor(step: NextStep, learner: Learner, today: DateKey): Advice {
   const { active, cards } = learner.progress;
   // XP rises much faster than mastery, so the learner's own level would skip the basics.
-  const level = levelToPractise('Beginner', cards);
-  const practise = () => beginQuiz({ kind: 'level', level });
+  const level = () => levelToPractise('Beginner', cards);
+  const practise = () => beginQuiz({ kind: 'level', level: level() });
   switch (step) {
     case 'resume':
       return {
@@ -54,7 +54,11 @@ function adviceFor(step: NextStep, learner: Learner, today: DateKey): Advice {
         act: () => router.navigate('/weekly'),
       };
     case 'practice':
-      return { text: `Nothing is due. Master the next ${level} commands.`, label: 'Practise', act: practise };
+      return {
+        text: `Nothing is due. Master the next ${level()} commands.`,
+        label: 'Practise',
+        act: practise,
+      };
   }
 }
 

@@ -51,8 +51,18 @@ function isDue({ dueDate, intervalDays }: Schedule, today: DateKey): boolean {
   return dueDate <= today || daysBetween(today, dueDate) > intervalDays + TRAVEL_DAYS;
 }
 
+type ReviewQueue = { dueIds: string[]; nextDate: DateKey | null };
+
+// Learn asks three times in one render.
+const queues = new WeakMap<Cards, { today: DateKey; queue: ReviewQueue }>();
+
 /** Mastered commands that are due, most overdue first, and the date of the next one that is not. */
-export function reviewQueue(cards: Cards, today: DateKey): { dueIds: string[]; nextDate: DateKey | null } {
+export function reviewQueue(cards: Cards, today: DateKey): ReviewQueue {
+  if (queues.get(cards)?.today !== today) queues.set(cards, { today, queue: queueOf(cards, today) });
+  return queues.get(cards)!.queue;
+}
+
+function queueOf(cards: Cards, today: DateKey): ReviewQueue {
   const due: [id: string, date: DateKey][] = [];
   let nextDate: DateKey | null = null;
   for (const [id, { schedule }] of Object.entries(cards)) {
