@@ -103,12 +103,12 @@ export function closeTabs(shouldClose: (tab: Tab) => boolean) {
 
 export const runsShell = (shell: string) => (tab: Tab) => tab.kind === 'real' && tab.shell === shell;
 
-/** A real shell does not say what it is running, so any that is alive may be busy. */
 export function mayHaveJobs(tab: Tab): boolean {
   const terminal = useTerminals.getState()[tab.id];
-  if (terminal?.kind !== 'virtual') return terminal?.session.shell !== undefined;
-  const status = terminal.session.shell?.status();
-  return status !== undefined && (status.mode === 'running' || status.jobs.length > 0);
+  if (!terminal?.session.shell) return false;
+  if (terminal.kind === 'real') return terminal.session.shell.hasJobs?.() ?? true;
+  const { mode, jobs } = terminal.session.shell.status();
+  return mode === 'running' || jobs.length > 0;
 }
 
 /** Brings back the first files and gives every virtual tab a new shell. History stays. */

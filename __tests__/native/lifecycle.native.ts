@@ -78,6 +78,21 @@ test('closing a tab hangs up its jobs, even with output unread', async () => {
   await until(() => !isRunning(background) && !isRunning(foreground));
 });
 
+test.each([
+  ['in front', 'echo go; sleep 100\r'],
+  ['behind', 'sleep 100 & echo go\r'],
+  ['stopped', 'sleep 100 & kill -STOP $!; echo go\r'],
+  ['in the shell itself', 'echo go; while :; do :; done\r'],
+  ["in the shell's place", "exec sh -c 'echo go; read line'\r"],
+])('a job %s is told from an idle shell', async (_, keys) => {
+  const [busy, idle] = [await phone.open(), await phone.open()];
+  busy.type(keys);
+  await busy.shows(/^go$/m);
+  await until(() => busy.pty.hasJobs() && !idle.pty.hasJobs());
+  await sleep(200);
+  expect(busy.pty.hasJobs()).toBe(true);
+});
+
 test('a shell that ignores the hang-up is killed', async () => {
   const tab = await phone.open();
   tab.type("trap '' HUP; exec sleep 100\r");

@@ -5,6 +5,7 @@ import { readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { ARCHIVES, newPhoneForEachTest, readCatalogue } from './support/phone';
+import { until } from './support/tab';
 
 const phone = newPhoneForEachTest();
 
@@ -27,6 +28,8 @@ test.each([
     const tab = await phone.open(shell);
     expect(tab.text).toMatch(/^(Welcome to fish.*\n)?.*~ ?[%>]$/);
     expect(await tab.run(asksVersion)).toContain(version);
+
+    await until(() => !tab.pty.hasJobs());
 
     tab.type(keys);
     await tab.shows(completed);

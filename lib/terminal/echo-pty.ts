@@ -48,5 +48,6 @@ export const spawnEchoPty: SpawnPty = (_shell, _cols, _rows, events) => {
     kill: () => end(HANG_UP_CODE),
     resize() {},
     acknowledge() {},
+    hasJobs: () => false,
   };
 };

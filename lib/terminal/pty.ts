@@ -16,6 +16,8 @@ export type Pty = {
   kill: (signal: PtySignal) => void;
   /** Says that the screen has taken this many more bytes: see OUTPUT_WINDOW. */
   acknowledge: (byteCount: number) => void;
+  /** Whether hanging up would end more than an idle shell. Absent where that cannot be told. */
+  hasJobs?: () => boolean;
 };
 
 /** Never calls `events` before it has returned. Throws if the shell cannot be started. */

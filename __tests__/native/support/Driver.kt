@@ -29,12 +29,13 @@ fun main(arguments: Array<String>) {
         "resize" -> shells.resize(number(1), number(2), number(3))
         "kill" -> shells.kill(number(1), words[2])
         "acknowledge" -> shells.acknowledge(number(1), number(2))
+        "hasJobs" -> shells.hasJobs(number(1))
         "linkCommands" -> root.linkCommands()
         "useNameServers" -> root.useNameServers(words.drop(1))
         "hangUpAll" -> shells.hangUpAll()
         else -> error("Unknown call: $line")
       }
     }
-    replies.write("${outcome.exceptionOrNull() ?: ""}\n".toByteArray())
+    replies.write("${outcome.exceptionOrNull() ?: outcome.getOrNull() as? Boolean ?: ""}\n".toByteArray())
   }
 }

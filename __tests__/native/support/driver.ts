@@ -32,9 +32,9 @@ export function startDriver(phone: string, programs: string) {
   const reply = Buffer.alloc(4096);
   function call(...words: (string | number)[]) {
     writeSync(callPipe, `${words.join(' ')}\n`);
-    const failure = reply.toString('utf8', 0, readSync(replyPipe, reply)).trim();
-    if (failure)
-      throw new Error(`Call to function 'RealShell.${words[0]}' has been rejected.\n→ Caused by: ${failure}`);
+    const outcome = reply.toString('utf8', 0, readSync(replyPipe, reply)).trim();
+    if (['', 'true', 'false'].includes(outcome)) return outcome === 'true';
+    throw new Error(`Call to function 'RealShell.${words[0]}' has been rejected.\n→ Caused by: ${outcome}`);
   }
 
   const module: RealShellModule = {
@@ -43,6 +43,7 @@ export function startDriver(phone: string, programs: string) {
     resize: (...values) => call('resize', ...values),
     kill: (...values) => call('kill', ...values),
     acknowledge: (...values) => call('acknowledge', ...values),
+    hasJobs: (id) => call('hasJobs', id),
     linkCommands: () => call('linkCommands'),
     addListener(name, listener) {
       events.on(name, listener);
