@@ -1,3 +1,4 @@
+import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
 import { lazy } from '@/lib/lazy';
@@ -9,22 +10,31 @@ import { useShelf } from '@/store/shelf';
 import { followTheCalendar } from '@/store/today';
 import { useWeekly } from '@/store/weekly';
 
+void preventAutoHideAsync();
+
 // Once a process: Android can rebuild the screen without a new launch.
-const launch = lazy(async () => {
+const loadRecords = lazy(async () => {
   await Promise.all(
     [useSettings, useProgress, useHistory, useShelf, useWeekly].map((store) => store.hydrated),
   );
   settleQuizAtLaunch();
-  armReminder();
-  void rollUpHistory();
 });
 
-/** True once the stored records are loaded and settled. No screen shows before that. */
-export function useLaunch(): boolean {
-  const [isReady, setIsReady] = useState(false);
+/** True once the fonts are in and the stored records are loaded and settled. No screen shows before that. */
+export function useLaunch(hasFonts: boolean): boolean {
+  const [hasRecords, setHasRecords] = useState(false);
   useEffect(() => {
-    void launch().then(() => setIsReady(true));
+    void loadRecords().then(() => setHasRecords(true));
     return followTheCalendar();
   }, []);
+
+  const isReady = hasFonts && hasRecords;
+  useEffect(() => {
+    if (!isReady) return;
+    void hideAsync();
+    armReminder();
+    // A roll-up rewrites years of history, so the first screen goes ahead of it.
+    void rollUpHistory();
+  }, [isReady]);
   return isReady;
 }
