@@ -2,7 +2,15 @@ import { describe, expect, test } from '@jest/globals';
 
 import { gradeAnswer } from '@/lib/command-line/grade';
 import { commandIndex, findSummary } from '@/lib/dictionary/catalog';
-import { allQuestions, commandIdOf, getQuestion, hardQuestionIds, questionCount, questionIdAt, questionsOf } from '@/lib/quiz/bank';
+import {
+  allQuestions,
+  commandIdOf,
+  getQuestion,
+  hardQuestionIds,
+  questionCount,
+  questionIdAt,
+  questionsOf,
+} from '@/lib/quiz/bank';
 import { commandSource } from '@/scripts/content/command-schema';
 import { deriveQuestions } from '@/scripts/content/questions/derive';
 import { readSource } from '@/scripts/content/sources';
@@ -29,11 +37,16 @@ describe('the compiled bank', () => {
   test('reaches each question by its position and by its own id', () => {
     expect(Array.from({ length: questionCount() }, (_, at) => questionIdAt(at))).toEqual(idsOf(all));
     expect(idsOf(all.filter((question) => getQuestion(question.id) !== question))).toEqual([]);
-    expect([getQuestion('ls/gone'), getQuestion('gone/which'), getQuestion('')]).toEqual([undefined, undefined, undefined]);
+    expect([getQuestion('ls/gone'), getQuestion('gone/which'), getQuestion('')]).toEqual([
+      undefined,
+      undefined,
+      undefined,
+    ]);
   });
 
   test('gives four different choices with one right, and an explanation', () => {
-    const isSound = ({ choices, answers }) => new Set(choices).size === 4 && choices.filter((each) => answers.includes(each)).length === 1;
+    const isSound = ({ choices, answers }) =>
+      new Set(choices).size === 4 && choices.filter((each) => answers.includes(each)).length === 1;
     expect(idsOf(choice.filter((question) => !isSound(question)))).toEqual([]);
     expect(idsOf(all.filter(({ explanation }) => !/\w.*[.?!"]$/s.test(explanation.trim())))).toEqual([]);
   });
@@ -42,12 +55,19 @@ describe('the compiled bank', () => {
     ['longest', 1],
     ['shortest', -1],
   ])('cannot be beaten by picking the %s choice', (_, sign) => {
-    const wins = choice.filter(({ choices, answers }) => choices.every((each) => each === answers[0] || sign * (answers[0].length - each.length) > 0));
+    const wins = choice.filter(({ choices, answers }) =>
+      choices.every((each) => each === answers[0] || sign * (answers[0].length - each.length) > 0),
+    );
     expect(wins.length / choice.length).toBeLessThan(0.33);
   });
 
   test('never offers a near-twin as a wrong choice', () => {
-    for (const [name, twin] of [['less', 'more'], ['top', 'htop'], ['apt', 'apt-get'], ['useradd', 'adduser']]) {
+    for (const [name, twin] of [
+      ['less', 'more'],
+      ['top', 'htop'],
+      ['apt', 'apt-get'],
+      ['useradd', 'adduser'],
+    ]) {
       expect(questionsOf(name).flatMap(({ choices }) => choices ?? [])).not.toContain(twin);
       expect(questionsOf(twin).flatMap(({ choices }) => choices ?? [])).not.toContain(name);
     }
@@ -59,15 +79,19 @@ describe('the compiled bank', () => {
   });
 
   test('accepts each listed answer of a typed question, also with extra spaces around it', () => {
-    const isRefused = ({ answers }) => answers.some((answer) => gradeAnswer([answer], ` ${answer}  `).verdict !== 'right');
+    const isRefused = ({ answers }) =>
+      answers.some((answer) => gradeAnswer([answer], ` ${answer}  `).verdict !== 'right');
     expect(idsOf(typed.filter(isRefused))).toEqual([]);
   });
 });
 
 describe('derivation', () => {
-  const [head, ...others] = ['head', 'tail', 'cut', 'sort', 'wc', 'tr'].map((name) => readSource(`content/commands/${name}.yaml`, commandSource).data);
+  const [head, ...others] = ['head', 'tail', 'cut', 'sort', 'wc', 'tr'].map(
+    (name) => readSource(`content/commands/${name}.yaml`, commandSource).data,
+  );
   const derive = (changes) => deriveQuestions([{ ...head, ...changes }, ...others]).get('head');
-  const typedFrom = (code, explain) => derive({ examples: [{ code, explain, also: [] }] }).filter(({ wrong }) => wrong.length === 0);
+  const typedFrom = (code, explain) =>
+    derive({ examples: [{ code, explain, also: [] }] }).filter(({ wrong }) => wrong.length === 0);
 
   test('a prompt that leaves a name or a value open is never a typed question', () => {
     expect(typedFrom('head -n 3 data.csv', 'Show the first three lines of data.csv')).toHaveLength(1);
@@ -87,7 +111,9 @@ describe('derivation', () => {
 
   test('rewording and reordering an entry corrects its questions and keeps their ids', () => {
     const flags = head.flags.map((flag) => ({ ...flag, meaning: `${flag.meaning} now` })).reverse();
-    const examples = head.examples.map((example) => ({ ...example, explain: `${example.explain} now` })).reverse();
+    const examples = head.examples
+      .map((example) => ({ ...example, explain: `${example.explain} now` }))
+      .reverse();
     const [before, after] = [derive({}), derive({ flags, examples })];
     expect(after.map(({ name }) => name).sort()).toEqual(before.map(({ name }) => name).sort());
     expect(after.find(({ name }) => name === 'flag:-c').answers[0]).toMatch(/ now$/);

@@ -46,21 +46,38 @@ describe('the content check', () => {
   });
 
   test("holds a subcommand to its own page, not to its siblings'", () => {
-    const subcommands = [{ name: 'commit', meaning: 'Record', flags: [{ flag: '--oneline', meaning: 'Short' }] }];
+    const subcommands = [
+      { name: 'commit', meaning: 'Record', flags: [{ flag: '--oneline', meaning: 'Short' }] },
+    ];
     const changed = { ...git, subcommands, examples: git.examples };
-    expect(entryFaults(changed, library(head, changed))).toEqual([['subcommands.0.flags.0', expect.stringContaining('git commit --oneline')]]);
+    expect(entryFaults(changed, library(head, changed))).toEqual([
+      ['subcommands.0.flags.0', expect.stringContaining('git commit --oneline')],
+    ]);
   });
 
   test('checks comparison cards and the totals', () => {
-    const commands = [{ name: 'head', keyFlags: '-qv, -x' }, { name: 'haed', keyFlags: '-n' }];
-    expect([...comparisonFaults({ commands }, library(head))].map(([field]) => field)).toEqual(['commands.0.keyFlags', 'commands.1.name']);
-    expect([...totalFaults(library(head, { ...git, name: 'unchecked' }), 80)]).toContainEqual(['checked against a manual', '1, and 2 are needed']);
+    const commands = [
+      { name: 'head', keyFlags: '-qv, -x' },
+      { name: 'haed', keyFlags: '-n' },
+    ];
+    expect([...comparisonFaults({ commands }, library(head))].map(([field]) => field)).toEqual([
+      'commands.0.keyFlags',
+      'commands.1.name',
+    ]);
+    expect([...totalFaults(library(head, { ...git, name: 'unchecked' }), 80)]).toContainEqual([
+      'checked against a manual',
+      '1, and 2 are needed',
+    ]);
   });
 });
 
 test('an entry names the version that its flags were checked against', () => {
   expect(findCommand('head').checkedAgainst).toBe(`coreutils ${readSnapshot('head').version}`);
-  expect(['1:9.2p1-2+deb12u3', '2.4+dfsg-1', '8.0+really7.1-1'].map(upstreamVersion)).toEqual(['9.2p1', '2.4', '7.1']);
+  expect(['1:9.2p1-2+deb12u3', '2.4+dfsg-1', '8.0+really7.1-1'].map(upstreamVersion)).toEqual([
+    '9.2p1',
+    '2.4',
+    '7.1',
+  ]);
 });
 
 test("a manual's flags come from its synopsis and definitions", () => {
@@ -73,5 +90,16 @@ test("a manual's flags come from its synopsis and definitions", () => {
     '    --[no-]colo[u]r',
     '    if=FILE',
   ];
-  expect(flagNames(manual.join('\n'))).toEqual(['--color', '--colour', '--no-color', '--no-colour', '--output', '-a', '-ab', '-b', '-o', 'if=']);
+  expect(flagNames(manual.join('\n'))).toEqual([
+    '--color',
+    '--colour',
+    '--no-color',
+    '--no-colour',
+    '--output',
+    '-a',
+    '-ab',
+    '-b',
+    '-o',
+    'if=',
+  ]);
 });

@@ -9,7 +9,13 @@ export function runInScratchHome(script: string) {
   try {
     fs.cpSync('content/home', home, { recursive: true });
     const env = { PATH: '/usr/bin:/bin', HOME: home, LC_ALL: 'C', TZ: 'UTC' };
-    const { stdout } = spawnSync('bash', ['-c', script], { cwd: home, env, input: '', encoding: 'utf8', timeout: 10_000 });
+    const { stdout } = spawnSync('bash', ['-c', script], {
+      cwd: home,
+      env,
+      input: '',
+      encoding: 'utf8',
+      timeout: 10_000,
+    });
     return stdout.replaceAll(home, '/home/learner');
   } finally {
     fs.rmSync(home, { recursive: true, force: true });

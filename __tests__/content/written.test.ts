@@ -9,15 +9,27 @@ import { runInScratchHome } from './scratch-home';
 const written = writtenSources().flatMap(({ slug, data }) => data.map((question) => ({ ...question, slug })));
 
 test('every file of written questions is named after an entry', () => {
-  expect(writtenSources().filter(({ slug }) => findSummary(slug)?.id !== slug).map(({ file }) => file)).toEqual([]);
+  expect(
+    writtenSources()
+      .filter(({ slug }) => findSummary(slug)?.id !== slug)
+      .map(({ file }) => file),
+  ).toEqual([]);
 });
 
 test('every task becomes a hard typed question (a listed one leaves a value unstated, or has a flag that its entry lacks)', () => {
   const isAsked = ({ slug, code }) =>
-    questionsOf(slug).some(({ kind, difficulty, answers }) => kind === 'typeCommand' && difficulty === 'hard' && answers[0] === code);
-  expect(written.filter((each) => each.type === 'task' && !isAsked(each)).map(({ code }) => code)).toEqual([]);
+    questionsOf(slug).some(
+      ({ kind, difficulty, answers }) =>
+        kind === 'typeCommand' && difficulty === 'hard' && answers[0] === code,
+    );
+  expect(written.filter((each) => each.type === 'task' && !isAsked(each)).map(({ code }) => code)).toEqual(
+    [],
+  );
 });
 
-test.each(written.filter(({ type }) => type === 'prints'))('real bash prints the answer of $slug/$id', ({ code, answer }) => {
-  expect(runInScratchHome(code).replace(/\n$/, '')).toBe(answer);
-});
+test.each(written.filter(({ type }) => type === 'prints'))(
+  'real bash prints the answer of $slug/$id',
+  ({ code, answer }) => {
+    expect(runInScratchHome(code).replace(/\n$/, '')).toBe(answer);
+  },
+);

@@ -32,9 +32,9 @@ async function runStep(file: string) {
   const stamp = fingerprint(['scripts/content', ...step.inputs]);
   if (!fs.existsSync(stampFile) || fs.readFileSync(stampFile, 'utf8') !== stamp) {
     for (const [name, data] of Object.entries(await step.build())) {
- writeWhole(name, data instanceof Uint8Array ? data : JSON.stringify(data));
-}
-    if (!process.env.CONTENT_LENIENT) writeWhole(stampName, stamp);
+      writeWhole(name, data instanceof Uint8Array ? data : JSON.stringify(data));
+    }
+    writeWhole(stampName, stamp);
   }
   if (step.report) console.error(step.report());
 }

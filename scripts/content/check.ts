@@ -11,17 +11,27 @@ function check(names: string[]): string[] {
   const commands = commandSources();
   const cards = comparisonSources();
   const snapshots = new Map(commands.map(({ slug }) => [slug, readSnapshot(slug)]));
-  const library = libraryOf(commands.map(({ data }) => data), (name) => snapshots.get(name));
+  const library = libraryOf(
+    commands.map(({ data }) => data),
+    (name) => snapshots.get(name),
+  );
   const isWanted = ({ slug }: { slug: string }) => names.length === 0 || names.includes(slug);
-  const lines = (file: string, faults: Iterable<Fault>) => [...faults].map((fault) => [file, ...fault].join(': '));
+  const lines = (file: string, faults: Iterable<Fault>) =>
+    [...faults].map((fault) => [file, ...fault].join(': '));
 
-  console.log(`${commands.length} commands, ${checkedCount(library)} with a manual's snapshot; ${cards.length} comparisons.`);
+  console.log(
+    `${commands.length} commands, ${checkedCount(library)} with a manual's snapshot; ${cards.length} comparisons.`,
+  );
   return [
-    ...names.filter((name) => ![...commands, ...cards].some(({ slug }) => slug === name)).map((name) => `${name}: no readable file of this name`),
-    ...commands.filter(isWanted).flatMap(({ file, slug, data }) => [
-      ...(slug === data.name ? [] : [`${file}: name: must be the file's name`]),
-      ...lines(file, entryFaults(data, library)),
-    ]),
+    ...names
+      .filter((name) => ![...commands, ...cards].some(({ slug }) => slug === name))
+      .map((name) => `${name}: no readable file of this name`),
+    ...commands
+      .filter(isWanted)
+      .flatMap(({ file, slug, data }) => [
+        ...(slug === data.name ? [] : [`${file}: name: must be the file's name`]),
+        ...lines(file, entryFaults(data, library)),
+      ]),
     ...cards.filter(isWanted).flatMap(({ file, data }) => lines(file, comparisonFaults(data, library))),
     ...(names.length === 0 ? lines('content', totalFaults(library, cards.length)) : []),
   ];

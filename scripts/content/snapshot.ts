@@ -31,7 +31,9 @@ async function record(name: string): Promise<void> {
     version: manual.version,
     flags,
     ...(subcommands.length > 0 && { subcommands: Object.fromEntries(subcommands) }),
-    ...(needsDefinitions(entry) && { definitions: Object.fromEntries(pages.map(([page, text]) => [page, flagDefinitions(text)])) }),
+    ...(needsDefinitions(entry) && {
+      definitions: Object.fromEntries(pages.map(([page, text]) => [page, flagDefinitions(text)])),
+    }),
   });
 }
 
@@ -53,7 +55,9 @@ async function recordAll(names: string[]): Promise<void> {
 
 async function show(name: string, subcommand?: string): Promise<void> {
   const manual = await manualOf(readEntry(name));
-  console.log(`${manual.package} ${manual.version}\n${subcommand ? manual.subcommands[subcommand] : manual.text}`);
+  console.log(
+    `${manual.package} ${manual.version}\n${subcommand ? manual.subcommands[subcommand] : manual.text}`,
+  );
 }
 
 const [first, ...rest] = process.argv.slice(2);

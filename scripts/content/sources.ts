@@ -23,7 +23,7 @@ export function readSource<T>(file: string, schema: z.ZodType<T>): Source<T> {
   throw new Error(result.error.issues.map((it) => `${file}: ${it.path.join('.')}: ${it.message}`).join('\n'));
 }
 
-/** Reads a folder of YAML files and reports all their faults together. CONTENT_LENIENT=1 skips faulty files. */
+/** Reads a folder of YAML files and reports all their faults together. */
 export function readSources<T>(folder: string, schema: z.ZodType<T>): Source<T>[] {
   const faults: string[] = [];
   const sources = fs
@@ -37,7 +37,7 @@ export function readSources<T>(folder: string, schema: z.ZodType<T>): Source<T>[
         return [];
       }
     });
-  if (faults.length > 0 && !process.env.CONTENT_LENIENT) throw new Error(faults.join('\n'));
+  if (faults.length > 0) throw new Error(faults.join('\n'));
   return sources.sort((a, b) => (a.slug.toLowerCase() < b.slug.toLowerCase() ? -1 : 1));
 }
 

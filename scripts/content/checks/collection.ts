@@ -15,13 +15,15 @@ export function* comparisonFaults(card: ComparisonSource, library: Library): Gen
     for (const spelling of spellingsOf(keyFlags)) {
       const doubt = doubtAbout(spelling, name, undefined, library);
       const letters = /^-([A-Za-z\d]+)(?: |$)/.exec(spelling)?.[1];
-      const isBundle = letters && [...letters].every((letter) => !doubtAbout(`-${letter}`, name, undefined, library));
+      const isBundle =
+        letters && [...letters].every((letter) => !doubtAbout(`-${letter}`, name, undefined, library));
       if (doubt && !isBundle) yield [`commands.${at}.keyFlags`, doubt];
     }
   }
 }
 
-export const checkedCount = (library: Library) => [...library.entries.keys()].filter(library.snapshotOf).length;
+export const checkedCount = (library: Library) =>
+  [...library.entries.keys()].filter(library.snapshotOf).length;
 
 export function* totalFaults(library: Library, comparisons: number): Generator<Fault> {
   const entries = [...library.entries.values()];
@@ -29,7 +31,12 @@ export function* totalFaults(library: Library, comparisons: number): Generator<F
     ['commands', entries.length, LEAST.commands],
     ['comparisons', comparisons, LEAST.comparisons],
     ['checked against a manual', checkedCount(library), Math.ceil(entries.length * LEAST.checkedShare)],
-    ...categoryIds.map((id): [string, number, number] => [id, entries.filter((entry) => entry.category === id).length, LEAST.inCategory]),
+    ...categoryIds.map((id): [string, number, number] => [
+      id,
+      entries.filter((entry) => entry.category === id).length,
+      LEAST.inCategory,
+    ]),
   ];
-  for (const [what, count, least] of totals) if (count < least) yield [what, `${count}, and ${least} are needed`];
+  for (const [what, count, least] of totals)
+    if (count < least) yield [what, `${count}, and ${least} are needed`];
 }

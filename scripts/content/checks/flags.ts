@@ -11,13 +11,22 @@ const LOOKS_LIKE_FLAG = /^(?:--?[A-Za-z\d]|\+[a-z]{2}|[a-z][\w-]*=$)/;
 const NUMBER_OR_SIGNAL = /^-(?:\d+|(?:SIG)?(?:HUP|INT|QUIT|KILL|USR[12]|TERM|CONT|STOP))$/;
 
 /** Why a spelling cannot be trusted, if it cannot. */
-export function doubtAbout(spelling: string, command: string, subcommand: string | undefined, library: Library): string | undefined {
+export function doubtAbout(
+  spelling: string,
+  command: string,
+  subcommand: string | undefined,
+  library: Library,
+): string | undefined {
   const snapshot = library.snapshotOf(command);
   const name = spelling.split(/ |=(?=.)/)[0] ?? spelling;
   const unlisted = Object.keys(library.entries.get(command)?.unlisted ?? {}).flatMap(spellingsOf);
-  if (!snapshot || !LOOKS_LIKE_FLAG.test(name) || unlisted.includes(spelling) || unlisted.includes(name)) return undefined;
+  if (!snapshot || !LOOKS_LIKE_FLAG.test(name) || unlisted.includes(spelling) || unlisted.includes(name))
+    return undefined;
   const pages = snapshot.subcommands ?? {};
-  const listed = [...snapshot.flags, ...(subcommand ? (pages[subcommand] ?? []) : Object.values(pages).flat())];
+  const listed = [
+    ...snapshot.flags,
+    ...(subcommand ? (pages[subcommand] ?? []) : Object.values(pages).flat()),
+  ];
   if (listed.includes(name) || listed.includes(name.replace(/=$/, ''))) return undefined;
   return `${[command, subcommand, spelling].filter(Boolean).join(' ')} is not in the manual of ${snapshot.package} ${snapshot.version}`;
 }
@@ -25,7 +34,11 @@ export function doubtAbout(spelling: string, command: string, subcommand: string
 export function* tableFaults(entry: CommandSource, library: Library): Generator<Fault> {
   const tables = [
     { field: 'flags', flags: entry.flags, subcommand: undefined },
-    ...entry.subcommands.map(({ name, flags }, at) => ({ field: `subcommands.${at}.flags`, flags, subcommand: spellingsOf(name)[0] })),
+    ...entry.subcommands.map(({ name, flags }, at) => ({
+      field: `subcommands.${at}.flags`,
+      flags,
+      subcommand: spellingsOf(name)[0],
+    })),
   ];
   for (const { field, flags, subcommand } of tables) {
     for (const [at, { flag }] of flags.entries()) {

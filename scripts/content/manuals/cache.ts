@@ -16,7 +16,10 @@ export async function run(program: string, args: string[], cwd?: string): Promis
 }
 
 /** The cache's folder of this name. `fill` runs only the first time, even when several snapshots run at once. */
-export async function cachedFolder(name: string, fill: (folder: string) => Promise<unknown>): Promise<string> {
+export async function cachedFolder(
+  name: string,
+  fill: (folder: string) => Promise<unknown>,
+): Promise<string> {
   const folder = path.join(CACHE, name);
   if (fs.existsSync(folder)) return folder;
   fs.mkdirSync(path.dirname(folder), { recursive: true });

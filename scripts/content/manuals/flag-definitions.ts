@@ -2,7 +2,8 @@
 
 /** A line that opens with flags, up to the gap before their description. */
 const TAG = /^\s+(-\S(?:\S| (?! ))*)(?:\s{2,}.*)?$/;
-const SPELLING = /^(-[A-Za-z]|--[a-z][\w-]*)(\[=.*|[= ]true\|false)?([= ](?:<[^>]+>\S*|[^\s-]\S*(?<!\.))| ?<[^>]+>)?$/;
+const SPELLING =
+  /^(-[A-Za-z]|--[a-z][\w-]*)(\[=.*|[= ]true\|false)?([= ](?:<[^>]+>\S*|[^\s-]\S*(?<!\.))| ?<[^>]+>)?$/;
 
 type Spelling = { name: string; value: string | undefined };
 
@@ -18,14 +19,29 @@ function definitionsOf(spellings: Spelling[]): string[] {
   // Long flags that share a line may well differ, as "--ours, --theirs" do.
   const others = spellings.filter((each) => !isShort(each)).slice(1);
   if (others.length > 0)
-    return [spellings.filter((each) => !others.includes(each)), ...others.map((each) => [each])].flatMap(definitionsOf);
+    return [spellings.filter((each) => !others.includes(each)), ...others.map((each) => [each])].flatMap(
+      definitionsOf,
+    );
   const valued = spellings.filter(({ value }) => value);
   const write = (group: Spelling[], mark: string) =>
-    group.length > 0 ? [group.map(({ name }) => name).sort((a, b) => a.length - b.length).join(', ') + mark] : [];
+    group.length > 0
+      ? [
+          group
+            .map(({ name }) => name)
+            .sort((a, b) => a.length - b.length)
+            .join(', ') + mark,
+        ]
+      : [];
   // "-u, -U NUM" are two flags, and "-p, --indicator-style=slash" gives -p no value.
   const areApart = valued.some((each) => isShort(each) || /^=[a-z]+$/.test(each.value ?? ''));
   if (!areApart) return write(spellings, valued.length > 0 ? '=' : '');
-  return [...write(spellings.filter(({ value }) => !value), ''), ...write(valued, '=')];
+  return [
+    ...write(
+      spellings.filter(({ value }) => !value),
+      '',
+    ),
+    ...write(valued, '='),
+  ];
 }
 
 /** Each as "-m, --max-time=", where the last sign says that it needs a value. A spelling's first definition counts. */

@@ -24,7 +24,8 @@ async function bashManual(name: string): Promise<Manual | undefined> {
   return { package: 'bash', version, text, subcommands: {} };
 }
 
-const unpack = (name: string) => (name.startsWith('conda:') ? condaPackage(name.slice('conda:'.length)) : debianPackage(name));
+const unpack = (name: string) =>
+  name.startsWith('conda:') ? condaPackage(name.slice('conda:'.length)) : debianPackage(name);
 
 async function pagesOf(source: Unpacked, names: string[]): Promise<string> {
   const files = names.flatMap((name) => findPage(source, name) ?? []);
@@ -58,7 +59,8 @@ async function packageManual(entry: CommandSource): Promise<Manual> {
   const renamed = pageNames.filter((page) => page.replace(/[._][a-z-]+$|-?[\d.]+$/, '') === entry.name);
   const pages = (await pagesOf(source, names)) || (await pagesOf(source, renamed));
   const program = names.map((name) => findProgram(own, name)).find(Boolean);
-  const help = async (args: string[]) => (program && !NEVER_RUN.includes(entry.category) ? readHelp(own, program, args) : '');
+  const help = async (args: string[]) =>
+    program && !NEVER_RUN.includes(entry.category) ? readHelp(own, program, args) : '';
 
   const texts = [pages, await help(['--help'])];
   if (flagNames(texts.join('\n')).length === 0) texts.push(await help(['-h']));
@@ -75,8 +77,13 @@ async function packageManual(entry: CommandSource): Promise<Manual> {
   const subcommands: Manual['subcommands'] = {};
   for (const { name } of entry.subcommands) {
     const spellings = spellingsOf(name);
-    const prefixes = names.flatMap((command) => spellings.map((sub) => `${command}-${sub.replaceAll(' ', '-')}-`));
-    let subText = await pagesOf(source, pageNames.filter((page) => prefixes.some((prefix) => `${page}-`.startsWith(prefix))));
+    const prefixes = names.flatMap((command) =>
+      spellings.map((sub) => `${command}-${sub.replaceAll(' ', '-')}-`),
+    );
+    let subText = await pagesOf(
+      source,
+      pageNames.filter((page) => prefixes.some((prefix) => `${page}-`.startsWith(prefix))),
+    );
     if (!subText || own.name.startsWith('conda:')) {
       for (const words of subcommandPaths(entry, spellings)) subText += await help([...words, '--help']);
     }

@@ -50,7 +50,8 @@ export const condaPackage = remembered(async (name: string): Promise<Unpacked> =
   // An environment holds its own path, so it cannot be built elsewhere and moved.
   const root = path.join(CACHE, 'conda', name);
   const records = path.join(root, 'conda-meta');
-  if (!fs.existsSync(records)) await run('micromamba', ['create', '-qy', '-p', root, '-c', 'conda-forge', name]);
+  if (!fs.existsSync(records))
+    await run('micromamba', ['create', '-qy', '-p', root, '-c', 'conda-forge', name]);
   const record = fs.readdirSync(records).find((file) => file.replace(/-[^-]+-[^-]+$/, '') === name);
   if (!record) throw new Error(`${root} is incomplete: delete it and run again`);
   const version = record.split('-').at(-2) ?? '';

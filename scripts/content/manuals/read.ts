@@ -31,18 +31,32 @@ export async function readPage(source: Unpacked, file: string): Promise<string |
   const roff = (file.endsWith('.gz') ? zlib.gunzipSync(bytes) : bytes).toString();
   const included = /^(?:[.']\\".*\n)*\.so (\S+)\s*$/.exec(roff)?.[1];
   if (included) return follow(included);
-  const text = await run('env', [`MANWIDTH=${PAGE_WIDTH}`, 'man', '--nh', '--nj', '-E', 'ascii', '-l', full], path.dirname(path.dirname(full)));
+  const text = await run(
+    'env',
+    [`MANWIDTH=${PAGE_WIDTH}`, 'man', '--nh', '--nj', '-E', 'ascii', '-l', full],
+    path.dirname(path.dirname(full)),
+  );
   return text.replace(/ {20,}/g, ' '.repeat(20));
 }
 
 export function findProgram(source: Unpacked, name: string): string | undefined {
-  return source.files.find((file) => path.basename(file) === name && /\/(?:s?bin|games)$/.test(path.dirname(file)));
+  return source.files.find(
+    (file) => path.basename(file) === name && /\/(?:s?bin|games)$/.test(path.dirname(file)),
+  );
 }
 
 /** Runs unprivileged, with no network and no sight of other processes, in case a program ignores --help. */
 export function readHelp(source: Unpacked, program: string, args: string[]): Promise<string> {
   const within = (...folders: string[]) => folders.map((folder) => path.join(source.root, folder)).join(':');
-  const isolated = ['--user', '--net', '--pid', '--fork', '--kill-child', path.join(source.root, program), ...args];
+  const isolated = [
+    '--user',
+    '--net',
+    '--pid',
+    '--fork',
+    '--kill-child',
+    path.join(source.root, program),
+    ...args,
+  ];
   const options = {
     ...(process.getuid?.() === 0 && { uid: NOBODY, gid: NOBODY }),
     cwd: '/',

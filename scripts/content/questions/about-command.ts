@@ -8,7 +8,8 @@ import { areAlike, choiceQuestion, inSentence, mixed, wholeWord } from './wordin
 /** Choices are drawn from this many of the nearest commands. */
 const NEAREST = 5;
 
-const nearest = ({ entry, neighbours }: Subject, seed: string) => mixed(neighbours.slice(0, NEAREST), entry.name + seed, ({ name }) => name);
+const nearest = ({ entry, neighbours }: Subject, seed: string) =>
+  mixed(neighbours.slice(0, NEAREST), entry.name + seed, ({ name }) => name);
 
 /** A question whose answer is the command's name. */
 export function namingQuestion(subject: Subject, name: string, prompt: string, code?: string): Draft[] {
@@ -30,7 +31,9 @@ export function commandQuestions(subject: Subject): Draft[] {
   const { entry } = subject;
   const explanation = aboutCommand(entry);
   return [
-    ...namingQuestion(subject, 'which', `Which command would you use to ${inSentence(entry.summary)}?`).map((draft) => ({ ...draft, explanation })),
+    ...namingQuestion(subject, 'which', `Which command would you use to ${inSentence(entry.summary)}?`).map(
+      (draft) => ({ ...draft, explanation }),
+    ),
     ...choiceQuestion({
       name: 'purpose',
       prompt: 'What is this command for?',
@@ -54,7 +57,11 @@ export function proseQuestions(subject: Subject): Draft[] {
 export function subcommandQuestions({ entry }: Subject): Draft[] {
   const nameOf = ({ name }: { name: string }) => spellingsOf(name)[0] ?? name;
   return entry.subcommands.flatMap((subcommand) => {
-    const others = mixed(entry.subcommands.filter(({ meaning }) => !areAlike(meaning, subcommand.meaning)), subcommand.name, nameOf);
+    const others = mixed(
+      entry.subcommands.filter(({ meaning }) => !areAlike(meaning, subcommand.meaning)),
+      subcommand.name,
+      nameOf,
+    );
     return choiceQuestion({
       name: `subcommand:${nameOf(subcommand).replaceAll(' ', ':')}`,
       prompt: 'What does this subcommand do?',

@@ -37,7 +37,8 @@ const OVERLAPPING = byName({
 const isRoutine = ({ flag }: Flag) => /--(?:help|version)$/.test(flag);
 
 /** A long spelling tends to give its meaning away. */
-export const shortSpelling = ({ flag }: Flag) => spellingsOf(flag).reduce((best, each) => (each.length < best.length ? each : best));
+export const shortSpelling = ({ flag }: Flag) =>
+  spellingsOf(flag).reduce((best, each) => (each.length < best.length ? each : best));
 
 export const spelledOut = (flag: Flag, spelling = shortSpelling(flag)) => {
   const long = spellingsOf(flag.flag).find((each) => each.startsWith('--') && each !== spelling);
@@ -46,9 +47,13 @@ export const spelledOut = (flag: Flag, spelling = shortSpelling(flag)) => {
 
 /** The flags that could be mistaken for this one, those that match it in taking a value first. */
 export function rivalFlags(command: string, flag: Flag, table: Flag[], seed: string): Flag[] {
-  const isIn = (group: string, { flag: spellings }: Flag) => spellingsOf(spellings).some((each) => group.split(' ').includes(each));
-  const overlaps = (other: Flag) => OVERLAPPING.get(command)?.some((group) => isIn(group, flag) && isIn(group, other));
-  const rivals = table.filter((other) => !isRoutine(other) && !areAlike(other.meaning, flag.meaning) && !overlaps(other));
+  const isIn = (group: string, { flag: spellings }: Flag) =>
+    spellingsOf(spellings).some((each) => group.split(' ').includes(each));
+  const overlaps = (other: Flag) =>
+    OVERLAPPING.get(command)?.some((group) => isIn(group, flag) && isIn(group, other));
+  const rivals = table.filter(
+    (other) => !isRoutine(other) && !areAlike(other.meaning, flag.meaning) && !overlaps(other),
+  );
   const differs = (other: Flag) => Number(Boolean(other.value) !== Boolean(flag.value));
   return mixed(rivals, seed + flag.flag, (other) => other.flag).sort((a, b) => differs(a) - differs(b));
 }
@@ -57,10 +62,13 @@ export function rivalFlags(command: string, flag: Flag, table: Flag[], seed: str
 export function flagQuestions({ entry }: Subject, borrowed: Flag[] = []): Draft[] {
   const tables = [
     { words: [entry.name], flags: entry.flags },
-    ...entry.subcommands.map(({ name, flags }) => ({ words: [entry.name, ...(spellingsOf(name)[0] ?? '').split(' ')], flags })),
+    ...entry.subcommands.map(({ name, flags }) => ({
+      words: [entry.name, ...(spellingsOf(name)[0] ?? '').split(' ')],
+      flags,
+    })),
   ];
   const family = tables.flatMap(({ flags }) => flags);
-  
+
   // A tool with subcommands is known by their flags more than by its own.
   return [...tables.slice(1), ...tables.slice(0, 1)].flatMap(({ words, flags }) =>
     flags.flatMap((flag) => {
@@ -68,8 +76,15 @@ export function flagQuestions({ entry }: Subject, borrowed: Flag[] = []): Draft[
       if (!/^[-+]|=$/.test(spelling) || isRoutine(flag)) return [];
       const own = rivalFlags(entry.name, flag, flags, 'meaning');
       // Another table's flag of the same spelling may well mean the same.
-      const foreign = [family, borrowed].flatMap((table) => rivalFlags(entry.name, flag, table, 'meaning')).filter((other) => !flags.includes(other) && !spellingsOf(other.flag).some((each) => spellingsOf(flag.flag).includes(each)));
-      const others = own.length >= 3 ? `; the other choices describe ${listed(own.slice(0, 3).map(shortSpelling))}` : '';
+      const foreign = [family, borrowed]
+        .flatMap((table) => rivalFlags(entry.name, flag, table, 'meaning'))
+        .filter(
+          (other) =>
+            !flags.includes(other) &&
+            !spellingsOf(other.flag).some((each) => spellingsOf(flag.flag).includes(each)),
+        );
+      const others =
+        own.length >= 3 ? `; the other choices describe ${listed(own.slice(0, 3).map(shortSpelling))}` : '';
       return choiceQuestion({
         name: ['flag', ...words.slice(1), ...spelling.split(' ')].join(':'),
         prompt: 'What does this flag do?',

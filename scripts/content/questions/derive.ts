@@ -33,12 +33,19 @@ function questionsAbout(subject: Subject): Draft[] {
     [() => flagQuestions(subject), most.flags],
     [() => readingQuestions(subject, lines), most.readings],
     [() => flagGapQuestions(subject, lines), most.gaps],
-    
+
     [() => flagPairQuestions(subject, lines), most.pairs],
     [() => commandGapQuestions(subject, lines), 0],
-    [() => flagQuestions(subject, subject.neighbours.slice(0, 2).flatMap(({ flags }) => flags)), 0],
+    [
+      () =>
+        flagQuestions(
+          subject,
+          subject.neighbours.slice(0, 2).flatMap(({ flags }) => flags),
+        ),
+      0,
+    ],
     [() => proseQuestions(subject), 0],
-[() => typedQuestions(subject, lines), most.typed],
+    [() => typedQuestions(subject, lines), most.typed],
   ];
   const chosen: Draft[] = [];
   const take = (make: () => Draft[], count: number) => {
@@ -57,5 +64,7 @@ function questionsAbout(subject: Subject): Draft[] {
 export function deriveQuestions(entries: CommandSource[]): Map<string, Draft[]> {
   const lookup = lookupIn(entries);
   const neighboursOf = neighboursIn(entries);
-  return new Map(entries.map((entry) => [entry.name, questionsAbout({ entry, lookup, neighbours: neighboursOf(entry) })]));
+  return new Map(
+    entries.map((entry) => [entry.name, questionsAbout({ entry, lookup, neighbours: neighboursOf(entry) })]),
+  );
 }

@@ -23,12 +23,19 @@ export type ExampleLine = {
   own?: Call;
 };
 
-export const flagsOf = (call: Call | undefined): FlagUse[] => call?.args.filter((arg) => arg.kind === 'flag') ?? [];
+export const flagsOf = (call: Call | undefined): FlagUse[] =>
+  call?.args.filter((arg) => arg.kind === 'flag') ?? [];
 
 /** The words that are neither flags nor commands: what a prompt has to state. */
 export function valuesOf(call: Call): Word[] {
-  const values = call.args.flatMap((arg) => (arg.kind === 'flag' ? arg.values : arg.kind === 'operand' ? arg.word : []));
-  return [...call.assignments, ...values, ...call.redirections.filter(({ operator }) => !operator.endsWith('&')).map(({ target }) => target)];
+  const values = call.args.flatMap((arg) =>
+    arg.kind === 'flag' ? arg.values : arg.kind === 'operand' ? arg.word : [],
+  );
+  return [
+    ...call.assignments,
+    ...values,
+    ...call.redirections.filter(({ operator }) => !operator.endsWith('&')).map(({ target }) => target),
+  ];
 }
 
 /** A flag that does all that another does, in the ways that a task can ask for. */
@@ -49,15 +56,30 @@ function answersTo(entry: CommandSource, explain: string, listed: string[]): str
 export const exampleLines = remembered((entry: CommandSource, lookup: Lookup): ExampleLine[] => {
   return entry.examples.map(({ code, explain, also }) => {
     const { items } = parseLine(code, lookup);
-    const calls = callsIn(items).filter((call) => entry.name === 'sudo' || commandOf(call) !== 'sudo' || flagsOf(call).length > 0);
+    const calls = callsIn(items).filter(
+      (call) => entry.name === 'sudo' || commandOf(call) !== 'sudo' || flagsOf(call).length > 0,
+    );
     const own = calls.find((call) => commandOf(call) === entry.name);
-    return { tag: hashText(code).toString(36), code, explain, answers: answersTo(entry, explain, [code, ...also]), items, calls, own };
+    return {
+      tag: hashText(code).toString(36),
+      code,
+      explain,
+      answers: answersTo(entry, explain, [code, ...also]),
+      items,
+      calls,
+      own,
+    };
   });
 });
 
 /** How many flags, subcommands, redirections and further commands a learner has to choose. */
 export const decisionsIn = ({ calls }: ExampleLine) =>
-  calls.length - 1 + calls.flatMap(({ args, redirections }) => [...redirections, ...args.filter(({ kind }) => kind === 'flag' || kind === 'subcommand')]).length;
+  calls.length -
+  1 +
+  calls.flatMap(({ args, redirections }) => [
+    ...redirections,
+    ...args.filter(({ kind }) => kind === 'flag' || kind === 'subcommand'),
+  ]).length;
 
 /** Their operands are written in a notation of their own, which is one more thing to get right. */
 const HAS_NOTATION = nameSet('awk chmod date jq printf rename sed test tr');
@@ -69,4 +91,5 @@ export function isHard(entry: CommandSource, line: ExampleLine): boolean {
   return isWorthKnowing(entry) && (decisions >= 2 || (decisions === 1 && values >= 2));
 }
 
-export const doesTheJob = (line: ExampleLine, code: string, lookup: Lookup) => gradeAnswer(line.answers, code, { lookup }).verdict === 'right';
+export const doesTheJob = (line: ExampleLine, code: string, lookup: Lookup) =>
+  gradeAnswer(line.answers, code, { lookup }).verdict === 'right';

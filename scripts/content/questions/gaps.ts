@@ -12,7 +12,8 @@ import { choiceQuestion, inSentence, mixed, wholeWord } from './wording';
 /** Longer lines wrap too much to be read at a glance on a phone. */
 export const MAX_SHOWN_CODE = 90;
 
-const shapeOf = (spelling: string) => (/^-[^-]$/.test(spelling) ? 'letter' : spelling.replace(/\w[\w.-]*/, 'word'));
+const shapeOf = (spelling: string) =>
+  /^-[^-]$/.test(spelling) ? 'letter' : spelling.replace(/\w[\w.-]*/, 'word');
 
 /** The flags that may stand where this one does. After a subcommand, the tool's own may well mean something else. */
 export function flagsBeside({ entry, args }: Call, flag: Flag): Flag[] {
@@ -29,7 +30,8 @@ function withGap(code: string, { word, spelling, values }: FlagUse): string | un
   if (letterAt < 0 || word.text.includes(spelling.slice(1), letterAt + 1)) return undefined;
   const before = word.text.slice(0, letterAt);
   const after = word.text.slice(letterAt + spelling.length - 1);
-  words[at] = `${before === '-' ? '' : `${before} `}${GAP}${after && values.length === 0 ? ` -${after}` : after}`;
+  words[at] =
+    `${before === '-' ? '' : `${before} `}${GAP}${after && values.length === 0 ? ` -${after}` : after}`;
   return words.join(' ');
 }
 
@@ -39,7 +41,9 @@ function gapAt({ entry, lookup }: Subject, line: ExampleLine, own: Call, use: Fl
   const code = withGap(line.code, use);
   if (!flag || !code || doesTheJob(line, code.replace(GAP, ''), lookup)) return [];
   // A flag that shows everything would show what is asked for too.
-  const unused = flagsBeside(own, flag).filter((other) => !other.flag.endsWith('--all') && !flagsOf(own).some((each) => each.flag === other));
+  const unused = flagsBeside(own, flag).filter(
+    (other) => !other.flag.endsWith('--all') && !flagsOf(own).some((each) => each.flag === other),
+  );
   const rivals = rivalFlags(entry.name, flag, unused, line.tag).flatMap((other) => {
     const same = spellingsOf(other.flag).find((each) => shapeOf(each) === shapeOf(spelling));
     return same && !doesTheJob(line, code.replace(GAP, same), lookup) ? { other, same } : [];
@@ -65,7 +69,9 @@ function flagGap({ entry }: Subject, line: ExampleLine, { flag, spelling, code, 
 
 function gapsIn(subject: Subject, line: ExampleLine): Gap[] {
   const { own, code } = line;
-  return own && code.length <= MAX_SHOWN_CODE ? flagsOf(own).flatMap((use) => gapAt(subject, line, own, use)) : [];
+  return own && code.length <= MAX_SHOWN_CODE
+    ? flagsOf(own).flatMap((use) => gapAt(subject, line, own, use))
+    : [];
 }
 
 export function flagGapQuestions(subject: Subject, lines: ExampleLine[]): Draft[] {
@@ -80,6 +86,11 @@ export function commandGapQuestions(subject: Subject, lines: ExampleLine[]): Dra
     const gapped = code.replace(wholeWord(subject.entry.name), GAP);
     if (gapped === code) return [];
     const isBare = gapped.replace('sudo ', '') === GAP;
-    return namingQuestion(subject, `command:${tag}`, `${explain}. Which command ${isBare ? 'does that' : 'fills the gap'}?`, isBare ? undefined : gapped);
+    return namingQuestion(
+      subject,
+      `command:${tag}`,
+      `${explain}. Which command ${isBare ? 'does that' : 'fills the gap'}?`,
+      isBare ? undefined : gapped,
+    );
   });
 }

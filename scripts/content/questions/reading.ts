@@ -33,8 +33,13 @@ const PARTICULARS = /\d+|[\w/]*[./]\w+|\b(?:alice|bob|[A-Z]{4,})\b/g;
 const sortOf = remembered((value: string) => String(SORTS.find((sort) => sort.test(value)) ?? value));
 
 const namedValues = remembered(({ calls, explain }: ExampleLine): string[] => {
-  const values = calls.flatMap(valuesOf).filter(isLiteral).map(({ key }) => key.replace(/(?<=.)\/$/, ''));
-  return [...new Set(values)].filter((value) => value && wholeWord(value).test(explain)).sort((a, b) => sortOf(a).localeCompare(sortOf(b)));
+  const values = calls
+    .flatMap(valuesOf)
+    .filter(isLiteral)
+    .map(({ key }) => key.replace(/(?<=.)\/$/, ''));
+  return [...new Set(values)]
+    .filter((value) => value && wholeWord(value).test(explain))
+    .sort((a, b) => sortOf(a).localeCompare(sortOf(b)));
 });
 
 /** Another example, told with this line's values. */
@@ -51,39 +56,64 @@ function retold(other: ExampleLine, values: string[]): { code: string; explain: 
 /** What a line is made of, apart from the values that its explanation names. */
 function shapeOf(line: ExampleLine): string[] {
   const named = namedValues(line);
-  const unnamed = line.calls.flatMap(valuesOf).map(({ key }) => key).filter((key) => !named.includes(key));
+  const unnamed = line.calls
+    .flatMap(valuesOf)
+    .map(({ key }) => key)
+    .filter((key) => !named.includes(key));
   const parts = line.calls.flatMap(({ name, args }) => [
     name?.key ?? '',
-    ...args.flatMap((arg) => (arg.kind === 'flag' ? (arg.flag?.flag ?? arg.spelling) : arg.kind === 'subcommand' ? arg.subcommand.name : [])),
+    ...args.flatMap((arg) =>
+      arg.kind === 'flag'
+        ? (arg.flag?.flag ?? arg.spelling)
+        : arg.kind === 'subcommand'
+          ? arg.subcommand.name
+          : [],
+    ),
   ]);
   return [...parts, ...unnamed];
 }
 
 /** "Run ls, ignoring any alias" is plainly about a line with ls in it. */
 function quotesItsOwnLine(other: ExampleLine, explain: string, line: ExampleLine): boolean {
-  const words = other.calls.flatMap((call) => [...(call === other.own ? [] : [call.name?.key]), ...valuesOf(call).map(({ key }) => key)]);
+  const words = other.calls.flatMap((call) => [
+    ...(call === other.own ? [] : [call.name?.key]),
+    ...valuesOf(call).map(({ key }) => key),
+  ]);
   const names = words.join(' ').match(/[A-Za-z]{2,}/g) ?? [];
   return names.some((name) => new RegExp(`\\b${name}\\b`).test(explain) && !line.code.includes(name));
 }
 
-function readingQuestion({ entry, lookup }: Subject, line: ExampleLine, siblings: ExampleLine[], strangers: ExampleLine[][]): Draft[] {
+function readingQuestion(
+  { entry, lookup }: Subject,
+  line: ExampleLine,
+  siblings: ExampleLine[],
+  strangers: ExampleLine[][],
+): Draft[] {
   const values = namedValues(line);
   const valueStems = stemsOf(values.join(' '));
   const gist = (explain: string) => new Set([...stemsOf(explain)].filter((stem) => !valueStems.has(stem)));
   const shape = shapeOf(line);
   // A choice that names what the line does not is plainly wrong, and one of a single word is too vague to be.
   const isBelievable = (explain: string) =>
-    gist(explain).size > 1 && (explain.match(PARTICULARS) ?? []).every((name) => `${line.code} ${line.explain}`.includes(name));
+    gist(explain).size > 1 &&
+    (explain.match(PARTICULARS) ?? []).every((name) => `${line.code} ${line.explain}`.includes(name));
 
   // "Stop the service" is true enough of a line that stops it and does more.
   const verbOf = (explain: string) => [...stemsOf(explain.split(' ')[0] ?? '')][0];
   const isVaguer = (explain: string) =>
-    verbOf(explain) !== undefined && verbOf(explain) === verbOf(line.explain) && gist(explain).size <= VAGUE_STEMS;
+    verbOf(explain) !== undefined &&
+    verbOf(explain) === verbOf(line.explain) &&
+    gist(explain).size <= VAGUE_STEMS;
 
   const wrongChoices = (others: ExampleLine[], sameResult: number) =>
     mixed(others, line.tag, ({ tag }) => tag).flatMap((other) => {
       const told = retold(other, values);
-      if (!told || !isBelievable(told.explain) || likeness(gist(told.explain), gist(line.explain)) >= sameResult) return [];
+      if (
+        !told ||
+        !isBelievable(told.explain) ||
+        likeness(gist(told.explain), gist(line.explain)) >= sameResult
+      )
+        return [];
       if (quotesItsOwnLine(other, told.explain, line) || isVaguer(told.explain)) return [];
       // A line that does all that another does would make the other's explanation true as well.
       const isPartOfIt = shapeOf(other).every((part) => shape.includes(part));
@@ -92,7 +122,8 @@ function readingQuestion({ entry, lookup }: Subject, line: ExampleLine, siblings
 
   const wrong = wrongChoices(siblings, SAME_RESULT.sameCommand);
   const hard = isHard(entry, line) && wrong.length >= WRONG_CHOICES;
-  for (const others of strangers) if (wrong.length < WRONG_CHOICES) wrong.push(...wrongChoices(others, SAME_RESULT.otherCommand));
+  for (const others of strangers)
+    if (wrong.length < WRONG_CHOICES) wrong.push(...wrongChoices(others, SAME_RESULT.otherCommand));
   return choiceQuestion({
     name: `read:${line.tag}`,
     hard,
@@ -106,7 +137,9 @@ function readingQuestion({ entry, lookup }: Subject, line: ExampleLine, siblings
 
 export function readingQuestions(subject: Subject, lines: ExampleLine[]): Draft[] {
   const strangers = subject.neighbours.map((entry) => exampleLines(entry, subject.lookup));
-  return lines.filter(({ code, own }) => own && code.length <= MAX_SHOWN_CODE && code !== subject.entry.name).flatMap((line) => readingQuestion(subject, line, lines, strangers));
+  return lines
+    .filter(({ code, own }) => own && code.length <= MAX_SHOWN_CODE && code !== subject.entry.name)
+    .flatMap((line) => readingQuestion(subject, line, lines, strangers));
 }
 
 /** Two flags at once. Each meaning, right or wrong, is in two of the four choices, so counting finds nothing. */
@@ -114,13 +147,27 @@ export function flagPairQuestions({ entry }: Subject, lines: ExampleLine[]): Dra
   const fits = ({ meaning }: { meaning: string }) => meaning.length <= MAX_PAIRED_MEANING;
   return lines.flatMap(({ own, code, tag }) => {
     const used = flagsOf(own).flatMap(({ flag }) => flag ?? []);
-    const [first, second] = flagsOf(own).filter(({ flag, spelling }) => flag && fits(flag) && spelling === shortSpelling(flag) && !spelling.startsWith('--'));
-    if (!own || !first?.flag || !second?.flag || first.flag === second.flag || code.length > MAX_SHOWN_CODE) return [];
-    const rivalsOf = (flag: Flag) => rivalFlags(entry.name, flag, flagsBeside(own, flag).filter((other) => fits(other) && !used.includes(other)), tag);
+    const [first, second] = flagsOf(own).filter(
+      ({ flag, spelling }) =>
+        flag && fits(flag) && spelling === shortSpelling(flag) && !spelling.startsWith('--'),
+    );
+    if (!own || !first?.flag || !second?.flag || first.flag === second.flag || code.length > MAX_SHOWN_CODE)
+      return [];
+    const rivalsOf = (flag: Flag) =>
+      rivalFlags(
+        entry.name,
+        flag,
+        flagsBeside(own, flag).filter((other) => fits(other) && !used.includes(other)),
+        tag,
+      );
     const notFirst = rivalsOf(first.flag)[0];
     const notSecond = rivalsOf(second.flag).find((flag) => flag !== notFirst);
     if (!notFirst || !notSecond) return [];
-    const choices = [first.flag, notFirst].flatMap((one) => [second.flag, notSecond].map((two) => `${first.spelling}: ${one.meaning}\n${second.spelling}: ${two?.meaning}`));
+    const choices = [first.flag, notFirst].flatMap((one) =>
+      [second.flag, notSecond].map(
+        (two) => `${first.spelling}: ${one.meaning}\n${second.spelling}: ${two?.meaning}`,
+      ),
+    );
     return choiceQuestion({
       name: `pair:${tag}`,
       hard: isWorthKnowing(entry),

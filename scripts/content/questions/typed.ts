@@ -12,7 +12,19 @@ import { inSentence, listed } from './wording';
 /** Beyond these, a line is a chore on a phone and has too many equals to list. */
 const MOST = { characters: 72, commands: 3, flags: 4, programCharacters: 22 };
 
-const NUMBER_WORDS = ['zero', 'one|first|once|single', 'two|second|twice', 'three|third', 'four|fourth', 'five|fifth', 'six|sixth', 'seven|seventh', 'eight|eighth', 'nine|ninth', 'ten|tenth'];
+const NUMBER_WORDS = [
+  'zero',
+  'one|first|once|single',
+  'two|second|twice',
+  'three|third',
+  'four|fourth',
+  'five|fifth',
+  'six|sixth',
+  'seven|seventh',
+  'eight|eighth',
+  'nine|ninth',
+  'ten|tenth',
+];
 
 /** Values that a prompt may put into words. */
 const SPOKEN = new Map([
@@ -30,9 +42,19 @@ const SPOKEN = new Map([
 ]);
 
 function states(prompt: string, text: string): boolean {
-  const spoken = SPOKEN.get(text) ?? (/^\d+$/.test(text) && NUMBER_WORDS[Number(text)] ? new RegExp(`\\b(?:${NUMBER_WORDS[Number(text)]})\\b`) : undefined);
+  const spoken =
+    SPOKEN.get(text) ??
+    (/^\d+$/.test(text) && NUMBER_WORDS[Number(text)]
+      ? new RegExp(`\\b(?:${NUMBER_WORDS[Number(text)]})\\b`)
+      : undefined);
   const escaped = text.replace(/[^\w\s]/g, '\\$&');
-  return spoken?.test(prompt) || (/\w/.test(text) && new RegExp(`(?<![A-Za-z\\d])${escaped}(?![A-Za-z${/\d$/.test(text) ? '\\d' : ''}]|\\.\\w)`).test(prompt.replace(/(\d)(?:st|nd|rd|th)\b/g, '$1')));
+  return (
+    spoken?.test(prompt) ||
+    (/\w/.test(text) &&
+      new RegExp(`(?<![A-Za-z\\d])${escaped}(?![A-Za-z${/\d$/.test(text) ? '\\d' : ''}]|\\.\\w)`).test(
+        prompt.replace(/(\d)(?:st|nd|rd|th)\b/g, '$1'),
+      ))
+  );
 }
 
 /** Whether a learner who knows the command could write this word from the prompt alone. */
@@ -40,17 +62,25 @@ function isStated(prompt: string, word: Word, call: Call): boolean {
   const text = ignoringQuotes(word.key);
   const command = commandOf(call);
   if (word.substitutions.length > 0) return false;
-  if (states(prompt, text) || states(prompt, text.replace(/(?<=.)\/$|^\.\/|^\$HOME\/|^[-+%$]|^\*|\*$/g, ''))) return true;
+  if (states(prompt, text) || states(prompt, text.replace(/(?<=.)\/$|^\.\/|^\$HOME\/|^[-+%$]|^\*|\*$/g, '')))
+    return true;
   if (text.startsWith('$HOME/') && states(prompt, text.replace('$HOME', '~'))) return true;
-  const isFirstOperand = call.args.find((arg) => arg.kind === 'operand' && arg.word === word) === call.args.find(({ kind }) => kind === 'operand');
+  const isFirstOperand =
+    call.args.find((arg) => arg.kind === 'operand' && arg.word === word) ===
+    call.args.find(({ kind }) => kind === 'operand');
   if (command === 'chmod' && isFirstOperand) return true;
   if (command === 'find' && /^[fdl]$/.test(text)) return true;
   if (/^(?:head|tail)$/.test(command) && text === '1' && /\b(?:only|just)\b/.test(prompt)) return true;
-  if (/^(?:cut|sort)$/.test(command) && /^\d+(?:-|,\d+[nr]+)$/.test(text)) return states(prompt, text.replace(/\D.*/, ''));
+  if (/^(?:cut|sort)$/.test(command) && /^\d+(?:-|,\d+[nr]+)$/.test(text))
+    return states(prompt, text.replace(/\D.*/, ''));
   if (command === 'ps' && text === 'aux') return true;
   if (PATTERN_COMES_FIRST.has(command) && isFirstOperand) {
     const names = text.replace(/\b(?:print|N[RF])\b/g, '').match(/[A-Za-z]{2,}|\d+/g) ?? [];
-    return text.length <= MOST.programCharacters && !/[[\\(]/.test(text) && names.every((name) => states(prompt, name));
+    return (
+      text.length <= MOST.programCharacters &&
+      !/[[\\(]/.test(text) &&
+      names.every((name) => states(prompt, name))
+    );
   }
   const pieces = text.split(/[,:@=]/).filter(Boolean);
   return pieces.length > 0 && text !== pieces[0] && pieces.every((piece) => states(prompt, piece));
@@ -64,8 +94,14 @@ function isTypeable({ code, explain, items, calls, own }: ExampleLine): boolean 
     calls.length <= MOST.commands &&
     flags.length <= MOST.flags &&
     flags.every(({ flag }) => flag) &&
-    items.every((item) => item.kind === 'call' || (item.kind === 'syntax' && /^(?:\||&&)$/.test(item.text))) &&
-    calls.every((call) => (call.entry || states(explain, call.name?.key ?? '')) && valuesOf(call).every((word) => isStated(explain, word, call))) &&
+    items.every(
+      (item) => item.kind === 'call' || (item.kind === 'syntax' && /^(?:\||&&)$/.test(item.text)),
+    ) &&
+    calls.every(
+      (call) =>
+        (call.entry || states(explain, call.name?.key ?? '')) &&
+        valuesOf(call).every((word) => isStated(explain, word, call)),
+    ) &&
     !explain.toLowerCase().includes(code.toLowerCase())
   );
 }
@@ -82,9 +118,13 @@ export function typedQuestions({ entry }: Subject, lines: ExampleLine[]): Draft[
     const hasProgram = PATTERN_COMES_FIRST.has(entry.name) && entry.name !== 'grep';
     // Where the tool's name is the whole answer it cannot be told, so every tool that would do must be accepted.
     const namesTools = decisionsIn(line) > 0 || hasProgram || entry.name === 'chmod';
-    const twinsAreListed = entry.twins.every((twin) => answers.some((answer) => answer.split(' ').includes(twin)));
+    const twinsAreListed = entry.twins.every((twin) =>
+      answers.some((answer) => answer.split(' ').includes(twin)),
+    );
     if (!namesTools && !(twinsAreListed && entry.tier <= 2)) return [];
-    const names = calls.flatMap((call) => (call === line.own || !states(explain, call.name?.text ?? '') ? (call.name?.text ?? []) : []));
+    const names = calls.flatMap((call) =>
+      call === line.own || !states(explain, call.name?.text ?? '') ? (call.name?.text ?? []) : [],
+    );
     const tools = [...new Set(names)].sort();
     return {
       name: `type:${line.tag}`,

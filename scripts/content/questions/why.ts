@@ -14,7 +14,14 @@ type Notation = [pattern: RegExp, clause: (...match: string[]) => string];
 
 const rightsIn = (digit: string) =>
   listed(['read', 'write', 'execute'].filter((_, at) => Number(digit) & (4 >> at))) || 'nothing';
-const CLASSES = byName({ u: 'the owner', g: 'the group', o: 'others', go: 'the group and others', a: 'everyone', '': 'everyone' });
+const CLASSES = byName({
+  u: 'the owner',
+  g: 'the group',
+  o: 'others',
+  go: 'the group and others',
+  a: 'everyone',
+  '': 'everyone',
+});
 const RIGHTS = byName({ r: 'read', w: 'write', x: 'execute' });
 
 const ANCHORS: Notation[] = [
@@ -43,8 +50,16 @@ const NOTATIONS = byName<Notation[]>({
   ],
   grep: ANCHORS,
   chmod: [
-    [/^(\d)(\d)(\d)$/, (_, owner, group, others) => `${owner} gives the owner ${rightsIn(owner)}, ${group} gives the group ${rightsIn(group)}, and ${others} gives others ${rightsIn(others)}`],
-    [/^([ugoa]?|go)([-+])([rwx])$/, (mode, who, sign, right) => `${mode} ${sign === '+' ? 'grants' : 'withdraws'} ${RIGHTS.get(right)} permission for ${CLASSES.get(who)}`],
+    [
+      /^(\d)(\d)(\d)$/,
+      (_, owner, group, others) =>
+        `${owner} gives the owner ${rightsIn(owner)}, ${group} gives the group ${rightsIn(group)}, and ${others} gives others ${rightsIn(others)}`,
+    ],
+    [
+      /^([ugoa]?|go)([-+])([rwx])$/,
+      (mode, who, sign, right) =>
+        `${mode} ${sign === '+' ? 'grants' : 'withdraws'} ${RIGHTS.get(right)} permission for ${CLASSES.get(who)}`,
+    ],
   ],
 });
 
@@ -68,7 +83,8 @@ export function aboutCommand({ name, description }: CommandSource): string {
 
 /** What each flag and notation adds to the line. Where there is none, how the command works unaided. */
 export function whyItWorks(entry: CommandSource, { calls }: ExampleLine): string {
-  const gloss = (text: string, meaning: string) => `${text} means "${inSentence(meaning.replace(/; .*/, ''))}"`;
+  const gloss = (text: string, meaning: string) =>
+    `${text} means "${inSentence(meaning.replace(/; .*/, ''))}"`;
   const clauses = calls.flatMap((call) => {
     const { args, name, entry: known, redirections } = call;
     const owner = calls.length > 1 ? `${name?.text} ` : '';
@@ -78,8 +94,11 @@ export function whyItWorks(entry: CommandSource, { calls }: ExampleLine): string
       return gloss(owner ? owner + arg.spelling : spelledOut(arg.flag, arg.spelling), arg.flag.meaning);
     });
     parts.push(...notationClauses(call));
-    if (parts.length === 0 && (owner || redirections.length > 0) && known) parts.push(gloss(name?.text ?? '', known.summary));
+    if (parts.length === 0 && (owner || redirections.length > 0) && known)
+      parts.push(gloss(name?.text ?? '', known.summary));
     return [...parts, ...redirections.map((each) => gloss(each.text, redirectionMeaning(each)))];
   });
-  return clauses.length > 0 ? `Here ${listed([...new Set(clauses)])}.` : aboutCommand(entry).replace(/\.$/, ', and needs no flag for this.');
+  return clauses.length > 0
+    ? `Here ${listed([...new Set(clauses)])}.`
+    : aboutCommand(entry).replace(/\.$/, ', and needs no flag for this.');
 }

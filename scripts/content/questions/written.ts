@@ -29,7 +29,12 @@ const writtenQuestion = z
   .refine(({ answer, wrong }) => new Set([answer, ...wrong]).size === 4, 'the four choices must differ');
 
 /** A line too involved for the entry's examples. Questions are derived from it as they are from those. */
-const task = z.strictObject({ type: z.literal('task'), explain: text, code: text, also: z.array(text).default([]) });
+const task = z.strictObject({
+  type: z.literal('task'),
+  explain: text,
+  code: text,
+  also: z.array(text).default([]),
+});
 
 export const writtenSources = lazy(() =>
   readSources('content/questions', z.array(z.discriminatedUnion('type', [writtenQuestion, task]))),
@@ -39,7 +44,10 @@ const writtenFor = (command: string) => writtenSources().find(({ slug }) => slug
 
 export function withTasks(entry: CommandSource): CommandSource {
   const tasks = writtenFor(entry.name).filter((each) => each.type === 'task');
-  return { ...entry, examples: [...entry.examples, ...tasks.map((each) => ({ ...each, destructive: false }))] };
+  return {
+    ...entry,
+    examples: [...entry.examples, ...tasks.map((each) => ({ ...each, destructive: false }))],
+  };
 }
 
 export function writtenQuestions(command: string): Draft[] {
@@ -47,7 +55,10 @@ export function writtenQuestions(command: string): Draft[] {
   return questions.map((question) => ({
     name: question.id,
     hard: question.difficulty === 'hard',
-    prompt: question.type === 'prints' ? 'What does this print?' : `This is meant to ${question.goal}. What is wrong?`,
+    prompt:
+      question.type === 'prints'
+        ? 'What does this print?'
+        : `This is meant to ${question.goal}. What is wrong?`,
     code: question.code,
     answers: [question.answer],
     wrong: question.wrong,

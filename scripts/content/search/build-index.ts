@@ -10,7 +10,15 @@ import { wordingOf, type SynonymSource } from './synonyms';
 type ReadLine = { kind: LineKind; terms: string[] };
 
 /** How many mentions a word counts for in each kind of line. Names are matched apart from this. */
-const MENTIONS: Record<LineKind, number> = { name: 1.5, summary: 3, subcommand: 1, flag: 0.6, example: 0.7, keyword: 1.5, prose: 0.6 };
+const MENTIONS: Record<LineKind, number> = {
+  name: 1.5,
+  summary: 3,
+  subcommand: 1,
+  flag: 0.6,
+  example: 0.7,
+  keyword: 1.5,
+  prose: 0.6,
+};
 /** BM25's k1 and b. Long entries are the common commands, so length costs little. */
 const SATURATION = 2;
 const LENGTH_COST = 0.25;
@@ -45,7 +53,9 @@ function strengthsIn(lines: ReadLine[], relativeLength: number): Map<string, num
     const weight = MENTIONS[kind] / (kind === 'summary' ? 1 : dilution);
     for (const term of new Set(terms)) counts.set(term, (counts.get(term) ?? 0) + weight);
   }
-  return new Map([...counts].map(([term, count]) => [term, isCode(term) ? CODE_STRENGTH : count / (count + SATURATION)]));
+  return new Map(
+    [...counts].map(([term, count]) => [term, isCode(term) ? CODE_STRENGTH : count / (count + SATURATION)]),
+  );
 }
 
 function likenesses({ same, near }: SynonymSource): [from: string, to: string, likeness: number][] {
@@ -53,7 +63,9 @@ function likenesses({ same, near }: SynonymSource): [from: string, to: string, l
     others.filter((to) => to !== from).map((to): [string, string, number] => [from, to, likeness]);
   return [
     ...same.flatMap((group) => group.flatMap((word) => links(word, group, LIKENESS.same))),
-    ...Object.entries(near).flatMap(([words, others]) => words.split(', ').flatMap((word) => links(word, others, LIKENESS.near))),
+    ...Object.entries(near).flatMap(([words, others]) =>
+      words.split(', ').flatMap((word) => links(word, others, LIKENESS.near)),
+    ),
   ];
 }
 
@@ -67,11 +79,16 @@ export function buildIndex(commands: CommandSource[], synonyms: SynonymSource): 
   };
 
   const entries = commands.map((command) =>
-    linesOf({ ...command, categoryId: command.category }, command.keywords).map(
-      (line): ReadLine => ({ kind: line.kind, terms: wordsIn(line, reader).map(termOf) }),
-    ),
+    linesOf({ ...command, categoryId: command.category }, command.keywords).map((line): ReadLine => ({
+      kind: line.kind,
+      terms: wordsIn(line, reader).map(termOf),
+    })),
   );
-  const links = likenesses(synonyms).map(([from, to, likeness]) => ({ from: termOf(from), to: termOf(to), likeness }));
+  const links = likenesses(synonyms).map(([from, to, likeness]) => ({
+    from: termOf(from),
+    to: termOf(to),
+    likeness,
+  }));
   // So that "folde" is completed, though "folder" is always read as "directory".
   for (const [written, standard] of wording.spellings) {
     if (!written.includes(' ')) termByWord.set(written, termOf(standard.split(' ')[0]!));
@@ -89,7 +106,8 @@ export function buildIndex(commands: CommandSource[], synonyms: SynonymSource): 
     ),
   );
   const alike = terms.map((): [term: number, likeness: number][] => []);
-  for (const { from, to, likeness } of links) alike[numberOf(from)]!.push([numberOf(to), likeness * HUNDREDTHS]);
+  for (const { from, to, likeness } of links)
+    alike[numberOf(from)]!.push([numberOf(to), likeness * HUNDREDTHS]);
 
   const weak = new Set(synonyms.weak.map(reader.termOf));
   const importance = terms.map((term, number) => {

@@ -52,11 +52,14 @@ export default {
   build() {
     const commands = commandSources().map((source) => source.data);
     const tiers = new Map(commands.map(({ name, tier }) => [name, tier]));
-    const rarity = ({ commandIds }: ComparisonCard) => sum(commandIds.map((id) => tiers.get(id) ?? 0)) / commandIds.length;
+    const rarity = ({ commandIds }: ComparisonCard) =>
+      sum(commandIds.map((id) => tiers.get(id) ?? 0)) / commandIds.length;
     return {
       'command-index.json': commands.map(toSummary),
       'command-details.json': commands.map((command) => JSON.stringify(toDetail(command))),
-      'comparisons.json': comparisonSources().map(toCard).sort((a, b) => rarity(a) - rarity(b)),
+      'comparisons.json': comparisonSources()
+        .map(toCard)
+        .sort((a, b) => rarity(a) - rarity(b)),
     };
   },
 } satisfies Step;

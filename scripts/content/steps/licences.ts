@@ -6,7 +6,8 @@ import type { Licence } from '@/lib/licences';
 import type { Step } from '../step';
 
 type Manifest = { license?: string; dependencies: Record<string, string> };
-const manifestIn = (folder: string) => JSON.parse(fs.readFileSync(path.join(folder, 'package.json'), 'utf8')) as Manifest;
+const manifestIn = (folder: string) =>
+  JSON.parse(fs.readFileSync(path.join(folder, 'package.json'), 'utf8')) as Manifest;
 
 /** Licences are wrapped for a wide screen, so each paragraph is joined to wrap again on a phone. */
 const unwrap = (text: string) => text.trim().replace(/(?<=\S)[ \r]*\n *(?=\S)/g, ' ');

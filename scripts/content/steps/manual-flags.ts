@@ -12,13 +12,16 @@ function manualFlags(entry: CommandSource): ManualFlags {
   const { flags = [], definitions = {} } = readSnapshot(entry.name) ?? {};
   const unlisted = (page: string, table: Flag[]) => {
     const listed = new Set(table.flatMap(({ flag }) => spellingsOf(flag)));
-    const isListed = (definition: string) => spellingsOf(definition.replace(/=$/, '')).some((each) => listed.has(each));
+    const isListed = (definition: string) =>
+      spellingsOf(definition.replace(/=$/, '')).some((each) => listed.has(each));
     return (definitions[page] ?? []).filter((definition) => !isListed(definition));
   };
   return {
     abbreviable: allowsAbbreviation(entry) ? flags.filter((flag) => flag.startsWith('--')) : [],
     own: unlisted('', entry.flags),
-    ofSubcommands: entry.subcommands.map(({ name, flags: table }) => unlisted(spellingsOf(name)[0] ?? '', table)),
+    ofSubcommands: entry.subcommands.map(({ name, flags: table }) =>
+      unlisted(spellingsOf(name)[0] ?? '', table),
+    ),
   };
 }
 
@@ -26,7 +29,13 @@ function manualFlags(entry: CommandSource): ManualFlags {
 export default {
   inputs: ['content/commands', 'content/manuals'],
   build() {
-    const entries = commandSources().map(({ data }) => data).filter((entry) => allowsAbbreviation(entry) || needsDefinitions(entry));
-    return { 'manual-flags.json': Object.fromEntries(entries.map((entry) => [entry.name, JSON.stringify(manualFlags(entry))])) };
+    const entries = commandSources()
+      .map(({ data }) => data)
+      .filter((entry) => allowsAbbreviation(entry) || needsDefinitions(entry));
+    return {
+      'manual-flags.json': Object.fromEntries(
+        entries.map((entry) => [entry.name, JSON.stringify(manualFlags(entry))]),
+      ),
+    };
   },
 } satisfies Step;

@@ -26,12 +26,23 @@ export default {
     const bank = [...derived].map(([id, drafts]) => ({ id, drafts: [...drafts, ...writtenQuestions(id)] }));
     const hardIds = (typed: boolean) =>
       bank
-        .flatMap(({ id, drafts }) => drafts.filter(({ hard, wrong }) => hard && (wrong.length === 0) === typed).map(({ name }) => `${id}/${name}`))
+        .flatMap(({ id, drafts }) =>
+          drafts
+            .filter(({ hard, wrong }) => hard && (wrong.length === 0) === typed)
+            .map(({ name }) => `${id}/${name}`),
+        )
         .sort()
         .join(' ');
     const starts = [0];
     for (const { drafts } of bank) starts.push((starts.at(-1) ?? 0) + drafts.length);
-    const index: BankIndex = { commandIds: bank.map(({ id }) => id), starts, hard: { choice: hardIds(false), typeCommand: hardIds(true) } };
-    return { 'question-index.json': index, 'questions.json': bank.map(({ drafts }) => JSON.stringify(pack(drafts))) };
+    const index: BankIndex = {
+      commandIds: bank.map(({ id }) => id),
+      starts,
+      hard: { choice: hardIds(false), typeCommand: hardIds(true) },
+    };
+    return {
+      'question-index.json': index,
+      'questions.json': bank.map(({ drafts }) => JSON.stringify(pack(drafts))),
+    };
   },
 } satisfies Step;

@@ -10,29 +10,21 @@ import type { Step } from '../step';
 import { buildVariants, compileWeek, WEEKS_FOLDER } from '../weeks/compile';
 import { weekSource, type WeekSource } from '../weeks/schema';
 
-function machinesOf({ slug, data }: Source<WeekSource>): [string, string][] | undefined {
-  try {
-    return scenarioIdsOf(slug).flatMap((id, at): [string, string][] => {
-      const source = data.scenarios[at];
-      return source?.check ? [[id, packVariants(buildVariants(id, source))]] : [];
-    });
-  } catch (error) {
-    if (process.env.CONTENT_LENIENT) return undefined;
-    throw error;
-  }
-}
+const machinesOf = ({ slug, data }: Source<WeekSource>) =>
+  scenarioIdsOf(slug).flatMap((id, at): [string, string][] => {
+    const source = data.scenarios[at];
+    return source?.check ? [[id, packVariants(buildVariants(id, source))]] : [];
+  });
 
 export default {
   inputs: [WEEKS_FOLDER, 'lib/weekly/grading/variant.ts', 'lib/weekly/weeks.ts'],
   build() {
-    const built = readSources(WEEKS_FOLDER, weekSource).flatMap((source) => {
-      const machines = machinesOf(source);
-      return machines ? [{ week: compileWeek(source), machines }] : [];
-    });
+    const sources = readSources(WEEKS_FOLDER, weekSource);
+    const weeks = sources.map(compileWeek);
     return {
-      'week-index.json': built.map(({ week: { id, theme } }) => ({ id, theme })),
-      'weeks.json': Object.fromEntries(built.map(({ week }) => [week.id, JSON.stringify(week)])),
-      'week-machines.json': Object.fromEntries(built.flatMap(({ machines }) => machines)),
+      'week-index.json': weeks.map(({ id, theme }) => ({ id, theme })),
+      'weeks.json': Object.fromEntries(weeks.map((week) => [week.id, JSON.stringify(week)])),
+      'week-machines.json': Object.fromEntries(sources.flatMap(machinesOf)),
     };
   },
   report() {

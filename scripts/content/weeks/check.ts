@@ -13,7 +13,8 @@ async function faultsOf(scenario: Scenario, source: ScenarioSource): Promise<str
   if (!isRun(scenario)) return [...sandboxFaults(scenario)];
   const inSandbox = [...sandboxFaults(scenario, buildVariants(scenario.id, source))];
   const inRealBash = canJail() ? await realBashFaults(scenario, source) : undefined;
-  if (!inRealBash) console.log(`${scenario.id}: not run in real bash, which needs ${canJail() ? 'root' : 'namespaces'}`);
+  if (!inRealBash)
+    console.log(`${scenario.id}: not run in real bash, which needs ${canJail() ? 'root' : 'namespaces'}`);
   return [...inSandbox, ...(inRealBash ?? [])].map((fault) => fault.trimEnd());
 }
 
@@ -21,14 +22,18 @@ async function checkWeek(week: string): Promise<string[]> {
   const source = readWeek(week);
   const faults: string[] = [];
   for (const [at, scenario] of compileWeek(source).scenarios.entries()) {
-    const found = await faultsOf(scenario, source.data.scenarios[at]!).catch((error: Error) => [error.message]);
+    const found = await faultsOf(scenario, source.data.scenarios[at]!).catch((error: Error) => [
+      error.message,
+    ]);
     faults.push(...found.map((fault) => `${scenario.id}: ${fault.replace(`${scenario.id}: `, '')}`));
   }
   return faults;
 }
 
 async function main(named: string[]) {
-  const weeks = (named.length > 0 ? named : fs.readdirSync(WEEKS_FOLDER)).map((name) => name.replace(/.*\/|\.yaml$/g, ''));
+  const weeks = (named.length > 0 ? named : fs.readdirSync(WEEKS_FOLDER)).map((name) =>
+    name.replace(/.*\/|\.yaml$/g, ''),
+  );
   let count = 0;
   for (const week of weeks) {
     const faults = await checkWeek(week).catch((error: Error) => [error.message]);

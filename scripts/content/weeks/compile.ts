@@ -83,15 +83,23 @@ function filesOf(disk: Disk, isChanged: (name: string) => boolean): Pick<Variant
   return files;
 }
 
-function buildVariant(id: string, { setup = '', running }: ScenarioSource, variant: number, startTime: number): Variant {
+function buildVariant(
+  id: string,
+  { setup = '', running }: ScenarioSource,
+  variant: number,
+  startTime: number,
+): Variant {
   const machine = new Simulation((host) => freshDisk(host, { home: false }), { startTime });
   const stock = survey(machine.disk);
   const { status, stderr } = machine.run(encode(`set -e\n${withHelpers(setup, id, variant)}`));
   if (status !== 0 || stderr) {
-    throw new Error(`${id}: setup ends with status ${status} on variant ${variant}: ${decodeForDisplay(stderr)}`);
+    throw new Error(
+      `${id}: setup ends with status ${status} on variant ${variant}: ${decodeForDisplay(stderr)}`,
+    );
   }
   const changes = fileChanges(stock, survey(machine.disk));
-  for (const [name, { after }] of changes) if (!after) throw new Error(`${id}: setup removes the system's ${name}`);
+  for (const [name, { after }] of changes)
+    if (!after) throw new Error(`${id}: setup removes the system's ${name}`);
   // Each subshell uses up a process id, so that ids differ between variants.
   const boot = running && withHelpers(`${'(:); '.repeat(variant * 5)}${running}`, id, variant);
   // A minute later, so that what the answer writes is newer than what the setup wrote.

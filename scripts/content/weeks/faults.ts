@@ -17,13 +17,16 @@ import type { ScenarioSource } from './schema';
 const LISTED_STEP_LIMIT = 30_000;
 
 const oneLine = (answer: string) => answer.replaceAll('\n', ' ⏎ ');
-const errorsOf = ({ stderr }: Trial) => (stderr ? ` (stderr: ${oneLine(decodeForDisplay(stderr).slice(0, 200))})` : '');
+const errorsOf = ({ stderr }: Trial) =>
+  stderr ? ` (stderr: ${oneLine(decodeForDisplay(stderr).slice(0, 200))})` : '';
 
 function* textFaults({ solution, alternative, steps, hints, commandIds }: Scenario) {
   if (alternative === solution) yield 'the alternative is the solution';
-  for (const { code } of steps) if (!solution.includes(code)) yield `this step is not part of the solution: ${code}`;
+  for (const { code } of steps)
+    if (!solution.includes(code)) yield `this step is not part of the solution: ${code}`;
   if (hints.some((hint) => hint.includes(solution))) yield 'a hint gives the whole solution';
-  for (const id of commandIds) if (!fs.existsSync(`content/commands/${id}.yaml`)) yield `no dictionary entry: ${id}`;
+  for (const id of commandIds)
+    if (!fs.existsSync(`content/commands/${id}.yaml`)) yield `no dictionary entry: ${id}`;
 }
 
 function* runFaults(scenario: RunScenario, variants: Variants) {
@@ -42,7 +45,8 @@ function* runFaults(scenario: RunScenario, variants: Variants) {
   }
   for (const answer of acceptedAnswers) {
     const { steps } = runTrial(variants[0], check, answer);
-    if (steps > LISTED_STEP_LIMIT) yield `takes ${steps} steps, over ${LISTED_STEP_LIMIT}; use less data: ${oneLine(answer)}`;
+    if (steps > LISTED_STEP_LIMIT)
+      yield `takes ${steps} steps, over ${LISTED_STEP_LIMIT}; use less data: ${oneLine(answer)}`;
   }
   const printed = decodeForDisplay(runTrial(variants[0], check, solution).stdout);
   if (!gradeScenario(scenario, `printf %s '${printed.replaceAll("'", "'\\''")}'`, variants).fault) {
@@ -64,7 +68,10 @@ export function* sandboxFaults(scenario: Scenario, variants?: Variants): Generat
 }
 
 /** Holds each answer's result in real bash against the solution's in the sandbox. Undefined if that needs root. */
-export async function realBashFaults(scenario: RunScenario, source: ScenarioSource): Promise<string[] | undefined> {
+export async function realBashFaults(
+  scenario: RunScenario,
+  source: ScenarioSource,
+): Promise<string[] | undefined> {
   // Real bash has the real clock, so the files are made afresh for it.
   const variants = buildVariants(scenario.id, source, Date.now() - 60_000);
   if (!IS_ROOT && needsRoot(scenario, variants)) return undefined;

@@ -89,7 +89,7 @@ async function runJail(scratch: string, scripts: Record<string, string | undefin
   });
   let complaints = '';
   jail.stderr.on('data', (chunk) => (complaints += chunk));
-  
+
   const surveys: Survey[] = [];
   readline.createInterface({ input: jail.stdout }).on('line', () => {
     surveys.push(readTree(path.join(scratch, 'root')));
@@ -105,7 +105,11 @@ export async function runRealTrial(variant: Variant, { check }: RunScenario, ans
   const read = (name: string) => fs.readFileSync(path.join(scratch, name), 'latin1');
   try {
     prepare(scratch, variant);
-    const [before, after] = await runJail(scratch, { BOOT: variant.boot, ANSWER: answer, INSPECT: check.inspect?.run });
+    const [before, after] = await runJail(scratch, {
+      BOOT: variant.boot,
+      ANSWER: answer,
+      INSPECT: check.inspect?.run,
+    });
     return {
       stdout: read('stdout'),
       stderr: read('stderr'),

@@ -62,7 +62,8 @@ export function readTree(root: string, below = '', files: Survey = new Map()): S
     } else if (stat.isFile()) {
       // A file larger than the sandbox's disk can only be a hole.
       const read = () => new Contents(fs.readFileSync(file, 'latin1'));
-      const contents = stat.size > DISK_BYTES ? new Contents('', stat.size) : whileOpen(file, mode, 0o400, read);
+      const contents =
+        stat.size > DISK_BYTES ? new Contents('', stat.size) : whileOpen(file, mode, 0o400, read);
       files.set(name, { ...state, type: 'file', contents });
     }
   }

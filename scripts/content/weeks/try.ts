@@ -11,7 +11,9 @@ const TOUR = `find . -mindepth 1 -printf '%M %u:%g %8s %TF %p %l\\n' | sort -k5
 find . -type f -size -64 -print0 | sort -z | xargs -0r grep -IlZ . | head -z -n 8 | xargs -0r head -v -n 6`;
 
 function print({ printed, errors, stopped, changes, unlistedChanges }: Effects) {
-  const listed = changes.map(({ verb, subject, detail }) => `[${verb}] ${subject}${detail.replace(/^(?=.)|\n/g, '\n    ')}`);
+  const listed = changes.map(
+    ({ verb, subject, detail }) => `[${verb}] ${subject}${detail.replace(/^(?=.)|\n/g, '\n    ')}`,
+  );
   const unlisted = unlistedChanges > 0 && `and ${unlistedChanges} more changes`;
   console.log([printed, errors, stopped, ...listed, unlisted].filter(Boolean).join('\n'));
 }
@@ -27,12 +29,19 @@ function main([id = '', answer, command = '']: string[]) {
   if (answer === undefined) {
     console.log(`${scenario.title} (${scenario.maxMarks} marks)\n\n${scenario.task}\n`);
     if (!variants) return console.log('This scenario has no machine: the answer is matched.');
-    process.stdout.write(runTrial(variants[0], {}, variants[0].boot ? `${TOUR}\nps -ef` : TOUR).stdout, 'latin1');
+    process.stdout.write(
+      runTrial(variants[0], {}, variants[0].boot ? `${TOUR}\nps -ef` : TOUR).stdout,
+      'latin1',
+    );
   } else if (answer === '--run' && variants) {
     const { stdout, stderr } = runTrial(variants[0], {}, command);
     process.stdout.write(stdout + stderr, 'latin1');
   } else {
-    const { fault, visible } = gradeScenario(scenario, answer === '--solution' ? scenario.solution : answer, variants);
+    const { fault, visible } = gradeScenario(
+      scenario,
+      answer === '--solution' ? scenario.solution : answer,
+      variants,
+    );
     if (visible) print(effectsOf(visible.answer));
     if (visible?.answer.inspected) process.stdout.write(`[inspected]\n${visible.answer.inspected}`, 'latin1');
     console.log(fault ? `WRONG: ${fault}` : 'RIGHT');
