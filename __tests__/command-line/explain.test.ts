@@ -23,6 +23,9 @@ test.each([
     'git commit -m "a b" && frob -q',
     'git:command commit:subcommand -m:flag "a b":value &&:operator frob:command? -q:flag?',
   ],
+  ['ps aux -H', 'ps:command a:flag u:flag x:flag -H:flag?'],
+  ['ip a s', 'ip:command a:subcommand s:operand'],
+  ['ip ro', 'ip:command ro:subcommand'],
   ['ls --frob # why', 'ls:command --frob:flag? # why:comment'],
   [
     'find . -exec rm -f {} \\;',

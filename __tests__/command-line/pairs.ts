@@ -71,6 +71,25 @@ mkdir -m 700 a ## mkdir --mode=0700 a
 cp old.txt new.txt docs ## cp -t docs old.txt new.txt
 touch -- -f ## touch ./-f
 date -r /etc/passwd +%F ## date -r /etc/passwd +%Y-%m-%d
+awk '$10 > 1000' access.log ## awk '{ if ($10 > 1000) print }' access.log ## awk '{if($10>1000){print $0}}' access.log ## awk '($10>1000)' access.log
+awk -F, '{print $2, $5}' data.csv ## awk 'BEGIN { FS = "," } {print $2" "$5}' data.csv ## awk -v FS=, '{print($2, $5)}' data.csv
+awk '{s += $1} END {print s}' numbers.txt ## awk '{sum = sum + $1} END {print sum}' numbers.txt
+awk '/ERROR/ {print $NF}' app.log ## awk '$0 ~ /ERROR/ {print $(NF)}' app.log
+sed '$d' notes.txt ## sed '$ d;' notes.txt
+grep -i todo notes.txt ## grep -i TODO notes.txt ## grep -Gi Todo notes.txt
+find . -iname 'readme*' ## find . -iname 'README*'
+diff -u old.txt new.txt | tail -n +3 ## diff -U3 old.txt new.txt | tail -n +3
+cp notes.txt docs ## cp notes.txt docs/notes.txt
+cp docs/draft.md . ## cp docs/draft.md draft.md
+echo hello | tr l L ## tr l L <<< hello
+gzip -c notes.txt | gzip -d ## gzip < notes.txt | gunzip
+paste -sd, fruits.txt ## cat fruits.txt | paste -sd, -
+yes | head -n 2 ## yes y | head -2
+ls "$PWD" ## ls $(pwd)
+sort names.txt ## sort -k1 names.txt
+cut -f1 scores.tsv ## cut -d$'\t' -f1 scores.tsv
+split -l 5 names.txt ## split -5 names.txt
+od -c todo.txt ## od -t c todo.txt
 `);
 
 export const SAME = rows(String.raw`
@@ -81,7 +100,45 @@ tar -czf site.tgz site ## tar cfz site.tgz site ## tar --create --gzip --file=si
 tar -xzf a.tgz -C /srv ## tar -C /srv -xzf a.tgz ## tar xzfC a.tgz /srv/
 tail -f -n 20 log ## tail -20f log
 lsof -i :80 ## lsof -i:80
-ps aux ## ps axu
+ps aux ## ps axu ## ps a u x ## ps ax u
+ps ax -o pid,user ## ps axo pid,user ## ps x a -o pid -o user
+ps -p 1 -o pid ## ps p 1 o pid ## ps -o pid 1
+ip address ## ip a s ## ip ad sho ## ip addr list
+ip address show eth0 ## ip a s dev eth0 ## ip a ls eth0
+ip link set eth0 up ## ip l s dev eth0 up ## ip li se eth0 up
+ip route add default via 192.0.2.1 ## ip ro a default via 192.0.2.1
+nmcli connection show ## nmcli c s ## nmcli conn sh
+btrfs subvolume snapshot a b ## btrfs sub snap a b
+docker exec -it web sh ## docker container exec -it web sh
+docker build -t app . ## docker image build -t app:latest .
+docker logs -n 50 web ## docker logs -n=50 web
+docker compose up -d ## docker-compose up --detach
+kubectl scale deployment web --replicas=5 ## kubectl scale deploy/web --replicas 5 ## kubectl scale deployments.apps/web --replicas=5
+pip list -o ## python3 -m pip list --outdated
+git reset HEAD~1 ## git reset HEAD^ ## git reset HEAD~
+git rm --cached a ## git rm --cached -- a
+git clone https://example.com/app.git ## git clone https://example.com/app.git app
+dig +short example.com MX ## dig mx example.com. +short ## dig -t MX +short example.com
+dig example.com ## dig example.com A
+curl http://example.com ## curl example.com/
+curl -H 'Accept: a' -F f=@a url ## curl -H accept:a -F f=@./a url
+ssh -p 2200 -L 80:localhost:81 bob@host ## ssh -o Port=2200 -o User=bob -L localhost:80:127.0.0.1:81 host
+tail -F log ## tail --follow=name --retry log
+renice -n 10 -p 42 ## renice +10 42
+psql -d shop -c 'SELECT 1' ## psql shop -c 'select 1;'
+logger 'Disk full' ## logger Disk full
+tcpdump host a ## tcpdump 'host a'
+tmux new -s a 'watch date' ## tmux new-session -s a watch date
+zip -r site.zip site ## zip -r site site
+dmesg -l err,warn ## dmesg --level=warn,err
+journalctl -p err ## journalctl -p 3
+timeout -s KILL -k 5 9 a ## timeout -s 9 -k 5s 9 a
+fg %2 ## fg 2
+lvremove vg0/data ## lvremove /dev/vg0/data
+shutdown -r now ## shutdown -r +0
+sudo ls ## sudo -u root ls
+set -e ## set -o errexit
+jq '.[].name' f ## jq '.[] | .name' f
 ps -ef ## ps -f -A
 kill -9 42 ## kill -KILL 42 ## kill -s SIGKILL 42 ## kill -SIGKILL 42 ## kill -n 9 42
 kill 42 ## kill -15 42 ## kill -s TERM 42
@@ -180,6 +237,26 @@ chmod +x f ## chmod -x f ## chmod f +x
 chmod 644 f ## chmod 464 f ## chmod u+rw,go+r f
 seq 1 2 9 ## seq 2 9 ## seq 2 1 9
 ps -ef ## ps ef
+ps aux ## ps au ## ps -a -u x
+ip link show eth0 ## ip l s eth0
+ip route ## ip ru ## ip r a
+ip address add a dev eth0 ## ip address add a eth0
+awk '{if ($1) print $2; print $3}' f ## awk '$1 {print $2; print $3}' f
+awk '{a += $1; b += $2} END {print a}' f ## awk '{a += $1; b += $2} END {print b}' f
+awk -v OFS=: '{print $1, $2}' f ## awk -v OFS=: '{print $1 " " $2}' f
+grep TODO f ## grep todo f
+grep -i '\w' f ## grep -i '\W' f
+cp a dir/b ## cp a dir
+cp dir/a dir/a ## cp dir/a dir
+curl https://example.com ## curl example.com
+curl https://example.com/a ## curl https://example.com/a/
+dig example.com MX ## dig example.com
+git clone https://example.com/app ## git clone https://example.com/app other
+git reset HEAD~2 ## git reset HEAD^2
+docker run debian:12 ## docker run debian
+psql -c "SELECT 'from'" ## psql -c "SELECT 'FROM'"
+gzip a ## gzip < a
+echo a | read x ## read x <<< a
 kill -9 42 ## kill 9 42 ## kill -42 9 ## kill 42 -9
 dd if=a of=b ## dd if=b of=a
 apt install ./a.deb ## apt install a.deb

@@ -109,6 +109,12 @@ describe('derivation', () => {
     });
   });
 
+  test('an everyday flag with its value is not hard, but a less usual one is', () => {
+    const examples = [{ code: 'head -n 3 data.csv', explain: 'Show 3 lines of data.csv', also: [] }];
+    const isHard = (flags) => derive({ flags, examples }).find(({ wrong }) => wrong.length === 0).hard;
+    expect([isHard(head.flags), isHard([...head.flags].reverse())]).toEqual([false, true]);
+  });
+
   test('rewording and reordering an entry corrects its questions and keeps their ids', () => {
     const flags = head.flags.map((flag) => ({ ...flag, meaning: `${flag.meaning} now` })).reverse();
     const examples = head.examples

@@ -21,6 +21,7 @@ examples:
     explain: Cancel queued jobs 4 and 5
     also:
       - at -r 4 5
+      - at -d 4 5
     destructive: true
   - code: atrm $(atq | cut -f1)
     explain: Cancel every job number that atq piped into cut -f1 gives

@@ -23,6 +23,8 @@ subcommands:
 examples:
 - code: sudo certbot --nginx -d example.com
   explain: Get a certificate for example.com and install it in nginx
+  also:
+    - sudo certbot run --nginx -d example.com
 - code: sudo certbot certonly --standalone -d example.com
   explain: Get a certificate for example.com with a temporary web server, without installing it
 - code: sudo certbot renew --dry-run

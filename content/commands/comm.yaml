@@ -21,6 +21,7 @@ examples:
   explain: Show only the lines that fruits.txt and basket.txt share
   also:
   - grep -Fxf fruits.txt basket.txt
+  - comm -12 basket.txt fruits.txt
 - code: comm -23 fruits.txt basket.txt
   explain: Show the lines of fruits.txt that are not in basket.txt
   also:

@@ -37,6 +37,8 @@ examples:
     explain: Switch to the data-science environment lab
   - code: conda install -c conda-forge numpy
     explain: Install numpy from the channel conda-forge
+    also:
+      - conda install conda-forge::numpy
 tips:
   - If you must mix it with pip, install the conda packages first and the pip ones last.
 related: [python, pipx, pip]

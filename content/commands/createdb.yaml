@@ -16,6 +16,8 @@ flags:
 examples:
 - code: createdb shop
   explain: Create the PostgreSQL database shop
+  also:
+    - psql -c 'CREATE DATABASE shop'
 - code: createdb -O alice shop
   explain: Create the PostgreSQL database shop, owned by alice
 - code: createdb -T shop shop_test

@@ -47,7 +47,7 @@ subcommands:
   meaning: Show a container's output
   flags:
   - {flag: '-f, --follow', meaning: Keep printing new lines}
-  - {flag: --tail, value: NUM, meaning: Start this many lines from the end}
+  - {flag: '-n, --tail', value: NUM, meaning: Start this many lines from the end}
 - name: build
   meaning: Make an image from a Dockerfile
   flags:

@@ -17,6 +17,8 @@ flags:
 examples:
 - code: sudo exportfs -v
   explain: List the current NFS shares with their options
+  also:
+    - sudo exportfs -s
 - code: sudo exportfs -r
   explain: Bring the NFS shares into line with the exports file
   also:

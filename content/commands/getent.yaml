@@ -28,6 +28,8 @@ examples:
     explain: Look up developers in the group database
   - code: getent hosts example.com
     explain: Resolve example.com through the hosts database
+    also:
+      - getent ahosts example.com
   - code: getent services ssh
     explain: Look up the port of ssh in the services database
   - code: getent -s files hosts localhost

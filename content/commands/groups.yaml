@@ -14,10 +14,12 @@ examples:
   explain: List your own group memberships
   also:
   - id -Gn
+  - id
 - code: groups alice
   explain: List the group memberships of alice
   also:
   - id -Gn alice
+  - id alice
 - code: groups alice bob
   explain: List the group memberships of both alice and bob
 tips:

@@ -33,6 +33,7 @@ examples:
   also:
   - zcat logs/old.log.gz > restored.log
   - gzip -dc logs/old.log.gz > restored.log
+  - gunzip < logs/old.log.gz > restored.log
 - code: gunzip -t backups/site.tar.gz
   explain: Check backups/site.tar.gz for damage
   also:

@@ -20,6 +20,8 @@ examples:
 - code: hydra -l alice -P words.txt ssh://lab.example.test
   explain: Test the account alice with the passwords in words.txt on ssh://lab.example.test
   destructive: true
+  also:
+    - hydra -l alice -P words.txt lab.example.test ssh
 - code: hydra -L names.txt -P words.txt ftp://192.168.56.10
   explain: Test the accounts in names.txt with the passwords in words.txt on ftp://192.168.56.10
   destructive: true

@@ -67,6 +67,8 @@ examples:
   - code: sudo journalctl --vacuum-time=2weeks
     explain: Delete archived journal files older than 2weeks
     destructive: true
+    also:
+      - sudo journalctl --vacuum-time=2w
 tips:
   - If you see only your own messages, use sudo or join the adm or systemd-journal group.
 related: [systemctl, logger, tail, dmesg]

@@ -25,6 +25,9 @@ examples:
   explain: Create a symbolic link called shortcut that points to notes.txt
 - code: ln notes.txt notes-hard.txt
   explain: Create a hard link to notes.txt called notes-hard.txt
+  also:
+    - cp -l notes.txt notes-hard.txt
+    - link notes.txt notes-hard.txt
 - code: ln -sf access.log latest.log
   explain: Repoint the existing symbolic link latest.log at access.log
   also:

@@ -36,6 +36,8 @@ examples:
     explain: Show all disks and partitions as a tree
   - code: lsblk -f
     explain: Show the disk tree with filesystem types and UUIDs
+    also:
+      - lsblk -o NAME,FSTYPE,UUID
   - code: lsblk -d -o NAME,SIZE,MODEL
     explain: List whole drives only, with the columns NAME,SIZE,MODEL
   - code: lsblk /dev/sdb

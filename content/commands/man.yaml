@@ -38,6 +38,8 @@ examples:
   explain: Print the manual page of head using cat as the pager
   also:
   - man head | cat
+  - MANPAGER=cat man head
+  - PAGER=cat man head
 - code: man tar | grep gzip
   explain: Show the lines of tar's manual page that mention gzip
 tips:

@@ -30,6 +30,8 @@ examples:
   - ncat -l 9000
 - code: nc -N 192.168.56.10 9000 < notes.txt
   explain: Send notes.txt to port 9000 of 192.168.56.10, closing when the file ends
+  also:
+    - nc -q 0 192.168.56.10 9000 < notes.txt
 tips:
 - '"Connection refused" usually means that the host is up with nothing listening; a long silence points to a firewall.'
 related: [ncat, socat, telnet, ss]

@@ -29,6 +29,8 @@ examples:
     explain: Run the JavaScript file project/src/app.js
   - code: node -p '6 * 7'
     explain: Print the result of the JavaScript expression 6 * 7
+    also:
+      - node -e 'console.log(6 * 7)'
   - code: node -c project/src/app.js
     explain: Check the syntax of project/src/app.js without running it
 tips:

@@ -59,6 +59,7 @@ examples:
   explain: Generate an RSA private key in key.pem
   also:
   - openssl genrsa -out key.pem
+  - openssl genrsa -out key.pem 2048
 - code: openssl req -x509 -key key.pem -days 365 -out cert.pem
   explain: Make a self-signed certificate cert.pem from key.pem, valid for 365 days
   also:

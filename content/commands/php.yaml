@@ -28,6 +28,8 @@ flags:
 examples:
   - code: php index.php
     explain: Run the script index.php
+    also:
+      - php -f index.php
   - code: php -S localhost:8000 -t site
     explain: Serve the folder site, scripts included, at localhost:8000
   - code: php -l index.php

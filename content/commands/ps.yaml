@@ -41,6 +41,12 @@ flags:
     meaning: Draw children under their parents
   - flag: --no-headers
     meaning: Leave out the row of column titles
+  - flag: a
+    meaning: Include the processes of other users (no dash)
+  - flag: u
+    meaning: Add columns for the owner and for CPU and memory use (no dash)
+  - flag: x
+    meaning: Include processes that have no terminal, such as services (no dash)
 examples:
   - code: ps
     explain: List the processes of your current terminal

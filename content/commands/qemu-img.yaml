@@ -27,6 +27,8 @@ examples:
   explain: Show the format and sizes of the disk image lab.qcow2
 - code: qemu-img convert -O qcow2 lab.vmdk lab.qcow2
   explain: Convert lab.vmdk to the qcow2 image lab.qcow2
+  also:
+    - qemu-img convert -f vmdk -O qcow2 lab.vmdk lab.qcow2
 - code: qemu-img resize lab.qcow2 +10G
   explain: Grow the disk image lab.qcow2 by 10G
 tips:

@@ -19,6 +19,8 @@ examples:
   explain: Change the ending of every .jpg file in photos to .jpeg
 - code: rename -n 's/ /_/g' *.txt
   explain: Preview replacing every space with _ in the names of the .txt files here
+  also:
+    - rename -n 'y/ /_/' *.txt
 - code: rename 'y/A-Z/a-z/' project/README.md
   explain: Turn the capitals in the name project/README.md into small letters
 tips:

@@ -45,6 +45,7 @@ examples:
   explain: Upload backup.sh to bob's home on 192.0.2.10, keeping its times and permissions
   also:
   - scp -p backup.sh bob@192.0.2.10:~
+  - scp -p backup.sh bob@192.0.2.10:/home/bob
 - code: scp -l 800 access.log bob@192.0.2.10:/tmp/
   explain: Upload access.log into /tmp/ on 192.0.2.10 as bob, at no more than 800 kilobits a second
 tips:

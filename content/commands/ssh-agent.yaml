@@ -26,6 +26,8 @@ examples:
 - code: ssh-agent -k
   explain: Stop the current key agent
   destructive: true
+  also:
+    - eval "$(ssh-agent -k)"
 tips:
 - Run bare, it only prints variable settings. Without the eval, your shell never learns where the agent is.
 related: [ssh-add, ssh, gpg-agent]

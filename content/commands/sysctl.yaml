@@ -24,6 +24,8 @@ flags:
 examples:
   - code: sysctl vm.swappiness
     explain: Show the kernel setting vm.swappiness
+    also:
+      - cat /proc/sys/vm/swappiness
   - code: sudo sysctl -w net.ipv4.ip_forward=1
     explain: Set the kernel setting net.ipv4.ip_forward to 1
     also:

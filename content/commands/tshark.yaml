@@ -20,6 +20,8 @@ flags:
 examples:
 - code: tshark -i eth0 -f 'port 53'
   explain: Capture and decode on eth0 with the capture filter port 53
+  also:
+    - tshark -i eth0 port 53
 - code: tshark -r lab.pcap -Y http.request
   explain: Show the packets in lab.pcap that match the display filter http.request
 - code: tshark -r lab.pcap -T fields -e ip.src

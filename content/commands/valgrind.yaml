@@ -25,6 +25,8 @@ flags:
 examples:
   - code: valgrind ./app
     explain: Check ./app for memory errors
+    also:
+      - valgrind --leak-check=full ./app
   - code: valgrind --leak-check=full ./app
     explain: Run ./app with full details of each memory leak
   - code: valgrind --tool=massif ./app

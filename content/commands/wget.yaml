@@ -40,6 +40,8 @@ examples:
   - curl -C - -O https://example.com/debian.iso
 - code: wget -P downloads https://example.com/report.pdf
   explain: Download https://example.com/report.pdf into the directory downloads
+  also:
+    - wget -O downloads/report.pdf https://example.com/report.pdf
 - code: wget -i urls.txt
   explain: Download every address listed in urls.txt
 - code: wget -m -k https://example.com

@@ -15,6 +15,7 @@ examples:
   explain: Print your current user name
   also:
   - id -un
+  - echo $USER
 - code: sudo whoami
   explain: Print the user name that commands get under sudo
   also:

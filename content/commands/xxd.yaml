@@ -19,6 +19,8 @@ flags:
 examples:
 - code: xxd -l 32 photos/logo.png
   explain: Show a reversible hex dump of the first 32 bytes of photos/logo.png
+  also:
+    - head -c 32 photos/logo.png | xxd
 - code: xxd -p todo.txt
   explain: Print todo.txt as bare hexadecimal digits
 - code: echo 68690a | xxd -r -p

@@ -89,3 +89,9 @@
   explain: List the distinct values of field 9 of access.log, in order
   code: awk '{print $9}' access.log | sort -u
   also: ["awk '{print $9}' access.log | sort | uniq"]
+- type: task
+  explain: Count the lines of access.log whose field 9 equals 404
+  code: awk '$9 == 404' access.log | wc -l
+- type: task
+  explain: Print field 7 of the lines of access.log whose field 9 equals 500
+  code: awk '$9 == 500 {print $7}' access.log

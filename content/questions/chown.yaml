@@ -27,3 +27,6 @@
 - type: task
   explain: Give logs and everything in it to bob, reporting only the files that really change
   code: sudo chown -Rc bob logs
+- type: task
+  explain: Give the symbolic link latest.log itself to bob, reporting it if that is a change
+  code: sudo chown -hc bob latest.log

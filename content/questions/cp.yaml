@@ -43,3 +43,6 @@
 - type: task
   explain: Copy new.txt over old.txt, asking first
   code: cp -i new.txt old.txt
+- type: task
+  explain: Copy the directory docs into backups, replacing only older files and reporting each copy
+  code: cp -ruv docs backups

@@ -35,6 +35,8 @@
 - type: task
   explain: Fetch https://example.com with no progress meter, but with errors still shown
   code: curl -sS https://example.com
+  also:
+    - curl --no-progress-meter https://example.com
 - type: task
   explain: Send the form data name=bob to https://example.com/api with the method PUT
   code: curl -X PUT -d name=bob https://example.com/api
@@ -47,3 +49,12 @@
 - type: task
   explain: Download https://example.com/app.zip under its own name, failing on an HTTP error
   code: curl -fO https://example.com/app.zip
+- type: task
+  explain: Post name=bob to https://example.com/api as the user alice with the password secret
+  code: curl -u alice:secret -d name=bob https://example.com/api
+- type: task
+  explain: Save https://example.com/app.zip under its own name, following redirects, with no progress meter
+  code: curl -sLO https://example.com/app.zip
+- type: task
+  explain: Show only the response headers of https://192.0.2.10, without checking its certificate
+  code: curl -Ik https://192.0.2.10

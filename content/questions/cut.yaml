@@ -51,3 +51,17 @@
 - type: task
   explain: Count how often each value occurs in the comma-separated field 4 of data.csv
   code: cut -d, -f4 data.csv | sort | uniq -c
+- type: task
+  explain: Print every comma-separated field of data.csv except field 1
+  code: cut -d, -f1 --complement data.csv
+  also:
+    - cut -d, -f2- data.csv
+- type: task
+  explain: List the distinct values of the space-separated field 1 of access.log, in order
+  code: cut -d' ' -f1 access.log | sort -u
+- type: task
+  explain: Save the colon-separated fields 1 and 7 of /etc/passwd as shells.txt
+  code: "cut -d: -f1,7 /etc/passwd > shells.txt"
+- type: task
+  explain: Count the distinct values of the comma-separated field 4 of data.csv
+  code: cut -d, -f4 data.csv | sort -u | wc -l

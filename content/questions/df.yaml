@@ -14,3 +14,6 @@
 - type: task
   explain: Show the inode use of each filesystem, along with its type
   code: df -iT
+- type: task
+  explain: Show the inodes left on the filesystems that are not of type tmpfs
+  code: df -i -x tmpfs

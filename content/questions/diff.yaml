@@ -25,3 +25,6 @@
 - type: task
   explain: Compare the directories site and docs at every depth, in the unified layout
   code: diff -ru site docs
+- type: task
+  explain: Name the files that differ between site and docs at every depth, and save that as changed.txt
+  code: diff -rq site docs > changed.txt

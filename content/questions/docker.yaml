@@ -47,3 +47,11 @@
 - type: task
   explain: Build the current directory into an image named app, without using the cache
   code: docker build --no-cache -t app .
+- type: task
+  explain: Run nginx in the background under the name web, publishing its port 80 as 8080
+  code: docker run -d --name web -p 8080:80 nginx
+- type: task
+  explain: Save the last 100 lines of output of the container web as web.log
+  code: docker logs --tail 100 web > web.log
+  also:
+    - docker logs --tail 100 web > web.log 2>&1

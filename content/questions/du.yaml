@@ -17,3 +17,8 @@
 - type: task
   explain: Show one readable total for /, staying on that filesystem
   code: du -shx /
+- type: task
+  explain: Show the size in kilobytes of every file and directory under project, smallest first
+  code: du -a project | sort -n
+  also:
+    - du -ak project | sort -n

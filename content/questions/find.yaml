@@ -129,3 +129,29 @@
 - type: task
   explain: Search / for anything named hosts, discarding the error messages
   code: find / -name hosts 2> /dev/null
+- type: task
+  explain: List the regular files under /tmp that belong to bob and are larger than 1M
+  code: find /tmp -type f -user bob -size +1M
+- type: task
+  explain: List the directories under project, going at most 2 levels deep
+  code: find project -maxdepth 2 -type d
+- type: task
+  explain: Delete the empty regular files under downloads
+  code: find downloads -type f -empty -delete
+- type: task
+  explain: List the symbolic links under /etc, going at most 1 level deep
+  code: find /etc -maxdepth 1 -type l
+- type: task
+  explain: Count the .log files under logs
+  code: find logs -name '*.log' | wc -l
+- type: task
+  explain: List the regular files under /var/log that were modified less than 2 days ago
+  code: find /var/log -type f -mtime -2
+- type: task
+  explain: List the regular files under site that do not belong to www-data
+  code: find site -type f -not -user www-data
+- type: task
+  explain: Run chmod 644 on the regular files under site
+  code: find site -type f -exec chmod 644 {} +
+  also:
+    - find site -type f -exec chmod 644 {} \;

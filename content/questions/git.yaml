@@ -95,3 +95,11 @@
   explain: Shelve your changes, untracked files included
   code: git stash -u
   also: [git stash push -u]
+- type: task
+  explain: Create the branch fix from origin/main and switch to it
+  code: git switch -c fix origin/main
+  also:
+    - git checkout -b fix origin/main
+- type: task
+  explain: Save the staged changes as staged.patch
+  code: git diff --staged > staged.patch

@@ -132,6 +132,8 @@
 - type: task
   explain: Show only the first 2 lines of app.log that contain WARN
   code: grep -m 2 WARN app.log
+  also:
+    - grep WARN app.log | head -n 2
 - type: task
   explain: Show the lines of app.log that do not contain info in any case
   code: grep -vi info app.log
@@ -160,3 +162,27 @@
 - type: task
   explain: Show the lines of basket.txt that match none of the patterns listed in fruits.txt
   code: grep -v -f fruits.txt basket.txt
+- type: task
+  explain: Show the first 3 lines of app.log that contain warn in any case
+  code: grep -i -m 3 warn app.log
+  also:
+    - grep -i warn app.log | head -n 3
+- type: task
+  explain: Name the files anywhere under site that contain title in any case, without the matching lines
+  code: grep -ril title site
+- type: task
+  explain: Count the lines of notes.txt that hold backup as a whole word
+  code: grep -cw backup notes.txt
+- type: task
+  explain: Show the lines of names.txt that are not exactly Alice, with their line numbers
+  code: grep -vxn Alice names.txt
+- type: task
+  explain: Show the lines of access.log that contain 404 but not GET
+  code: grep 404 access.log | grep -v GET
+  also:
+    - grep -v GET access.log | grep 404
+- type: task
+  explain: Count the lines of app.log that contain WARN or ERROR, giving each pattern its own flag
+  code: grep -c -e WARN -e ERROR app.log
+  also:
+    - grep -cE 'WARN|ERROR' app.log

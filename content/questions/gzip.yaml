@@ -29,3 +29,6 @@
   explain: Write a compressed copy of data.csv to saved.gz
   code: gzip -c data.csv > saved.gz
   also: [gzip < data.csv > saved.gz]
+- type: task
+  explain: Count the lines of logs/old.log.gz, leaving the file compressed
+  code: gzip -dc logs/old.log.gz | wc -l

@@ -20,6 +20,17 @@
 - type: task
   explain: Show the last 30 kernel messages
   code: journalctl -k -n 30
+  also:
+    - journalctl -k | tail -n 30
 - type: task
   explain: Show the log of the unit cron since yesterday, newest first
   code: journalctl -r -u cron --since yesterday
+- type: task
+  explain: Show the last 20 messages of the unit ssh from this boot
+  code: journalctl -b -u ssh -n 20
+- type: task
+  explain: Follow the messages of the unit nginx at priority warning or worse
+  code: journalctl -f -u nginx -p warning
+- type: task
+  explain: Count the journal lines of the unit cron since today
+  code: journalctl -u cron --since today | wc -l

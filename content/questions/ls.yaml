@@ -63,3 +63,9 @@
   explain: Count the entries in the current directory, hidden ones included but not . and ..
   code: ls -A | wc -l
   also: [ls -1A | wc -l]
+- type: task
+  explain: Print just the names of the 2 largest files in photos, largest first
+  code: ls -S photos | head -n 2
+- type: task
+  explain: Show logs in the long layout with readable sizes, oldest first
+  code: ls -lhtr logs

@@ -32,3 +32,5 @@
 - type: task
   explain: Create the directory build and enter it only if that worked
   code: mkdir build && cd build
+  also:
+    - mkdir build && cd "$_"

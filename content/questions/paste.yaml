@@ -7,3 +7,6 @@
 - type: task
   explain: Join all the lines of fruits.txt into one, with a colon between them
   code: 'paste -sd: fruits.txt'
+- type: task
+  explain: Join the first 3 lines of fruits.txt into one, with a comma between them
+  code: head -n 3 fruits.txt | paste -sd,

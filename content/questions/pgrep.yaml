@@ -10,3 +10,6 @@
 - type: task
   explain: List the ID and full command line of each process whose command line contains worker
   code: pgrep -af worker
+- type: task
+  explain: Print the ID of the newest process of bob that is named exactly bash
+  code: pgrep -nx -u bob bash

@@ -17,3 +17,6 @@
 - type: task
   explain: Send 5 echo requests with 1400 bytes of data each to 192.0.2.1
   code: ping -c 5 -s 1400 192.0.2.1
+- type: task
+  explain: Send 3 echo requests to 192.0.2.1, waiting 2 seconds for each reply and printing only the summary
+  code: ping -q -c 3 -W 2 192.0.2.1

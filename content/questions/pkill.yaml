@@ -17,3 +17,6 @@
 - type: task
   explain: Ask the oldest process named exactly vim to stop
   code: pkill -ox vim
+- type: task
+  explain: Send KILL to the processes of bob whose full command line contains backup.sh
+  code: pkill -KILL -u bob -f backup.sh

@@ -12,3 +12,11 @@
 - type: task
   explain: List the processes named nginx with only the columns pid,rss
   code: ps -C nginx -o pid,rss
+- type: task
+  explain: List the processes of alice with only the columns pid,comm and no row of titles
+  code: ps -u alice -o pid,comm --no-headers
+  also:
+    - ps -u alice -o pid=,comm=
+- type: task
+  explain: Show the children of process 1 in the full layout
+  code: ps -f --ppid 1

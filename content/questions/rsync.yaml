@@ -30,3 +30,9 @@
 - type: task
   explain: Copy the contents of project/ to mirror/ in archive mode, leaving out whatever matches *.o
   code: rsync -a --exclude='*.o' project/ mirror/
+- type: task
+  explain: Copy the contents of site/ to mirror/ in archive mode, compressing on the way and removing extra files there
+  code: rsync -az --delete site/ mirror/
+- type: task
+  explain: Rehearse an archive-mode copy of the contents of project/ to mirror/, leaving out anything named build
+  code: rsync -an --exclude=build project/ mirror/

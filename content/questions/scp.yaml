@@ -27,3 +27,6 @@
 - type: task
   explain: Upload data.csv into /tmp on 192.0.2.10 as bob, with the key file deploy_key
   code: scp -i deploy_key data.csv bob@192.0.2.10:/tmp
+- type: task
+  explain: Download the directory /srv/site from 192.0.2.10 as bob into backups, keeping its times and permissions
+  code: scp -rp bob@192.0.2.10:/srv/site backups

@@ -124,3 +124,12 @@
 - type: task
   explain: Replace every false with true in config.ini itself, keeping a backup that ends in .bak
   code: sed -i.bak 's/false/true/g' config.ini
+- type: task
+  explain: Delete the lines that contain INFO from app.log itself
+  code: sed -i /INFO/d app.log
+- type: task
+  explain: Save lines 3 to 6 of notes.txt as part.txt
+  code: sed -n 3,6p notes.txt > part.txt
+- type: task
+  explain: Delete the last line of todo.txt itself, keeping a backup that ends in .old
+  code: sed -i.old '$d' todo.txt

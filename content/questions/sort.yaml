@@ -72,3 +72,14 @@
 - type: task
   explain: Check that numbers.txt is already in numeric order, without printing it
   code: sort -cn numbers.txt
+- type: task
+  explain: Order data.csv by the number in comma-separated field 5, highest first
+  code: sort -t, -k5,5nr data.csv
+  also:
+    - sort -t, -k5 -nr data.csv
+- type: task
+  explain: Save the distinct numbers of numbers.txt, highest first, as top.txt
+  code: sort -nru numbers.txt > top.txt
+- type: task
+  explain: Order app.log by field 3, keeping lines that tie in their original order
+  code: sort -s -k3,3 app.log

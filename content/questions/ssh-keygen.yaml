@@ -16,3 +16,6 @@
 - type: task
   explain: Print the public key that belongs to the private key file deploy_key
   code: ssh-keygen -y -f deploy_key
+- type: task
+  explain: Create a key pair of type rsa with 4096 bits in the file old_key
+  code: ssh-keygen -t rsa -b 4096 -f old_key

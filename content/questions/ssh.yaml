@@ -30,3 +30,9 @@
 - type: task
   explain: Log in to 192.0.2.10 as bob on port 2222, printing debugging messages
   code: ssh -v -p 2222 bob@192.0.2.10
+- type: task
+  explain: Run uptime on 192.0.2.10 as bob, using port 2222 and the key file deploy_key
+  code: ssh -p 2222 -i deploy_key bob@192.0.2.10 uptime
+- type: task
+  explain: Run df on 192.0.2.10 as bob, on port 2200, and save the result here as disks.txt
+  code: ssh -p 2200 bob@192.0.2.10 df > disks.txt

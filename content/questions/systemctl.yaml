@@ -31,3 +31,6 @@
 - type: task
   explain: Print only the property MainPID of nginx
   code: systemctl show -p MainPID nginx
+- type: task
+  explain: Start syncthing now and at each login, in your own user's service manager
+  code: systemctl --user enable --now syncthing

@@ -39,3 +39,12 @@
 - type: task
   explain: Save data.csv from line 2 onwards as rows.csv
   code: tail -n +2 data.csv > rows.csv
+- type: task
+  explain: Print the last 2 lines of logs/mon.log and of logs/tue.log, with no file name banners
+  code: tail -q -n 2 logs/mon.log logs/tue.log
+- type: task
+  explain: Sort the lines of data.csv from line 2 onwards
+  code: tail -n +2 data.csv | sort
+- type: task
+  explain: Show the last 3 lines of app.log that contain ERROR
+  code: grep ERROR app.log | tail -n 3

@@ -72,3 +72,15 @@
 - type: task
   explain: Print the file docs/report.txt from docs.tar without unpacking it to disk
   code: tar -xOf docs.tar docs/report.txt
+- type: task
+  explain: Unpack backups/site.tar.gz into /srv, naming each file
+  code: tar -xvf backups/site.tar.gz -C /srv
+- type: task
+  explain: Count the entries of backups/site.tar.gz without unpacking it
+  code: tar -tf backups/site.tar.gz | wc -l
+- type: task
+  explain: Pack docs and photos into the gzip-compressed both.tgz, naming each file
+  code: tar -czvf both.tgz docs photos
+- type: task
+  explain: Pack project into the xz-compressed src.tar.xz, leaving out names that fit *.o
+  code: tar -cJf src.tar.xz --exclude='*.o' project

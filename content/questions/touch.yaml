@@ -7,6 +7,8 @@
 - type: task
   explain: Set only the access time of notes.txt to the date 2026-06-01
   code: touch -a -d 2026-06-01 notes.txt
+  also:
+    - touch -a -t 202606010000 notes.txt
 - type: task
   explain: Copy only the modification time of old.txt onto new.txt
   code: touch -m -r old.txt new.txt

@@ -35,3 +35,9 @@
 - type: task
   explain: Merge neighbouring lines of app.log that are equal after their first 2 fields
   code: uniq -f 2 app.log
+- type: task
+  explain: Count the lines that occur only once in names.txt, which is unsorted
+  code: sort names.txt | uniq -u | wc -l
+- type: task
+  explain: Count how many different lines are repeated in names.txt, which is unsorted
+  code: sort names.txt | uniq -d | wc -l

@@ -4,3 +4,6 @@
 - type: task
   explain: Unpack photos.zip into downloads, dropping the archive's directories
   code: unzip -j photos.zip -d downloads
+- type: task
+  explain: Unpack site.zip into /tmp without any messages, never overwriting a file
+  code: unzip -qn site.zip -d /tmp

@@ -11,3 +11,6 @@
 - type: task
   explain: Add alice to the groups docker and sudo, keeping her other groups
   code: sudo usermod -aG docker,sudo alice
+- type: task
+  explain: Make /srv/bob the home of bob, moving his files there
+  code: sudo usermod -m -d /srv/bob bob

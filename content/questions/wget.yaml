@@ -20,3 +20,6 @@
 - type: task
   explain: Download https://example.com/docs/ recursively, never climbing to its parent
   code: wget -r -np https://example.com/docs/
+- type: task
+  explain: Resume the download of https://example.com/big.iso in the directory downloads, printing no messages
+  code: wget -cq -P downloads https://example.com/big.iso

@@ -21,6 +21,7 @@ scenarios:
       - git restore -S secrets.env
       - git restore --staged -- secrets.env
       - git reset secrets.env
+      - git reset -q secrets.env
       - git reset -- secrets.env
       - git reset HEAD -- secrets.env
       - git rm --cached secrets.env

@@ -23,6 +23,7 @@ scenarios:
       - scp menu.pdf alice@server.example.com:/var/www/menu.pdf
       - scp ./menu.pdf alice@server.example.com:/var/www
       - scp ./menu.pdf alice@server.example.com:/var/www/
+      - scp -o User=alice menu.pdf server.example.com:/var/www/
       - scp -P 22 menu.pdf alice@server.example.com:/var/www
       - scp -P 22 menu.pdf alice@server.example.com:/var/www/
     wrong:

@@ -25,6 +25,7 @@ scenarios:
       - curl -sSL -o times.json https://example.com/timetable
       - curl -fsSL -o times.json https://example.com/timetable
       - curl -sL https://example.com/timetable > times.json
+      - curl -fL https://example.com/timetable > times.json
       - curl -L -o times.json --url https://example.com/timetable
     wrong:
       - answer: curl -o times.json https://example.com/timetable

@@ -28,6 +28,8 @@ scenarios:
       - psql --username=alice --dbname=shop --file=migrate.sql
       - cat migrate.sql | psql -U alice -d shop
       - cat migrate.sql | psql -U alice shop
+      - psql --user alice -d shop -f migrate.sql
+      - psql 'dbname=shop user=alice' -f migrate.sql
     wrong:
       - answer: psql -U alice -d shop -c migrate.sql
         why: -c takes SQL itself, not the name of a file.

@@ -1,6 +1,8 @@
 // Sorts a simple command's words into subcommands, flags, values, operands and wrapped commands.
 import type { Subcommand } from '@/lib/dictionary/types';
 
+import { unabbreviated } from './abbreviations';
+import { commandOf, programName } from './calls';
 import { flagTable, flagUse, readFlags, spelledInFull, spellingsOf } from './flags';
 import {
   DASHLESS_LETTERS,
@@ -13,7 +15,7 @@ import {
   WRAPPERS,
 } from './habits';
 import type { Argument, Call, Item, Lookup, Vocabulary, Word } from './types';
-import { isLiteral } from './words';
+import { isLiteral, joinWords } from './words';
 
 export type Context = {
   lookup: Lookup;
@@ -29,12 +31,6 @@ const FIND_RUNS = nameSet('-exec -execdir -ok -okdir');
 const FIND_TAKES_NOTHING = nameSet(`
   -H -L -P -a -and -o -or -not -true -false -empty -readable -writable -executable -nouser -nogroup -depth -xdev
   -mount -daystart -follow -noleaf -delete -print -print0 -ls -prune -quit`);
-
-/** /usr/bin/ls is ls, but ./ls is something else. */
-export const programName = (word: Word) => word.key.replace(/^(?:\/usr)?\/s?bin\//, '');
-
-/** The name under which habits.ts knows the command. */
-export const commandOf = (call: Call) => call.entry?.id ?? (call.name ? programName(call.name) : '');
 
 function readFind(entry: Vocabulary | undefined, rest: Word[], context: Context): Argument[] {
   const table = flagTable(entry?.flags ?? []);
@@ -66,7 +62,7 @@ function takeSubcommand(subcommands: Subcommand[], word: Word, rest: Word[]): Ar
     const subcommand = subcommands.find(({ name }) => spellingsOf(name).includes(key));
     if (!subcommand) continue;
     rest.splice(0, words.length - 1);
-    return { kind: 'subcommand', subcommand, word: { ...word, key, text: key } };
+    return { kind: 'subcommand', subcommand, word: joinWords(words, ' ') };
   }
   return undefined;
 }
@@ -104,6 +100,7 @@ function readArguments(
         args.push({ kind: 'call', call: readCall(rest.splice(0), context) });
       continue;
     }
+    if (operands === 0) word = { ...word, key: unabbreviated(path, word.key) };
     const subcommand =
       path === command && operands === 0 && takeSubcommand(entry?.subcommands ?? [], word, rest);
     if (subcommand && subcommand.kind === 'subcommand') {

@@ -82,9 +82,11 @@ function explainItems(line: Item[], lookup: Lookup): LinePart[] {
         return [part(arg.word.text, 'operator', PUNCTUATION.get(arg.word.key), entry)];
       case 'operand': {
         // Some tables list letters that take no dash, such as those of ps aux.
-        const listed = flagTable(entry?.flags ?? []).get(arg.word.key);
-        return listed
-          ? [part(arg.word.text, 'flag', listed.meaning, entry)]
+        const table = flagTable(entry?.flags ?? []);
+        const { key } = arg.word;
+        const spellings = entry?.id === 'ps' && /^[a-z]+$/i.test(key) ? [...key] : [key];
+        return spellings.some((spelling) => table.has(spelling))
+          ? spellings.map((spelling) => part(spelling, 'flag', table.get(spelling)?.meaning, entry))
           : wordParts(arg.word, 'operand', `An argument for ${name?.text}`, entry);
       }
       case 'flag': {

@@ -6,6 +6,8 @@ export type Fact = {
   text: string;
   /** A flag's key without its value. */
   name?: string;
+  /** A listed flag's spellings. */
+  spellings?: string;
 };
 
 export const keyOfFacts = (facts: Fact[]) =>

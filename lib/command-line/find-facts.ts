@@ -1,6 +1,6 @@
 // find's arguments are an expression: tests may change places with each other, but never with an action.
 import { type Fact, keyOfFacts, sortedBy } from './facts';
-import { nameSet } from './habits';
+import { byName, nameSet } from './habits';
 import { pathKey } from './operands';
 import type { Argument, Item, Word } from './types';
 
@@ -21,6 +21,12 @@ const SAME_AS: Record<string, string> = {
 };
 /** These change how the tests after them are read. */
 const POSITIONAL = nameSet('-daystart -regextype -follow -H -L -P');
+
+const VALUE_KEYS = byName<(value: string) => string>({
+  '-iname': (pattern) => pattern.toLowerCase(),
+  '-newer': (file) => pathKey(file),
+  '-perm': (mode) => mode.replace(/^([-/]?)0(?=\d{3}$)/, '$1'),
+});
 
 const mark = (key: string, text = key): Fact => ({ role: 'flag', key, text, name: key });
 const inOrder = (terms: Term[]) => sortedBy(terms, ({ facts }) => keyOfFacts(facts));
@@ -47,11 +53,7 @@ function argumentFacts(arg: Argument, { keyOf, factsOf }: Reducers): Fact[] {
   if (arg.kind === 'script') return factsOf(arg.items);
   if (arg.kind !== 'flag') return [{ role: 'operand', key: keyOf(arg.word), text: arg.word.text }];
   const name = SAME_AS[arg.spelling] ?? arg.spelling;
-  const values = arg.values
-    .map(keyOf)
-    .map((key) =>
-      name === '-newer' ? pathKey(key) : name === '-perm' ? key.replace(/^([-/]?)0(?=\d{3}$)/, '$1') : key,
-    );
+  const values = arg.values.map(keyOf).map((key) => VALUE_KEYS.get(name)?.(key) ?? key);
   return [
     {
       role: 'flag',

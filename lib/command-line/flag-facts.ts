@@ -1,10 +1,10 @@
 // A command's flags, each under one name, in an order that keeps only what matters.
+import { flagName, isSpelled } from './calls';
 import { type Fact, sortedBy } from './facts';
-import { spellingsOf } from './flags';
 import { byName, IGNORES_REPEATS, SENDS_SIGNALS } from './habits';
-import { modeKey } from './modes';
-import { fieldListKey, pathKey, sedScriptKey, signalKey, unitKey } from './operands';
+import { signalKey } from './operands';
 import type { FlagUse, Word } from './types';
+import { valueKey } from './values';
 
 /** Flags that override or build on each other, so their order among themselves counts. */
 const ORDERED_GROUPS = byName({
@@ -42,10 +42,14 @@ const DEFAULTS = [
   'killall signal\nTERM',
   'nice -n\n10',
   'watch -n\n2',
+  'cut -d\n\t',
+  'fold -w\n80',
+  'ssh -p\n22',
+  'dd bs=\n512',
+  'sort -k\n1',
+  'sudo -u\nroot',
+  'ansible -m\ncommand',
 ];
-
-/** Their value is a comma-separated list in any order. */
-const SETS = new Set(['useradd -G', 'usermod -G', 'nmap -p', 'mount -o']);
 
 /** Given several times, each adds to the others, unless two set the same name. */
 const ACCUMULATING = new Set([
@@ -58,15 +62,7 @@ const ACCUMULATING = new Set([
   'ssh -R',
 ]);
 
-const PATH_PLACEHOLDER = /^(?:\w*FILE|\w*DIR(?:ECTORY)?|FOLDER|ARCHIVE)$/;
-
 export type PlacedFlag = { use: FlagUse; operandsBefore: number };
-
-export const flagName = ({ flag, spelling }: FlagUse) =>
-  flag ? (spellingsOf(flag.flag)[0] ?? spelling) : spelling;
-
-export const isSpelled = (use: FlagUse, spellings: string[]) =>
-  spellingsOf(use.flag?.flag ?? use.spelling).some((each) => spellings.includes(each));
 
 function signalOf(command: string, use: FlagUse, keys: string[]): string | undefined {
   if (!SENDS_SIGNALS.has(command)) return undefined;
@@ -75,18 +71,6 @@ function signalOf(command: string, use: FlagUse, keys: string[]): string | undef
   // Only bash's own kill takes a signal's name in lower case.
   const bare = command === 'kill' ? /^-(?:\d+|[a-z]{3}\w*)$/i : /^-(?:\d+|[A-Z]{3}\w*)$/;
   return bare.test(use.spelling) ? signalKey(use.spelling) : undefined;
-}
-
-function valueKey(command: string, use: FlagUse, key: string): string {
-  if (command === 'cut' && isSpelled(use, ['-f', '-c', '-b'])) return fieldListKey(key);
-  if ((command === 'mkdir' || command === 'install') && isSpelled(use, ['-m'])) return modeKey(key);
-  if (command === 'tail' && isSpelled(use, ['-n', '-c'])) return key.replace(/^-/, '');
-  if (command === 'nice') return key.replace(/^\+/, '');
-  if (SETS.has(`${command} ${flagName(use)}`)) return key.split(',').sort().join();
-  if (command === 'sed' && isSpelled(use, ['-e'])) return sedScriptKey(key);
-  if (command === 'journalctl' && isSpelled(use, ['-u'])) return unitKey(key);
-  if (command === 'awk' && isSpelled(use, ['-F']) && key === '\t') return '\\t';
-  return PATH_PLACEHOLDER.test(use.flag?.value ?? '') ? pathKey(key) : key;
 }
 
 function flagText({ word, spelling, values }: FlagUse): string {
@@ -114,7 +98,7 @@ export function flagFacts(command: string, flags: PlacedFlag[], keyOf: (word: Wo
     const group = ORDERED_GROUPS.get(command)?.find((spellings) => isSpelled(use, spellings.split(' ')));
     const isUnordered = !group && (command === 'grep' || /^--exclude/.test(name));
     return {
-      fact: { role: 'flag' as const, name, key, text: flagText(use) },
+      fact: { role: 'flag' as const, name, key, text: flagText(use), spellings: use.flag?.flag },
       rank: isUnordered
         ? key
         : (group ?? (ACCUMULATING.has(`${command} ${name}`) ? key.replace(/[:=].*/, '') : name)),

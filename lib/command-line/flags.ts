@@ -1,7 +1,13 @@
 // Reads one word that may hold flags, by a command's flag table.
 import type { Flag } from '@/lib/dictionary/types';
 
-import { BARE_NUMBER_MEANS, NEVER_BUNDLES, SENDS_SIGNALS, TAKES_NEGATIVE_NUMBERS } from './habits';
+import {
+  BARE_NUMBER_MEANS,
+  EQUALS_AFTER_LETTER,
+  NEVER_BUNDLES,
+  SENDS_SIGNALS,
+  TAKES_NEGATIVE_NUMBERS,
+} from './habits';
 import type { FlagUse, Vocabulary, Word } from './types';
 import { literalWord, wordFrom } from './words';
 
@@ -97,8 +103,9 @@ export function readFlags(
   }
   const name = /^[^=]+(?==)/.exec(key)?.[0];
   if (name) {
+    const isLetter = EQUALS_AFTER_LETTER.has(command) && /^-\w$/.test(name);
     const spelling = table.has(`${name}=`) ? `${name}=` : name;
-    if (key.startsWith('--') || (table.has(spelling) && /^\+|=$/.test(spelling))) {
+    if (key.startsWith('--') || isLetter || (table.has(spelling) && /^\+|=$/.test(spelling))) {
       return [flagUse(word, spelling, table.get(spelling), rest, wordFrom(word, name.length + 1))];
     }
   }

@@ -1,20 +1,19 @@
 // Marks a typed command line against the accepted answers.
 import { describeDifference, without } from './difference';
 import { type Fact, keyOfFacts } from './facts';
+import { forgiven } from './leeway';
+import { spareFacts, type Task } from './leeway/extras';
 import { MAX_LINE_LENGTH, TOO_LONG } from './limits';
 import { lineFacts } from './meaning';
 import { outerProblem, parseLine } from './parse';
 import { plainReadings, tidyTyped } from './tidy';
-import type { Lookup } from './types';
+import type { Lookup, ParsedLine } from './types';
 import { findVocabulary } from './vocabulary';
 
 export type Grade =
   | { verdict: 'right'; note?: string }
   | { verdict: 'wrong'; difference: string }
   | { verdict: 'invalid'; message: string };
-
-/** Whether the task is still done when a command has this part that the answer lacks. */
-export type IsHarmless = (command: string, fact: Fact) => boolean;
 
 /** No respelling, even with every flag in its long form, is this much longer than the answer. */
 const SURPLUS = { times: 4, characters: 200 };
@@ -40,20 +39,11 @@ function isFarLonger(given: string, answers: readonly string[]): boolean {
   return given.replace(/\s+/g, ' ').length > longest * SURPLUS.times + SURPLUS.characters;
 }
 
-/** The parts of a line that the answer has nothing like, and that do no harm. */
-function spareParts(facts: Fact[], answer: Fact[], isHarmless: IsHarmless): Fact[] {
-  const nameOf = ({ name, key }: Fact) => name ?? key;
-  let command = '';
-  return facts.filter((fact) => {
-    if (fact.role === 'command') command = fact.key;
-    return isHarmless(command, fact) && !answer.some((other) => nameOf(other) === nameOf(fact));
-  });
-}
-
+/** With a `task`, a line that does the job in a slightly different way is right too. */
 export function gradeAnswer(
   answers: readonly string[],
   given: string,
-  { lookup = findVocabulary, isHarmless = () => false }: { lookup?: Lookup; isHarmless?: IsHarmless } = {},
+  { lookup = findVocabulary, task }: { lookup?: Lookup; task?: Task } = {},
 ): Grade {
   if (given.length > MAX_LINE_LENGTH) return { verdict: 'invalid', message: TOO_LONG };
   const line = tidyTyped(given);
@@ -64,38 +54,44 @@ export function gradeAnswer(
       : { verdict: 'wrong', difference: 'Your line is far longer than the task needs.' };
   }
 
-  const known = new Map<string, { problem: string | null; facts: Fact[] }>();
+  const known = new Map<string, ParsedLine & { facts: Fact[] }>();
   const read = (text: string) => {
     if (!known.has(text)) {
       const { items, problem } = parseLine(text, lookup);
-      known.set(text, { problem, facts: problem ? [] : lineFacts(items, lookup) });
+      known.set(text, { items, problem, facts: problem ? [] : lineFacts(items, lookup) });
     }
     return known.get(text)!;
   };
-  const accepted = answers.map((answer) => read(answer.trim()).facts);
-  const keys = accepted.map(keyOfFacts);
+  const accepted = answers.map((answer) => read(answer.trim()));
+  const keys = accepted.map(({ facts }) => keyOfFacts(facts));
 
   for (const { line: reading, note } of readingsOf(given)) {
     const key = keyOfFacts(read(reading).facts);
     if (key && keys.includes(key)) return note ? { verdict: 'right', note } : { verdict: 'right' };
   }
 
-  const { problem, facts } = read(line);
-  if (problem) return { verdict: 'invalid', message: problem };
-  if (facts.length === 0 || line === '$') return { verdict: 'invalid', message: 'Type a command first.' };
-  const comparisons = accepted.map((answer) => {
-    const spare = spareParts(facts, answer, isHarmless);
-    const rest = facts.filter((fact) => !spare.includes(fact));
-    return { answer, spare, rest, distance: without(answer, rest).length + without(rest, answer).length };
+  const typed = read(line);
+  if (typed.problem) return { verdict: 'invalid', message: typed.problem };
+  if (typed.facts.length === 0 || line === '$')
+    return { verdict: 'invalid', message: 'Type a command first.' };
+  const note =
+    task &&
+    forgiven(
+      task,
+      typed.items,
+      accepted.map(({ items }) => items),
+      lookup,
+    );
+  if (note) return { verdict: 'right', note };
+
+  const comparisons = accepted.map(({ facts: answer }) => {
+    const spare = task ? spareFacts(task, typed.facts, answer) : [];
+    const rest = typed.facts.filter((fact) => !spare.includes(fact));
+    return { answer, rest, distance: without(answer, rest).length + without(rest, answer).length };
   });
-  const match = comparisons.find(
-    ({ answer, rest }) => rest.length > 0 && keyOfFacts(answer) === keyOfFacts(rest),
-  );
-  if (match) {
-    const spare = match.spare.map(({ text }) => text).join(' or ');
-    return { verdict: 'right', note: `That works, though the task did not call for ${spare}.` };
-  }
-  const least = Math.min(...comparisons.map(({ distance }) => distance));
-  const nearest = comparisons.find(({ distance }) => distance === least);
-  return { verdict: 'wrong', difference: describeDifference(nearest?.answer ?? [], nearest?.rest ?? facts) };
+  const [nearest] = comparisons.sort((a, b) => a.distance - b.distance);
+  return {
+    verdict: 'wrong',
+    difference: describeDifference(nearest?.answer ?? [], nearest?.rest ?? typed.facts),
+  };
 }

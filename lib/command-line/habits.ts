@@ -45,6 +45,9 @@ export const NEVER_BUNDLES = nameSet(
   'ip tc bridge gcc g++ clang java javac ffmpeg ffprobe openssl go terraform kill dig 7z sqlite3 test',
 );
 
+/** These take -n=5 for -n 5. */
+export const EQUALS_AFTER_LETTER = nameSet('docker helm kubectl podman');
+
 /** For these, -5 is a number and not a flag. */
 export const TAKES_NEGATIVE_NUMBERS = nameSet(
   'seq expr printf echo test let numfmt factor renice pushd popd dirs fc',
@@ -58,10 +61,12 @@ export const BARE_NUMBER_MEANS = new Map([
   ['last', '-n'],
   ['nice', '-n'],
   ['fold', '-w'],
+  ['split', '-l'],
+  ['strings', '-n'],
   ['grep', '-C'],
 ]);
 
-/** Their first word may be flag letters without a dash: tar czf, ps aux. */
+/** Their first word may be flag letters without a dash: tar czf. Those of ps mean other things, and stay operands. */
 export const DASHLESS_LETTERS = nameSet('tar jar');
 
 /** An optional value must be attached to its flag, except these, which are known by their look. */
@@ -76,7 +81,7 @@ export const OPTIONAL_VALUE_APART = byName({
 export const SENDS_SIGNALS = nameSet('kill pkill killall');
 
 /** For these, "--" does more than end the flags: git checkout -- main is about a file, not a branch. */
-export const DASHES_DIVIDE_OPERANDS = nameSet('git set npm cargo');
+export const DASHES_DIVIDE_OPERANDS = /^(?:git(?! (?:add|rm|restore|clean)$)|set|npm|cargo)(?: |$)/;
 
 /** Giving one of their flags twice is giving it once. Elsewhere, as in ssh -vv, it may count. */
 export const IGNORES_REPEATS = nameSet(

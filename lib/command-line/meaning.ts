@@ -1,5 +1,9 @@
 // Reduces a parsed line to its facts: what is left when spelling, quoting and harmless order are set aside.
-import { commandOf, programName } from './arguments';
+import { commandOf, pathOf, programName } from './calls';
+import { withUsualName } from './equal-commands';
+import { withEqualFlags } from './equal-flags';
+import { withEqualInput, withEqualPipes } from './equal-input';
+import { patternOperands, withEqualOperands } from './equal-operands';
 import { type Fact, keyOfFacts, sortedBy } from './facts';
 import { findFacts } from './find-facts';
 import { flagFacts, type PlacedFlag } from './flag-facts';
@@ -7,7 +11,6 @@ import { spellingsOf } from './flags';
 import { DASHES_DIVIDE_OPERANDS, ORDER_ALWAYS_MATTERS } from './habits';
 import { operandKey } from './operands';
 import { redirectionFacts } from './redirections';
-import { patternOperands, rewriteCall, rewritePipes } from './rewrite';
 import type { Argument, Call, Item, Lookup, Word } from './types';
 import { SUBSTITUTION } from './words';
 
@@ -43,15 +46,18 @@ function withoutIdleSemicolons(facts: Fact[]): Fact[] {
   });
 }
 
-export function lineFacts(line: Item[], lookup: Lookup): Fact[] {
+/** Further respellings, of a whole line and of each command in it. */
+export type Respelling = { ofLine: (items: Item[]) => Item[]; ofCall: (call: Call) => Call };
+
+export function lineFacts(line: Item[], lookup: Lookup, more?: Respelling): Fact[] {
   const syntax = (text: string): Fact => ({ role: 'syntax', key: text, text });
 
   function keyOf(word: Word): string {
     const scripts = [...word.substitutions];
-    return word.key.replace(
-      new RegExp(SUBSTITUTION, 'g'),
-      () => `(${keyOfFacts(factsOf(scripts.shift() ?? []))})`,
-    );
+    return word.key.replace(new RegExp(SUBSTITUTION, 'g'), () => {
+      const facts = factsOf(scripts.shift() ?? []);
+      return facts.length === 1 && facts[0]!.key === 'pwd' ? '$PWD' : `(${keyOfFacts(facts)})`;
+    });
   }
 
   const wordFact = (role: Fact['role'], word: Word, key = keyOf(word)): Fact => ({
@@ -93,7 +99,7 @@ export function lineFacts(line: Item[], lookup: Lookup): Fact[] {
         operands += 1;
       } else if (arg.kind === 'call') tail.push(...factsOf([arg.call]));
       else if (arg.kind === 'script') tail.push(...scriptFacts(arg.items));
-      else if (DASHES_DIVIDE_OPERANDS.has(command)) tail.push(wordFact('operand', arg.word));
+      else if (DASHES_DIVIDE_OPERANDS.test(pathOf(call))) tail.push(wordFact('operand', arg.word));
     }
     return [...head, ...flagFacts(command, flags, keyOf), ...tail];
   }
@@ -110,7 +116,8 @@ export function lineFacts(line: Item[], lookup: Lookup): Fact[] {
   }
 
   function callFacts(typed: Call): Fact[] {
-    const call = rewriteCall(typed, lookup);
+    const usual = withEqualInput(withEqualOperands(withEqualFlags(withUsualName(typed, lookup))));
+    const call = more?.ofCall(usual) ?? usual;
     const command = commandOf(call);
     const reduce = () => {
       if (command === 'find') return findFacts(call.args, { keyOf, factsOf });
@@ -132,7 +139,7 @@ export function lineFacts(line: Item[], lookup: Lookup): Fact[] {
   }
 
   function factsOf(items: Item[]): Fact[] {
-    const facts = rewritePipes(items).flatMap((item): Fact[] => {
+    const facts = withEqualPipes(more?.ofLine(items) ?? items).flatMap((item): Fact[] => {
       if (item.kind === 'call') return callFacts(item);
       if (item.kind === 'word') return [wordFact('operand', item.word)];
       if (item.kind === 'redirections') return redirectionFacts(item.redirections, keyOf);

@@ -1,6 +1,7 @@
 // Different ways to write the same operand or value.
 import { byName, nameSet } from './habits';
 import { modeKey } from './modes';
+import { awkKey, jqKey, sedScriptKey, sqlKey } from './programs';
 import { HOME } from './words';
 
 /** To these, ./x and x differ: their operands are text, or a name that is not a path unless it starts with ./ */
@@ -23,8 +24,6 @@ const SIGNAL_NUMBERS: Record<string, string> = {
   18: 'CONT',
   19: 'STOP',
 };
-/** Longer ranges are compared as they are written. */
-const MAX_LISTED_RANGE = 99;
 
 export function signalKey(text: string): string {
   const name = text.toUpperCase().replace(/^-?(?:SIG)?/, '');
@@ -33,29 +32,21 @@ export function signalKey(text: string): string {
 
 /** ./notes.txt is notes.txt, and docs/ is docs. A slash after a glob or a file's name does change the meaning. */
 export function pathKey(key: string, slashMatters = false): string {
-  if (key.includes(':')) return key;
+  if (key.includes(':')) return key.replace(/^(https?:\/\/[^/]+)\/$/, '$1');
   const path = key.replace(/^(?:\.\/+)+(?=[^-/]|-.)/, '');
   if (slashMatters && path !== './') return path;
   return path === `${HOME}/` ? HOME : path.replace(/((?:^|\/)(?:\.{1,2}|\.?[\w -]+(?:\.d)?))\/$/, '$1');
 }
 
-export const unitKey = (unit: string) => unit.replace(/\.service$/, '');
+/** An image with no tag is the latest. */
+export const imageKey = (image: string) => image.replace(/:latest$/, '');
 
-/** cut prints its fields in the file's order, so 3,1,2 is 1-3. */
-export function fieldListKey(list: string): string {
-  const fields = list.split(',').flatMap((item) => {
-    const range = /^(\d*)-(\d+)$/.exec(item);
-    if (!range || Number(range[2]) > MAX_LISTED_RANGE || Number(range[1]) > Number(range[2])) return [item];
-    const first = Number(range[1] || 1);
-    return Array.from({ length: Number(range[2]) - first + 1 }, (_, step) => String(first + step));
-  });
-  return [...new Set(fields)].sort().join(',');
-}
+export const unitKey = (unit: string) => unit.replace(/\.service$/, '');
 
 const SECONDS_IN = { s: 1, m: 60, h: 3600, d: 86_400 };
 
 /** 1m, 60s and 60 are one length of time. */
-const durationKey = (key: string) =>
+export const durationKey = (key: string) =>
   key.replace(/^(\d*\.?\d+)([smhd]?)$/, (_, count: string, unit: keyof typeof SECONDS_IN | '') =>
     String(Number(count) * SECONDS_IN[unit || 's']),
   );
@@ -69,51 +60,26 @@ function remoteKey(key: string, slashMatters: boolean): string {
   return host + pathKey(path.replace(slashMatters ? /^~\/(?=[^/])/ : /^[~.](?:\/+|$)/, ''), slashMatters);
 }
 
-/** Drops the spaces that awk and jq ignore, keeping those in strings and regular expressions. */
-function programKey(program: string): string {
-  return program
-    .replace(
-      /"(?:\\.|[^"\\])*"|\/(?:\\.|[^/\\])*\/|[ \t]*([{},;)]|[=!<>+]=|&&|\|\|?|[=<>*~])[ \t]*|(\()[ \t]*| +/g,
-      (text, mark?: string, bracket?: string) => mark ?? bracket ?? (text.trim() || ' '),
-    )
-    .replace(/"(?:\\.|[^"\\])*"|\/(?:\\.|[^/\\])*\/|;(?=\})/g, (text) => (text === ';' ? '' : text))
-    .trim();
-}
-
-/** Printing the whole line is what awk does after a test anyway. */
-const awkKey = (program: string) =>
-  programKey(program).replace(/^([^{"]+|[^{]+")\{print(?: \$0)?\}$/, (all, test: string) =>
-    /BEGIN|END/.test(test) ? all : test,
-  );
-
-/** Any punctuation may stand in for the slashes of s/old/new/. */
-export function sedScriptKey(script: string): string {
-  const [, delimiter = '', body = ''] = /^s([/|#:,@!])(.*)$/.exec(script) ?? [];
-  const parts = body.match(new RegExp(`(?:\\\\.|[^\\\\${delimiter}])*(?:[${delimiter}]|$)`, 'g')) ?? [];
-  const [pattern, replacement, flags = ''] = parts;
-  if (!delimiter || !replacement?.endsWith(delimiter) || !/^[gIip\d]*$/.test(flags) || body.includes('\\|'))
-    return script;
-  const plain = (part = '') => part.slice(0, -1).replace(/\\([/#:,@!])/g, '$1');
-  return [
-    's',
-    plain(pattern),
-    plain(replacement),
-    flags.replace(/\d+|./g, '$& ').split(' ').sort().join(''),
-  ].join('\n');
-}
-
 /** `position` counts operands from 0, with a pattern given by a flag as the first. */
 export function operandKey(command: string, key: string, position: number, isLast: boolean): string {
+  if (command === 'git') return pathKey(key.replace(/^(?:HEAD|@)(?:[~^]1?)(?=$|\.\.)/, 'HEAD~1'));
   if (command === 'systemctl') return unitKey(key);
+  if (command === 'docker' || command === 'podman') return pathKey(imageKey(key));
+  if (/^(?:curl|http|wget|whatweb)$/.test(command))
+    return key.replace(/^http:\/\//, '').replace(/^((?:https:\/\/)?[^/]+)\/$/, '$1');
+  if (/^(?:bg|fg|jobs)$/.test(command)) return key.replace(/^%(?=\w)/, '');
+  if (/^lv/.test(command)) return key.replace(/^\/dev\/(?=[\w-]+\/\w)(?!mapper)/, '');
+  if (command === 'shutdown' && position === 0) return key.replace(/^\+?0$/, 'now');
+  if (command === 'sqlite3' && position === 1) return sqlKey(key);
+  if (command === 'rclone') return remoteKey(key, false);
   if (command === 'scp' || command === 'rsync') return remoteKey(key, command === 'rsync' && !isLast);
   if (command === 'sleep' || command === 'timeout') return durationKey(key);
   if (command === 'date') return key.replace(/%./g, (code) => DATE_SHORTHANDS.get(code) ?? code);
   if (position === 0) {
     if (command === 'umask' && /^\d+$/.test(key)) return modeKey(key);
     if (command === 'chmod') return modeKey(key);
-    if (command === 'ps' && /^[a-z]+$/i.test(key) && !/[opUtk]/.test(key)) return [...key].sort().join('');
     if (command === 'awk') return awkKey(key);
-    if (command === 'jq') return programKey(key);
+    if (command === 'jq') return jqKey(key);
     if (command === 'sed') return sedScriptKey(key);
     if (PATTERN_COMES_FIRST.has(command)) return key;
   }

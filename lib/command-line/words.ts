@@ -25,6 +25,12 @@ export type ReadScript = (script: ParsedScript) => Item[];
 export const literalWord = (text: string): Word => ({ text, key: text, substitutions: [] });
 export const isLiteral = (word: Word) => !word.key.includes(OPEN);
 
+export const joinWords = (words: Word[], between: string): Word => ({
+  text: words.map(({ text }) => text).join(between),
+  key: words.map(({ key }) => key).join(between),
+  substitutions: words.flatMap(({ substitutions }) => substitutions),
+});
+
 /** The part of a word after its first characters, as the 5 of -n5. */
 export function wordFrom(word: Word, start: number): Word {
   const key = word.key.slice(start);

@@ -15,7 +15,7 @@ import { isGivenAway } from './wording';
 
 export const LEAST_QUESTIONS = 4;
 
-/** How many of each sort, by tier, besides every hard one. Classic draws evenly from the bank, so the most used commands get the most. */
+/** How many of each sort, by tier, besides those always kept. Classic draws evenly from the bank, so the most used commands get the most. */
 const MOST = {
   1: { flags: 6, subcommands: 10, typed: 10, gaps: 3, readings: 3, pairs: 1 },
   2: { flags: 2, subcommands: 3, typed: 4, gaps: 2, readings: 1, pairs: 1 },
@@ -33,7 +33,6 @@ function questionsAbout(subject: Subject): Draft[] {
     [() => flagQuestions(subject), most.flags],
     [() => readingQuestions(subject, lines), most.readings],
     [() => flagGapQuestions(subject, lines), most.gaps],
-
     [() => flagPairQuestions(subject, lines), most.pairs],
     [() => commandGapQuestions(subject, lines), 0],
     [
@@ -52,8 +51,8 @@ function questionsAbout(subject: Subject): Draft[] {
     const isNew = (draft: Draft) => !chosen.some(({ name }) => name === draft.name);
     if (count <= 0) return;
     const fair = make().filter((draft) => isNew(draft) && !isGivenAway(draft));
-    const hard = fair.filter((draft) => draft.hard);
-    chosen.push(...hard, ...fair.filter((draft) => !draft.hard).slice(0, count));
+    const kept = fair.filter((draft) => draft.hard || draft.kept);
+    chosen.push(...kept, ...fair.filter((draft) => !kept.includes(draft)).slice(0, count));
   };
   for (const [make, count] of sorts) take(make, count);
   for (const [make] of sorts) take(make, LEAST_QUESTIONS - chosen.length);

@@ -7,6 +7,8 @@ export type Draft = {
   /** The id's part after the command. */
   name: string;
   hard?: boolean;
+  /** Kept however many others of its sort there are, as every hard one is. */
+  kept?: boolean;
   prompt: string;
   code?: string;
   answers: string[];

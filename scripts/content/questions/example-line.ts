@@ -1,5 +1,5 @@
 // An entry's example, parsed for the questions that are made from it.
-import { commandOf } from '@/lib/command-line/arguments';
+import { commandOf } from '@/lib/command-line/calls';
 import { gradeAnswer } from '@/lib/command-line/grade';
 import { nameSet } from '@/lib/command-line/habits';
 import { callsIn, parseLine } from '@/lib/command-line/parse';
@@ -38,15 +38,7 @@ export function valuesOf(call: Call): Word[] {
   ];
 }
 
-/** A flag that does all that another does, in the ways that a task can ask for. */
-const STAND_INS: [RegExp, string][] = [
-  [/^(grep -[a-z]*)r/, '$1R'],
-  [/^(cp -[a-z]*)r/, '$1a'],
-  [/^(tail (?:-n \d+ )?)-f/, '$1-F'],
-];
-
-function answersTo(entry: CommandSource, explain: string, listed: string[]): string[] {
-  const lines = [...listed, ...STAND_INS.map(([flag, standIn]) => listed[0]?.replace(flag, standIn) ?? '')];
+function answersTo(entry: CommandSource, explain: string, lines: string[]): string[] {
   // Unless the task is about gaining root's rights, the learner may be logged in as root.
   const needsSudo = entry.name === 'sudo' || explain.includes("root's rights");
   const asRoot = needsSudo ? [] : lines.map((line) => line.replace(/(^|[|&] )sudo (?!-)/g, '$1'));
@@ -84,11 +76,25 @@ export const decisionsIn = ({ calls }: ExampleLine) =>
 /** Their operands are written in a notation of their own, which is one more thing to get right. */
 const HAS_NOTATION = nameSet('awk chmod date jq printf rename sed test tr');
 
-/** Hard takes more than one recalled fact: two decisions, or one with two values to put in their places. */
+/** A table lists the commonest flags first, and so many of them are the ones that everybody learns. */
+const EVERYDAY_FLAGS = 3;
+
+const stepsIn = (entry: CommandSource, line: ExampleLine) =>
+  decisionsIn(line) + Number(HAS_NOTATION.has(entry.name) && line.calls.flatMap(valuesOf).length > 0);
+
+/** It takes more than one recalled fact: two decisions, or one with two values to put in their places. */
+export function isInvolved(entry: CommandSource, line: ExampleLine): boolean {
+  const steps = stepsIn(entry, line);
+  return isWorthKnowing(entry) && (steps >= 2 || (steps === 1 && line.calls.flatMap(valuesOf).length >= 2));
+}
+
+/** One decision is hard only if it is a notation or a less usual flag, which tail -n 3 app.log is not. */
 export function isHard(entry: CommandSource, line: ExampleLine): boolean {
-  const values = line.calls.flatMap(valuesOf).length;
-  const decisions = decisionsIn(line) + Number(values > 0 && HAS_NOTATION.has(entry.name));
-  return isWorthKnowing(entry) && (decisions >= 2 || (decisions === 1 && values >= 2));
+  const isUnusual = ({ flag }: FlagUse) =>
+    !entry.flags.slice(0, EVERYDAY_FLAGS).some((each) => each.flag === flag?.flag);
+  const isRoutine =
+    stepsIn(entry, line) === 1 && decisionsIn(line) === 1 && !flagsOf(line.own).some(isUnusual);
+  return isInvolved(entry, line) && !isRoutine;
 }
 
 export const doesTheJob = (line: ExampleLine, code: string, lookup: Lookup) =>

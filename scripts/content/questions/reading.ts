@@ -5,7 +5,15 @@ import type { Flag } from '@/lib/dictionary/types';
 import { remembered } from '../remembered';
 import { rivalFlags, shortSpelling } from './about-flags';
 import { type Draft, type Subject, WRONG_CHOICES } from './draft';
-import { doesTheJob, type ExampleLine, exampleLines, flagsOf, isHard, valuesOf } from './example-line';
+import {
+  doesTheJob,
+  type ExampleLine,
+  exampleLines,
+  flagsOf,
+  isHard,
+  isInvolved,
+  valuesOf,
+} from './example-line';
 import { flagsBeside, MAX_SHOWN_CODE } from './gaps';
 import { whyItWorks } from './why';
 import { choiceQuestion, likeness, listed, mixed, stemsOf, wholeWord } from './wording';
@@ -121,12 +129,13 @@ function readingQuestion(
     });
 
   const wrong = wrongChoices(siblings, SAME_RESULT.sameCommand);
-  const hard = isHard(entry, line) && wrong.length >= WRONG_CHOICES;
+  const kept = isInvolved(entry, line) && wrong.length >= WRONG_CHOICES;
   for (const others of strangers)
     if (wrong.length < WRONG_CHOICES) wrong.push(...wrongChoices(others, SAME_RESULT.otherCommand));
   return choiceQuestion({
     name: `read:${line.tag}`,
-    hard,
+    hard: kept && isHard(entry, line),
+    kept,
     prompt: 'What does this line do?',
     code: line.code,
     answers: [line.explain],

@@ -1,11 +1,11 @@
 // Type the command. An example becomes one only if its explanation states everything that the line needs.
-import { commandOf } from '@/lib/command-line/arguments';
+import { commandOf } from '@/lib/command-line/calls';
 import { PATTERN_COMES_FIRST } from '@/lib/command-line/operands';
 import type { Call, Word } from '@/lib/command-line/types';
 import { ignoringQuotes } from '@/lib/command-line/words';
 
 import type { Draft, Subject } from './draft';
-import { decisionsIn, type ExampleLine, flagsOf, isHard, valuesOf } from './example-line';
+import { decisionsIn, type ExampleLine, flagsOf, isHard, isInvolved, valuesOf } from './example-line';
 import { whyItWorks } from './why';
 import { inSentence, listed } from './wording';
 
@@ -129,6 +129,7 @@ export function typedQuestions({ entry }: Subject, lines: ExampleLine[]): Draft[
     return {
       name: `type:${line.tag}`,
       hard: namesTools && isHard(entry, line),
+      kept: namesTools && isInvolved(entry, line),
       prompt: namesTools ? withTools(explain, tools) : `${explain}.`,
       answers,
       wrong: [],

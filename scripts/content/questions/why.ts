@@ -1,5 +1,5 @@
 // One sentence on why an example does what it says.
-import { commandOf } from '@/lib/command-line/arguments';
+import { commandOf } from '@/lib/command-line/calls';
 import { byName } from '@/lib/command-line/habits';
 import { redirectionMeaning } from '@/lib/command-line/syntax-meanings';
 import type { Call } from '@/lib/command-line/types';

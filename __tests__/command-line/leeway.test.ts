@@ -1,0 +1,91 @@
+import { expect, test } from '@jest/globals';
+
+import { allQuestions } from '@/lib/quiz/bank';
+import { markAnswer } from '@/lib/quiz/marking';
+
+const mark = (commandId, answer, given, prompt = 'Do it.') =>
+  markAnswer({ commandId, kind: 'typeCommand', prompt, answers: [answer] }, given);
+
+test.each([
+  ['tar', 'tar -czf a.tgz a', 'tar czvf a.tgz a', '-v'],
+  ['apt', 'apt install git', 'sudo apt install -y git', 'sudo or -y'],
+  ['chgrp', 'chgrp staff a', 'sudo chgrp staff a', 'sudo'],
+  ['find', "find . -name '*.c'", "find . -type f -name '*.c'", '-type f'],
+])('a habit of %s is right, with a note', (commandId, answer, given, spare) => {
+  expect(mark(commandId, answer, given)).toEqual({
+    verdict: 'right',
+    remark: expect.stringContaining(`call for ${spare}.`),
+  });
+});
+
+test.each([
+  ['ssh', 'ssh -v host', 'ssh -vvv host'],
+  ['ls', 'ls -R docs | less', 'ls -lhR docs | less'],
+  ['ping', 'ping -6 host', 'ping -6 -c 4 host'],
+  ['ps', 'ps aux | head', 'ps -aux | head'],
+  ['cp', 'cp -rv a b', 'cp -av a b'],
+  ['sed', 'sed s/a/b/ f', 'sed s/a/b/g f'],
+  ['rm', 'rm a b', 'rm b a'],
+  ['chmod', 'chmod 644 a b', 'chmod 644 b a'],
+  ['wc', 'wc -l f', 'cat f | wc -l'],
+  ['grep', 'grep -c a f', 'grep a f | wc -l'],
+  ['sort', 'sort -r f | uniq', 'sort -ru f'],
+  ['curl', 'curl -o f url', 'curl url > f'],
+  ['echo', 'echo a >> f', 'echo a | tee -a f'],
+  ['tar', 'tar -xzf a.tgz', 'tar xf a.tgz'],
+  ['tar', 'tar -czf a.tgz a', 'tar -caf a.tgz a'],
+  ['bc', 'echo 2^8 | bc', "echo '2 ^ 8' | bc"],
+  ['find', 'find . -name a | xargs wc', 'find . -name a -print0 | xargs -0 wc'],
+  ['find', 'find . -name a -delete', 'find . -name a -exec rm {} +'],
+  ['cmp', 'cmp a b && echo same', 'if cmp a b; then echo same; fi'],
+  ['apt', 'sudo apt install git', 'sudo apt update && sudo apt install git'],
+])('%s: %s is also done by %s', (commandId, answer, given) => {
+  expect(mark(commandId, answer, given)).toEqual({ verdict: 'right', remark: expect.any(String) });
+});
+
+test.each([
+  ['wc', 'wc -l < f', 'wc -l f'],
+  ['find', 'find . -print0 | xargs -0 wc', 'find . | xargs wc'],
+  ['find', 'find . -type d -delete', 'find . -type d -exec rm {} +'],
+  ['ls', 'ls | wc -l', 'ls -l | wc -l'],
+  ['tee', 'ls | tee f', 'ls > f'],
+  ['cp', 'cp -a a b', 'cp -r a b'],
+  ['cp', 'cp a b dir', 'cp a dir b'],
+  ['chown', 'chown bob a', 'chown a bob'],
+  ['sed', 'sed s/a/b/g f', 'sed s/a/b/ f'],
+  ['sed', 'sed s/a/b/ f', 'sed s/a/b/g f', 'Replace the first a on each line.'],
+  ['sort', 'sort -o f f', 'sort f > f'],
+  ['sort', 'sort -k2 f | uniq', 'sort -u -k2 f'],
+  ['grep', 'grep -o a f | wc -l', 'grep -oc a f'],
+  ['tar', 'tar -czf a.tgz a', 'tar -cf a.tgz a'],
+  ['systemctl', 'systemctl --user stop a', 'sudo systemctl --user stop a', 'Stop your own service a.'],
+  ['grep', 'grep a f', 'grep -v a f'],
+  ['tar', 'tar -czvf a.tgz a', 'tar -czf a.tgz a'],
+  ['crontab', 'crontab -l', 'sudo crontab -l'],
+  ['apt', 'apt install git', 'sudo -u bob apt install git'],
+  ['find', 'find . -type d', 'find . -type d -type f'],
+  ['find', "find . -name '*.c'", "find . ! -type f -name '*.c'"],
+  ['rm', 'rm -ri a', 'rm -rif a', 'Delete a, asking about each file.'],
+  ['rm', 'rm -r a', 'rm -rf a b'],
+])('%s: %s is not done by %s', (commandId, answer, given, ...prompt) => {
+  expect(mark(commandId, answer, given, prompt[0]).verdict).toBe('wrong');
+});
+
+test('a wrong answer is told about the real fault, not the habit', () => {
+  expect(mark('cp', 'cp a b', 'cp -v b a').remark).toBe('Order matters here: a comes before b.');
+});
+
+test('no answer in the bank is still right without one of its flags', () => {
+  // These flags say only what the command would assume, or what its value says alone.
+  const NEEDLESS = /^(?:tail -n \+|ps -p |(?:sudo )?renice -n )/;
+  const typed = allQuestions().filter(
+    ({ kind, answers }) => kind === 'typeCommand' && !NEEDLESS.test(answers[0]),
+  );
+  const slipped = typed.flatMap((question) => {
+    const words = question.answers[0].split(' ');
+    return words
+      .flatMap((word, at) => (/^--?\w/.test(word) ? words.filter((_, other) => other !== at).join(' ') : []))
+      .filter((line) => !question.answers.includes(line) && markAnswer(question, line).verdict === 'right');
+  });
+  expect(slipped).toEqual([]);
+});
