@@ -9,6 +9,9 @@ import { groups, HOST_NAME, LEARNER, users } from '@/lib/sandbox/fs/accounts';
 import type { ImageSeed, MachineImage } from '@/lib/sandbox/fs/fresh-disk';
 import { DEVICES } from '@/lib/sandbox/fs/inode';
 import { archiveEnd, packMember } from '@/lib/tar-format';
+import { BZIP2 } from '@/lib/sandbox/programs/system/bzip2';
+import type { Compressor } from '@/lib/sandbox/programs/system/compression/compressor';
+import { XZ } from '@/lib/sandbox/programs/system/xz';
 import { HOST_NAME_FILE } from '@/lib/sandbox/programs/system/common/host-name';
 
 import type { Step } from '../step';
@@ -43,17 +46,32 @@ const file = (name: string, content: string, more?: Partial<ImageSeed>): ImageSe
   content,
   ...more,
 });
-const directory = (name: string, more?: Partial<ImageSeed>): ImageSeed => ({ path: name, type: 'dir', ...more });
+const directory = (name: string, more?: Partial<ImageSeed>): ImageSeed => ({
+  path: name,
+  type: 'dir',
+  ...more,
+});
 const link = (name: string, target: string): ImageSeed => ({ path: name, type: 'symlink', target });
 const hex = (digits: string) => Buffer.from(digits.replace(/ /g, ''), 'hex').toString('latin1');
 const lines = (rows: (string | number)[][]) => rows.map((row) => `${row.join(':')}\n`).join('');
 const gzip = (bytes: string, filename?: string) =>
   fromByteArray(gzipSync(toByteArray(bytes), { mtime: ARCHIVE_TIME, filename }));
 
+function packedBy({ codec }: Compressor, source: string): string {
+  let packed = '';
+  const pack = codec.packer({ tick: () => false }, { mtime: ARCHIVE_TIME }, (bytes) => (packed += bytes));
+  // With no turns to give up, each task runs to its end at once.
+  for (const bytes of [fs.readFileSync(path.join('content/home', source), 'latin1'), null])
+    pack(bytes).next();
+  return packed;
+}
+
 function readTree(root: string): ImageSeed[] {
   return (fs.readdirSync(root, { recursive: true }) as string[]).sort().map((name) => {
     const [source, portable] = [path.join(root, name), name.replaceAll(path.sep, '/')];
-    return fs.statSync(source).isDirectory() ? directory(portable) : file(portable, fs.readFileSync(source, 'latin1'));
+    return fs.statSync(source).isDirectory()
+      ? directory(portable)
+      : file(portable, fs.readFileSync(source, 'latin1'));
   });
 }
 
@@ -70,7 +88,9 @@ function tar(seeds: ImageSeed[]): string {
 
 // The pictures and the object file are real headers and padding: enough for file, od and du.
 const jpegHeader = (heightAndWidth: string) =>
-  hex(`ffd8 ffe0 0010 4a46494600 0101 01 0048 0048 0000 ffc0 0011 08 ${heightAndWidth} 03 012200 021101 031101`);
+  hex(
+    `ffd8 ffe0 0010 4a46494600 0101 01 0048 0048 0000 ffc0 0011 08 ${heightAndWidth} 03 012200 021101 031101`,
+  );
 const PNG_HEADER = hex('89504e470d0a1a0a 0000000d 49484452 00000100 00000100 08 06 000000 5c72a866');
 const OBJECT_HEADER = hex('7f454c46 020101 000000000000000000 0100 3e00 01000000');
 
@@ -83,6 +103,8 @@ function home(): ImageSeed[] {
     ...['backups', 'downloads', 'photos', 'project/build'].map((name) => directory(name)),
     link('latest.log', 'app.log'),
     file('backups/site.tar.gz', gzip(tar(sources.filter((seed) => seed.path.startsWith('site'))))),
+    file('backups/data.csv.bz2', packedBy(BZIP2, 'data.csv')),
+    file('backups/app.log.xz', packedBy(XZ, 'app.log')),
     file('photos/beach.jpg', jpegHeader('04b0 0640'), { paddedSize: 284_310 }),
     file('photos/city.jpg', jpegHeader('0258 0320'), { paddedSize: 86_942 }),
     file('photos/logo.png', PNG_HEADER, { paddedSize: 14_230 }),
@@ -101,7 +123,9 @@ function system(): ImageSeed[] {
     ...readTree('content/system').map((seed) =>
       seed.path.startsWith('var/log/') ? { ...seed, mode: 0o640, group: 'adm', ageDays: 0.1 } : seed,
     ),
-    ...'dev home mnt opt proc proc/sys proc/sys/kernel srv usr usr/bin usr/local usr/local/bin usr/share'.split(' ').map((name) => directory(name)),
+    ...'dev home mnt opt proc proc/sys proc/sys/kernel srv usr usr/bin usr/local usr/local/bin usr/share'
+      .split(' ')
+      .map((name) => directory(name)),
     ...DEVICES.map((device): ImageSeed => ({ path: `dev/${device}`, type: 'device', device })),
     ...['tmp', 'var/tmp'].map((name) => directory(name, { mode: 0o1777 })),
     directory('root', { mode: 0o700 }),
@@ -117,7 +141,12 @@ function system(): ImageSeed[] {
 }
 
 const step: Step = {
-  inputs: ['content/home', 'content/system', 'lib/sandbox/fs/accounts.ts'],
+  inputs: [
+    'content/home',
+    'content/system',
+    'lib/sandbox/fs/accounts.ts',
+    'lib/sandbox/programs/system/compression',
+  ],
   build: () => ({ 'machine.json': { system: system(), home: home() } satisfies MachineImage }),
 };
 
