@@ -24,7 +24,7 @@ export type PracticeScope =
   | { kind: 'mistakes' };
 
 /** Unmastered before mastered, then the first commands, the easiest, the most used and the begun. */
-export function inLearningOrder(commands: CommandSummary[], cards: Progress['cards']): CommandSummary[] {
+function inLearningOrder(commands: CommandSummary[], cards: Progress['cards']): CommandSummary[] {
   const rank = ({ id, level, tier, categoryId }: CommandSummary) => {
     if (isMastered(cards, id)) return 1000;
     if (FIRST_COMMANDS.includes(id)) return FIRST_COMMANDS.indexOf(id) - FIRST_COMMANDS.length;

@@ -23,7 +23,7 @@ const sameRun = (a: Run, b: Run) =>
 export const looksTheSame = (a: Row, b: Row): boolean =>
   a.runs.length === b.runs.length && a.runs.every((run, index) => sameRun(run, b.runs[index]!));
 
-export const isAsciiRun = (run: Run): boolean => run.text.length === run.width && !/[^ -~]/.test(run.text);
+const isAsciiRun = (run: Run): boolean => run.text.length === run.width && !/[^ -~]/.test(run.text);
 
 /** The text of each cell. The second cell of a wide character is empty. */
 export const cellsOf = (row: Row): string[] =>

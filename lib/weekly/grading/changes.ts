@@ -46,7 +46,7 @@ export function sameContents({ contents: a }: FileState, { contents: b }: FileSt
   return a.size <= DISK_BYTES && a.read(0, a.size) === b.read(0, b.size);
 }
 
-export const sameAccess = (a: FileState, b: FileState): boolean =>
+const sameAccess = (a: FileState, b: FileState): boolean =>
   a.mode === b.mode && a.uid === b.uid && a.gid === b.gid;
 
 export function fileChanges(earlier: Survey, later: Survey): Map<string, FileChange> {

@@ -1,17 +1,14 @@
-import fs from 'node:fs';
-
 import type { CommandDetail, CommandSummary, ComparisonCard } from '@/lib/dictionary/types';
 import { sum } from '@/lib/progress/ledger';
 
 import type { CommandSource, ComparisonSource } from '../command-schema';
+import { readSnapshot } from '../manuals/snapshots';
 import { commandSources, comparisonSources, type Source } from '../sources';
 import type { Step } from '../step';
 
 function checkedAgainst(name: string): string | undefined {
-  const file = `content/manuals/${name}.json`;
-  if (!fs.existsSync(file)) return undefined;
-  const manual = JSON.parse(fs.readFileSync(file, 'utf8')) as { package: string; version: string };
-  return `${manual.package} ${manual.version}`;
+  const manual = readSnapshot(name);
+  return manual && `${manual.package} ${manual.version}`;
 }
 
 const toSummary = ({ name, category, summary, level, tier, aliases }: CommandSource): CommandSummary => ({

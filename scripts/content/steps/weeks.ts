@@ -17,7 +17,8 @@ const machinesOf = ({ slug, data }: Source<WeekSource>) =>
   });
 
 export default {
-  inputs: [WEEKS_FOLDER, 'lib/weekly/grading/variant.ts', 'lib/weekly/weeks.ts'],
+  // Setup scripts run in the sandbox, and only what they change on a fresh system is kept.
+  inputs: [WEEKS_FOLDER, 'content/system', 'lib/sandbox', 'lib/weekly'],
   build() {
     const sources = readSources(WEEKS_FOLDER, weekSource);
     const weeks = sources.map(compileWeek);

@@ -26,7 +26,7 @@ const check = z
   })
   .refine((it) => it.output ?? it.files ?? it.inspect ?? it.processes, 'compares nothing');
 
-export const scenarioSource = z
+const scenarioSource = z
   .strictObject({ ...story, setup: text.optional(), running: text.optional(), check: check.optional() })
   .refine((it) => !it.check === !it.setup, 'setup and check go together')
   .refine((it) => !it.running || it.setup, 'running needs a setup');
