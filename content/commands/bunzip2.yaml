@@ -15,18 +15,21 @@ flags:
 - {flag: '-f, --force', meaning: Overwrite an existing output file}
 - {flag: '-t, --test', meaning: Check for damage without writing anything}
 examples:
-- code: bunzip2 data.csv.bz2
-  explain: Decompress data.csv.bz2, replacing it with the plain file
+- code: bunzip2 backups/data.csv.bz2
+  formerly: bunzip2 data.csv.bz2
+  explain: Decompress backups/data.csv.bz2, replacing it with the plain file
   also:
-  - bzip2 -d data.csv.bz2
-- code: bunzip2 -k data.csv.bz2
-  explain: Decompress data.csv.bz2 and keep the compressed file too
+  - bzip2 -d backups/data.csv.bz2
+- code: bunzip2 -k backups/data.csv.bz2
+  formerly: bunzip2 -k data.csv.bz2
+  explain: Decompress backups/data.csv.bz2 and keep the compressed file too
   also:
-  - bzip2 -dk data.csv.bz2
-- code: bunzip2 -t data.csv.bz2
-  explain: Check data.csv.bz2 for damage
+  - bzip2 -dk backups/data.csv.bz2
+- code: bunzip2 -t backups/data.csv.bz2
+  formerly: bunzip2 -t data.csv.bz2
+  explain: Check backups/data.csv.bz2 for damage
   also:
-  - bzip2 -t data.csv.bz2
+  - bzip2 -t backups/data.csv.bz2
 tips:
 - When it does not recognise the ending, it names the result by adding .out.
 related: [bzip2, bzcat, tar]

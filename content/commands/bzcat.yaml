@@ -12,15 +12,18 @@ package: bzip2
 flags:
 - {flag: '-s, --small', meaning: 'Use less memory, at about half the speed'}
 examples:
-- code: bzcat data.csv.bz2
-  explain: Print the contents of data.csv.bz2
+- code: bzcat backups/data.csv.bz2
+  formerly: bzcat data.csv.bz2
+  explain: Print the contents of backups/data.csv.bz2
   also:
-  - bzip2 -dc data.csv.bz2
-  - bunzip2 -c data.csv.bz2
-- code: bzcat data.csv.bz2 | head
-  explain: Show the first ten lines inside data.csv.bz2
-- code: bzcat access.log.bz2 | wc -l
-  explain: Count the lines inside access.log.bz2
+  - bzip2 -dc backups/data.csv.bz2
+  - bunzip2 -c backups/data.csv.bz2
+- code: bzcat backups/data.csv.bz2 | head
+  formerly: bzcat data.csv.bz2 | head
+  explain: Show the first ten lines inside backups/data.csv.bz2
+- code: bzcat backups/data.csv.bz2 | wc -l
+  formerly: bzcat access.log.bz2 | wc -l
+  explain: Count the lines inside backups/data.csv.bz2
 tips:
 - The format does not record the original size. Pipe this into wc -c to learn it.
 related: [bzip2, bunzip2, zcat]

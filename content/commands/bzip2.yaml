@@ -24,14 +24,16 @@ examples:
   explain: Compress access.log, replacing it with access.log.bz2
 - code: bzip2 -k data.csv
   explain: Compress data.csv to data.csv.bz2, keeping the original
-- code: bzip2 -d access.log.bz2
-  explain: Decompress access.log.bz2
+- code: bzip2 -d backups/data.csv.bz2
+  formerly: bzip2 -d access.log.bz2
+  explain: Decompress backups/data.csv.bz2
   also:
-  - bunzip2 access.log.bz2
-- code: bzip2 -t data.csv.bz2
-  explain: Check data.csv.bz2 for damage
+  - bunzip2 backups/data.csv.bz2
+- code: bzip2 -t backups/data.csv.bz2
+  formerly: bzip2 -t data.csv.bz2
+  explain: Check backups/data.csv.bz2 for damage
   also:
-  - bunzip2 -t data.csv.bz2
+  - bunzip2 -t backups/data.csv.bz2
 - code: bzip2 -c poem.txt > saved.bz2
   explain: Write a compressed copy of poem.txt to saved.bz2
 - code: bzip2 -v logs/*.log

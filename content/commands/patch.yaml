@@ -16,21 +16,24 @@ flags:
 - {flag: '-b, --backup', meaning: Keep each original with the ending .orig}
 - {flag: --dry-run, meaning: Report what would happen and change nothing}
 examples:
-- code: patch old.txt < changes.diff
-  explain: Apply changes.diff to old.txt
+- code: patch old.txt < docs/changes.diff
+  formerly: patch old.txt < changes.diff
+  explain: Apply docs/changes.diff to old.txt
   also:
-  - patch old.txt changes.diff
-  - patch -i changes.diff old.txt
+  - patch old.txt docs/changes.diff
+  - patch -i docs/changes.diff old.txt
   destructive: true
-- code: patch -p1 < fix.diff
-  explain: Apply fix.diff, dropping 1 leading directory from its file names
+- code: patch -p1 < docs/changes.diff
+  formerly: patch -p1 < fix.diff
+  explain: Apply docs/changes.diff, dropping 1 leading directory from its file names
   also:
-  - patch -p1 -i fix.diff
+  - patch -p1 -i docs/changes.diff
   destructive: true
-- code: patch -R old.txt < changes.diff
-  explain: Undo changes.diff on old.txt
+- code: patch -R new.txt < docs/changes.diff
+  formerly: patch -R old.txt < changes.diff
+  explain: Undo docs/changes.diff on new.txt
   also:
-  - patch -R old.txt changes.diff
+  - patch -R new.txt docs/changes.diff
   destructive: true
 tips:
 - Diffs from Git start their paths with a/ and b/, so they need -p1.

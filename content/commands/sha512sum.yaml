@@ -19,8 +19,9 @@ examples:
   explain: Print the SHA-512 checksum of backups/site.tar.gz
 - code: sha512sum docs/* > SHA512SUMS
   explain: Save the SHA-512 checksums of everything in docs to SHA512SUMS
-- code: sha512sum -c --ignore-missing SHA512SUMS
-  explain: Verify the list SHA512SUMS, passing over files that are absent
+- code: sha512sum -c --ignore-missing docs/SHA512SUMS
+  formerly: sha512sum -c --ignore-missing SHA512SUMS
+  explain: Verify the list docs/SHA512SUMS, passing over files that are absent
 tips:
 - A list from the same server as the download proves little against an intruder. Check its signature with gpg too.
 related: [sha256sum, b2sum, gpg]

@@ -15,18 +15,21 @@ flags:
 - {flag: '-f, --force', meaning: Overwrite an existing output file}
 - {flag: '-v, --verbose', meaning: Show progress}
 examples:
-- code: unxz disk.img.xz
-  explain: Decompress disk.img.xz, replacing it with the plain file
+- code: unxz backups/app.log.xz
+  formerly: unxz disk.img.xz
+  explain: Decompress backups/app.log.xz, replacing it with the plain file
   also:
-  - xz -d disk.img.xz
-- code: unxz -k disk.img.xz
-  explain: Decompress disk.img.xz and keep the compressed file too
+  - xz -d backups/app.log.xz
+- code: unxz -k backups/app.log.xz
+  formerly: unxz -k disk.img.xz
+  explain: Decompress backups/app.log.xz and keep the compressed file too
   also:
-  - xz -dk disk.img.xz
-- code: unxz -v disk.img.xz
-  explain: Decompress disk.img.xz, showing progress
+  - xz -dk backups/app.log.xz
+- code: unxz -v backups/app.log.xz
+  formerly: unxz -v disk.img.xz
+  explain: Decompress backups/app.log.xz, showing progress
   also:
-  - xz -dv disk.img.xz
+  - xz -dv backups/app.log.xz
 tips:
 - Run xz -l first. An image that is mostly empty can grow to many times its packed size.
 related: [xz, xzcat, tar]

@@ -24,10 +24,11 @@ examples:
   explain: Compress access.log, replacing it with an LZMA-packed file
 - code: xz -k -9 data.csv
   explain: Compress data.csv with LZMA at the highest preset, keeping the original
-- code: xz -d access.log.xz
-  explain: Decompress access.log.xz
+- code: xz -d backups/app.log.xz
+  formerly: xz -d access.log.xz
+  explain: Decompress backups/app.log.xz
   also:
-  - unxz access.log.xz
+  - unxz backups/app.log.xz
 - code: xz -T 0 app.log
   explain: Compress app.log with LZMA on all cores
 tips:

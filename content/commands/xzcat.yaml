@@ -14,17 +14,20 @@ flags:
 - {flag: '-v, --verbose', meaning: Show progress}
 - {flag: '-q, --quiet', meaning: Hide warnings}
 examples:
-- code: xzcat app.log.xz
-  explain: Print the contents of app.log.xz
+- code: xzcat backups/app.log.xz
+  formerly: xzcat app.log.xz
+  explain: Print the contents of backups/app.log.xz
   also:
-  - xz -dc app.log.xz
-  - unxz -c app.log.xz
-- code: xzcat app.log.xz | grep ERROR
-  explain: Show the lines containing ERROR inside app.log.xz
+  - xz -dc backups/app.log.xz
+  - unxz -c backups/app.log.xz
+- code: xzcat backups/app.log.xz | grep ERROR
+  formerly: xzcat app.log.xz | grep ERROR
+  explain: Show the lines containing ERROR inside backups/app.log.xz
   also:
-  - xzgrep ERROR app.log.xz
-- code: xzcat disk.img.xz | sha256sum
-  explain: Print the SHA-256 checksum of the data inside disk.img.xz
+  - xzgrep ERROR backups/app.log.xz
+- code: xzcat backups/app.log.xz | sha256sum
+  formerly: xzcat disk.img.xz | sha256sum
+  explain: Print the SHA-256 checksum of the data inside backups/app.log.xz
 tips:
 - Progress from -v goes to standard error, so it does not spoil the data in a pipe.
 related: [xz, unxz, zcat]

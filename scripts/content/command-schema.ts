@@ -17,6 +17,8 @@ const flag = z.strictObject({
 
 const example = z.strictObject({
   code: text,
+  /** The code that it had when it was first released. Its questions' ids are made from that. */
+  formerly: text.optional(),
   /** An instruction that states every name and value in the code, so that it can serve as a question. */
   explain: text,
   /** Other lines that do the same job. */

@@ -46,14 +46,14 @@ function answersTo(entry: CommandSource, explain: string, lines: string[]): stri
 }
 
 export const exampleLines = remembered((entry: CommandSource, lookup: Lookup): ExampleLine[] => {
-  return entry.examples.map(({ code, explain, also }) => {
+  return entry.examples.map(({ code, formerly, explain, also }) => {
     const { items } = parseLine(code, lookup);
     const calls = callsIn(items).filter(
       (call) => entry.name === 'sudo' || commandOf(call) !== 'sudo' || flagsOf(call).length > 0,
     );
     const own = calls.find((call) => commandOf(call) === entry.name);
     return {
-      tag: hashText(code).toString(36),
+      tag: hashText(formerly ?? code).toString(36),
       code,
       explain,
       answers: answersTo(entry, explain, [code, ...also]),
