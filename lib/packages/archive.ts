@@ -15,11 +15,11 @@ export type PackageFile = { path: string[]; content: string | null };
 const damaged = () => new PackageFailure('Its archive is damaged.');
 
 async function gunzip(archive: Uint8Array, pause: () => Promise<void>): Promise<string> {
-  const pieces: Uint8Array[] = [];
+  const pieces: string[] = [];
   let size = 0;
   const stream = new Gunzip((piece) => {
     size += piece.length;
-    pieces.push(piece);
+    pieces.push(fromByteArray(piece));
   });
   for (let at = 0; at < archive.length; at += PIECE_BYTES) {
     try {
@@ -30,7 +30,7 @@ async function gunzip(archive: Uint8Array, pause: () => Promise<void>): Promise<
     if (size > MOST_PACKAGE_BYTES) throw new PackageFailure('It is over 100 MB when unpacked.');
     await pause();
   }
-  return pieces.map(fromByteArray).join('');
+  return pieces.join('');
 }
 
 /** Checks the whole archive before anything is written. `pause` lets the screen draw between pieces. */
@@ -48,6 +48,7 @@ export async function unpack(archive: Uint8Array, pause: () => Promise<void>): P
       throw new PackageFailure('Its archive has an entry that could land outside its folder.');
     }
     if (path.length > 0) files.push({ path, content: type === 'file' ? content : null });
+    await pause();
   }
   if (files.length === 0) throw damaged();
   return files;

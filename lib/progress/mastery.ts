@@ -46,11 +46,6 @@ export const isMastered = (cards: Cards, commandId: string): boolean =>
 export const masteredCount = (cards: Cards): number =>
   Object.values(cards).filter((card) => card.schedule).length;
 
-function isDue({ dueDate, intervalDays }: Schedule, today: DateKey): boolean {
-  // Due later than its own interval allows, it was scheduled while the clock ran ahead.
-  return dueDate <= today || daysBetween(today, dueDate) > intervalDays + TRAVEL_DAYS;
-}
-
 type ReviewQueue = { dueIds: string[]; nextDate: DateKey | null };
 
 // Learn asks three times in one render.
@@ -63,13 +58,18 @@ export function reviewQueue(cards: Cards, today: DateKey): ReviewQueue {
 }
 
 function queueOf(cards: Cards, today: DateKey): ReviewQueue {
-  const due: [id: string, date: DateKey][] = [];
+  // Cards share few dates, and reading a date is the dear part.
+  const byDate = new Map<DateKey, { daysAway: number; dueIds: string[] }>();
   let nextDate: DateKey | null = null;
-  for (const [id, { schedule }] of Object.entries(cards)) {
+  for (const id of Object.keys(cards)) {
+    const { schedule } = cards[id]!;
     if (!schedule) continue;
-    if (isDue(schedule, today)) due.push([id, schedule.dueDate]);
-    else if (nextDate === null || schedule.dueDate < nextDate) nextDate = schedule.dueDate;
+    const { dueDate, intervalDays } = schedule;
+    if (!byDate.has(dueDate)) byDate.set(dueDate, { daysAway: daysBetween(today, dueDate), dueIds: [] });
+    const { daysAway, dueIds } = byDate.get(dueDate)!;
+    // Due later than its own interval allows, it was scheduled while the clock ran ahead.
+    if (dueDate <= today || daysAway > intervalDays + TRAVEL_DAYS) dueIds.push(id);
+    else if (nextDate === null || dueDate < nextDate) nextDate = dueDate;
   }
-  due.sort(([, a], [, b]) => (a < b ? -1 : a > b ? 1 : 0));
-  return { dueIds: due.map(([id]) => id), nextDate };
+  return { today, dueIds: [...byDate.keys()].sort().flatMap((date) => byDate.get(date)!.dueIds), nextDate };
 }

@@ -1,5 +1,6 @@
 // The compiled question bank. A command's questions are parsed when one of them is first asked for.
 import { lazy } from '@/lib/lazy';
+import { firstFrom } from '@/lib/sorted';
 
 import type { BankIndex, PackedCommand, PackedQuestion, Question } from './question';
 
@@ -54,7 +55,7 @@ export function questionCount(): number {
 /** `position` runs from 0 up to, but not including, questionCount(). */
 export function questionIdAt(position: number): string {
   const { commandIds, starts } = index();
-  const at = starts.findIndex((start) => start > position) - 1;
+  const at = firstFrom(starts, position + 1) - 1;
   const question = questionsOf(commandIds[at] ?? '')[position - (starts[at] ?? 0)];
   if (!question) throw new RangeError(`The bank has no question ${position}.`);
   return question.id;

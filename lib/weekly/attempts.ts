@@ -98,12 +98,12 @@ export const idsOwed = (record: WeeklyRecord): string[] => idsWhere(record, ({ i
 
 /** Only of the last week that was answered: older results would pile up, and they are in the archive. */
 export function idsUnseen(record: WeeklyRecord, today: DateKey): string[] {
-  const marked = idsWhere(
-    record,
-    ({ answer }, id) => answer !== null && stateOf(record, id, today) === 'revealed',
-  );
-  const lastWeek = marked.map(weekOfScenario).at(-1);
-  return marked.filter((id) => weekOfScenario(id) === lastWeek && attemptOn(record, id).isUnseen);
+  const isMarked = (id: string) =>
+    attemptOn(record, id).answer !== null && stateOf(record, id, today) === 'revealed';
+  // Newest first, so that the dates of all the earlier weeks need not be worked out.
+  const last = Object.keys(record.attempts).sort().reverse().find(isMarked);
+  if (!last) return [];
+  return scenarioIdsOf(weekOfScenario(last)).filter((id) => isMarked(id) && attemptOn(record, id).isUnseen);
 }
 
 export const firstUnanswered = (record: WeeklyRecord, week: WeekId, today: DateKey): string | undefined =>

@@ -1,5 +1,6 @@
 // The compiled index. Lists of numbers are strings of character codes, which Hermes reads straight from its
 // bytecode file: nothing is parsed or built before the first search.
+import { firstFrom } from '@/lib/sorted';
 
 /** The parts of content/synonyms.yaml that turn text into terms, the same way for entries and queries. */
 export type Wording = {
@@ -40,17 +41,6 @@ export const liftOf = (index: SearchIndex, entry: number): number =>
 
 export const packed = (numbers: number[]): string =>
   numbers.map((number) => String.fromCharCode(Math.round(number))).join('');
-
-/** The place of the first item that does not sort before `text`. */
-function firstFrom(sorted: string[], text: string): number {
-  let [low, high] = [0, sorted.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (sorted[middle]! < text) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
 
 export function placeIn(sorted: string[], text: string): number | undefined {
   const place = firstFrom(sorted, text);

@@ -1,4 +1,4 @@
-import { cellsOf } from './row';
+import { cellsOf, textOf, type Row } from './row';
 import type { Position, Screen } from './screen';
 
 /** From the cell at `start` up to, and not including, the cell at `end`. */
@@ -62,16 +62,24 @@ export function spanInRow(
   return [row === start.row ? start.column : 0, row === end.row ? end.column : cols];
 }
 
+function partOf(row: Row, [from, to]: [number, number]): string {
+  const cells = cellsOf(row);
+  const piece = cells.slice(cells[from] === '' ? from - 1 : from, to).join('');
+  return row.wraps || to < cells.length ? piece : piece.trimEnd();
+}
+
+/** Many times quicker than going cell by cell, which counts when the whole scrollback is copied. */
+const wholeOf = (row: Row) => (row.wraps ? textOf(row) : textOf(row).trimEnd());
+
 /** Has a newline only where the program printed one, and no padding. */
 export function selectedText(screen: Rows, selection: Selection): string {
+  const { start, end } = selection;
   let text = '';
-  for (let number = selection.start.row; number <= selection.end.row; number++) {
+  for (let number = start.row; number <= end.row; number++) {
     const row = screen.rowAt(number);
-    const cells = cellsOf(row);
-    const [from, to] = spanInRow(selection, number, screen.cols)!;
-    const piece = cells.slice(cells[from] === '' ? from - 1 : from, to).join('');
-    text += row.wraps || to < cells.length ? piece : piece.trimEnd();
-    if (!row.wraps && number < selection.end.row) text += '\n';
+    const isEdge = number === start.row || number === end.row;
+    text += isEdge ? partOf(row, spanInRow(selection, number, screen.cols)!) : wholeOf(row);
+    if (!row.wraps && number < end.row) text += '\n';
   }
   return text;
 }
