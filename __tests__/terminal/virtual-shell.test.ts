@@ -37,6 +37,28 @@ describe('completion beyond plain bash', () => {
     ['cat /root/', '$ cat /root/'],
   ])('%s', (typed, shown) => expect(open().type(typed, TAB)).toBe(shown));
 
+  test.each(['sleep 99', 'while :; do :; done'])(
+    'Ctrl+C ends a completion function that runs `%s`',
+    (body) => {
+      const { type } = open();
+      type(`f() { ${body}; }; complete -F f echo; clear\r`, 'echo a', TAB, C);
+      expect(type('b\r')).toMatch(/\nab\n\$$/);
+    },
+  );
+
+  test('the strip offers a word list, and runs no completion function', () => {
+    const { type, shell } = open();
+    type('f() { echo ran; }; complete -W "start stop" -F f x; clear\r', 'x sto');
+    expect(shell.suggestions().map(({ label }) => label)).toEqual(['stop']);
+    expect(type()).toBe('$ x sto');
+  });
+
+  test('a new shell reads ~/.inputrc, and a macro that types itself comes to an end', () => {
+    const { type } = open();
+    type(`printf '%s\\n' '"\\C-t": "hi"' '"\\C-o": "\\C-o"' > ~/.inputrc; bash\r`);
+    expect(type(ctrl('t'), ctrl('o'), '!')).toMatch(/\$ hi!$/);
+  });
+
   test('job specs', () => {
     const { type } = open();
     expect(type('sleep 100\r', Z, 'fg ', TAB)).toMatch(/\$ fg %1$/);

@@ -4,7 +4,8 @@ import { freshDisk } from '@/lib/sandbox/fs/fresh-disk';
 import { PIPE_CAPACITY_BYTES, SLICE_MILLISECONDS } from '@/lib/sandbox/limits';
 import { Machine } from '@/lib/sandbox/machine';
 import { startScript } from '@/lib/sandbox/run-script';
-import { isIncomplete, openTerminal } from '@/lib/sandbox/shell/interactive';
+import { openTerminal } from '@/lib/sandbox/shell/session/terminal';
+import { isIncomplete } from '@/lib/sandbox/shell/syntax/parse';
 
 /** A machine whose clock moves a little each time that it is read, and whose timers fire when the test says. */
 function startMachine() {
