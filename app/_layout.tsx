@@ -4,6 +4,7 @@ import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 
 import { AppFrame } from '@/components/frame/AppFrame';
+import { TakenOver } from '@/components/frame/TakenOver';
 import { QuizPrompt } from '@/components/quiz/QuizPrompt';
 import { FONT_FILES } from '@/components/ui/fonts';
 import { ICON_FONT } from '@/components/ui/Icon';
@@ -21,6 +22,7 @@ export default function RootLayout() {
     <AppFrame>
       <Stack screenOptions={{ headerShown: false }} />
       <QuizPrompt />
+      <TakenOver />
     </AppFrame>
   );
 }

@@ -4,9 +4,14 @@ import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
 import type { RecordFormat } from '@/lib/storage/format';
 import { type KeyValueStore, RecordKeeper, type StorageProblem } from '@/lib/storage/keeper';
+import { takeOver } from '@/platform/windows';
 
 /** What went wrong with which record, by its name. */
 export const useStorageProblems = create<Record<string, StorageProblem | null>>(() => ({}));
+
+/** Two windows would overwrite each other's records, so the older one stops. */
+export const useIsTakenOver = create(() => false);
+takeOver(() => useIsTakenOver.setState(true));
 
 const useHydratedNames = create<Record<string, boolean>>(() => ({}));
 
@@ -35,6 +40,7 @@ export function createPersistedStore<T extends object>(
   let waiting: ((data: T) => T)[] | null = [];
 
   function update(change: (data: T) => T) {
+    if (useIsTakenOver.getState()) return;
     if (waiting) return void waiting.push(change);
     const changed = change(store.getState());
     if (changed === store.getState()) return;
