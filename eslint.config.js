@@ -36,6 +36,20 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['app/**/*.tsx', 'components/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...['JSXText[value=/\\S/]', 'JSXText[value=/^ +$/]', 'JSXExpressionContainer > Literal'].map(
+          (text) => ({
+            selector: `JSXElement[openingElement.name.name!=/Text$/] > ${text}`,
+            message: 'A browser shows text that is outside a Text, but a phone cannot.',
+          }),
+        ),
+      ],
+    },
+  },
+  {
     files: ['lib/**'],
     rules: {
       'no-restricted-imports': [
