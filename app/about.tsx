@@ -1,7 +1,8 @@
 import Constants from 'expo-constants';
 
 import { Licences } from '@/components/settings/Licences';
-import { Page, Screen } from '@/components/ui/Screen';
+import { Page } from '@/components/ui/Page';
+import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 

@@ -5,7 +5,8 @@ import { LineParts } from '@/components/dictionary/LineParts';
 import { Button } from '@/components/ui/Button';
 import { CommandField } from '@/components/ui/CommandField';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Page, Screen } from '@/components/ui/Screen';
+import { Page } from '@/components/ui/Page';
+import { Screen } from '@/components/ui/Screen';
 import { explainLine } from '@/lib/command-line/explain';
 
 export { ScreenError as ErrorBoundary } from '@/components/frame/ScreenError';

@@ -1,6 +1,7 @@
 import { beginQuiz } from '@/components/quiz/begin';
+import { Page } from '@/components/ui/Page';
 import { Row, RowGroup } from '@/components/ui/Row';
-import { Page, Screen } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { commandIndex } from '@/lib/dictionary/catalog';

@@ -3,9 +3,10 @@ import { useMemo, useState } from 'react';
 import { StandInCheckout } from '@/components/settings/StandInCheckout';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
 import { Row, RowGroup } from '@/components/ui/Row';
-import { Page, Screen } from '@/components/ui/Screen';
-import { StatusPill } from '@/components/ui/StatusPill';
+import { Screen } from '@/components/ui/Screen';
+import { StateTag } from '@/components/ui/StateTag';
 import { Text } from '@/components/ui/Text';
 import { usePro } from '@/hooks/use-pro';
 import { FREE_TAB_LIMIT, PRO_TAB_LIMIT } from '@/lib/terminal/tabs';
@@ -22,7 +23,7 @@ export default function ProScreen() {
   return (
     <Screen title="Pro">
       <Page>
-        <StatusPill
+        <StateTag
           tone={isPro ? 'good' : 'muted'}
           label={isPro ? 'You have Pro' : 'You have the free version'}
         />

@@ -5,7 +5,8 @@ import { openCommand } from '@/components/dictionary/links';
 import { beginQuiz } from '@/components/quiz/begin';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Page, Screen } from '@/components/ui/Screen';
+import { Page } from '@/components/ui/Page';
+import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { describeDate } from '@/lib/calendar/wording';
@@ -39,7 +40,14 @@ export default function ReviewScreen() {
   return (
     <Screen
       title="Review"
-      footer={<Button kind="primary" label="Start the review" onPress={() => beginQuiz('review')} />}
+      footer={
+        <Button
+          kind="primary"
+          className="grow"
+          label="Start the review"
+          onPress={() => beginQuiz('review')}
+        />
+      }
     >
       <Page>
         <Text>

@@ -61,7 +61,7 @@ test('Ctrl+Z is one tap, is explained once, and leaves a pill with bg and kill',
   const terminal = await start(app, page);
   await terminal.run('sleep 100');
   await app.button('Ctrl+Z: suspend').click();
-  await expect(app.text(/Ctrl\+Z paused the job/)).toBeVisible();
+  await expect(app.text(/^Job paused/)).toBeVisible();
   await terminal.type('draft');
   await app.button('1 job, 1 stopped').click();
   await app.button('bg %1').click();
@@ -73,7 +73,7 @@ test('Ctrl+Z is one tap, is explained once, and leaves a pill with bg and kill',
   await terminal.run('sleep 200');
   await terminal.press('Control+z');
   await expect(app.button('1 job, 1 stopped')).toBeVisible();
-  await expect(app.text(/Ctrl\+Z paused the job/)).toBeHidden();
+  await expect(app.text(/^Job paused/)).toBeHidden();
 });
 
 test('a command that the sandbox lacks leads to its entry', async ({ app, page }) => {

@@ -23,7 +23,7 @@ test('acceptance check 8: rm -rf / clears the sandbox and no file of the device'
   await terminal.run('echo mine > device.txt');
   await page.getByRole('tab', { name: 'sandbox, Virtual' }).click();
   await terminal.run('rm -rf /');
-  await expect(app.text(/Only the sandbox was wiped/)).toBeVisible();
+  await expect(app.text(/^Sandbox wiped/)).toBeVisible();
   await terminal.run('clear; echo "[$(ls -A /)]"');
   await terminal.shows(/^\[\]\n/);
   expect(fs.readFileSync(`${home}/device.txt`, 'utf8')).toBe('mine\n');

@@ -286,7 +286,7 @@ describe('coaching', () => {
     [['$ ls\r'], /is the prompt/],
     [['echo “hi”\r'], /Curly quotes/],
     [['sleep 9\r', Z], /fg or bg/],
-    [['rm -rf /\r'], /Only the sandbox/],
+    [['rm -rf /\r'], /^Sandbox wiped/],
     [['zzqq\r', 'ls\r'], /^$/],
   ])('%j gets the note %s', (keys, note) => {
     const { type, events } = open();

@@ -2,17 +2,19 @@ import { Tabs } from 'expo-router';
 
 import { TabBar, TABS } from '@/components/frame/TabBar';
 import { TabScene } from '@/components/frame/TabScene';
+import { useBreakpoints } from '@/hooks/use-breakpoints';
 import { useSettlement } from '@/hooks/weekly/use-settlement';
 import { useWeeklyNews } from '@/hooks/weekly/use-weekly-news';
 
 export default function TabsLayout() {
   const weeklyNews = useWeeklyNews();
+  const { isSideways } = useBreakpoints();
   useSettlement();
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, tabBarPosition: isSideways ? 'left' : 'bottom' }}
     >
       {Object.entries(TABS).map(([name, { title }]) => (
         <Tabs.Screen

@@ -4,7 +4,8 @@ import { QuizModes } from '@/components/learn/QuizModes';
 import { StandingPanel } from '@/components/learn/StandingPanel';
 import { LevelUpBanner } from '@/components/progress/LevelUpBanner';
 import { Columns } from '@/components/ui/Columns';
-import { Page, Screen } from '@/components/ui/Screen';
+import { Page } from '@/components/ui/Page';
+import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useStoreReview } from '@/hooks/use-store-review';
 

@@ -2,7 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { ComparisonTable } from '@/components/dictionary/ComparisonTable';
 import { NotFound } from '@/components/frame/NotFound';
-import { Page, Screen } from '@/components/ui/Screen';
+import { Page } from '@/components/ui/Page';
+import { Screen } from '@/components/ui/Screen';
 import { comparisons } from '@/lib/dictionary/catalog';
 
 export { ScreenError as ErrorBoundary } from '@/components/frame/ScreenError';

@@ -4,10 +4,11 @@ import { NotFound } from '@/components/frame/NotFound';
 import { PathCategory } from '@/components/progress/PathCategory';
 import { beginQuiz } from '@/components/quiz/begin';
 import { Button } from '@/components/ui/Button';
+import { Page } from '@/components/ui/Page';
 import { Panel } from '@/components/ui/Panel';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { RowGroup } from '@/components/ui/Row';
-import { Page, Screen } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { LEVELS } from '@/lib/progress/levels';
 import { masteredAmong, masteryByCategory } from '@/lib/progress/paths';
@@ -29,6 +30,7 @@ export default function LevelPathScreen() {
       footer={
         <Button
           kind="primary"
+          className="grow"
           label="Practise the next commands"
           onPress={() => beginQuiz({ kind: 'level', level })}
         />

@@ -8,7 +8,8 @@ import { AnswerList } from '@/components/quiz/AnswerList';
 import { beginQuiz } from '@/components/quiz/begin';
 import { ScorePanel } from '@/components/quiz/ScorePanel';
 import { Button } from '@/components/ui/Button';
-import { Page, Screen } from '@/components/ui/Screen';
+import { Page } from '@/components/ui/Page';
+import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { TapGuard } from '@/components/ui/TapGuard';
 import { formatDate } from '@/lib/calendar/wording';
@@ -27,7 +28,7 @@ export default function ResultsScreen() {
   const newBadges = BADGES.filter((badge) => session.newBadgeIds.includes(badge.id));
 
   const footer = (
-    <TapGuard className="flex-row gap-2">
+    <TapGuard className="flex-1 flex-row gap-2">
       <Button
         kind={canReplay ? 'quiet' : 'primary'}
         label="Home"

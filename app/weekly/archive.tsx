@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Page } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { ScenarioList } from '@/components/weekly/ScenarioList';
@@ -43,11 +44,13 @@ export default function Archive() {
   return (
     <Screen title="Archive">
       {weeks.length === 0 ? (
-        <EmptyState
-          icon="inventory-2"
-          title="No past weeks yet"
-          detail="Each week comes here after its Sunday."
-        />
+        <Page>
+          <EmptyState
+            icon="inventory-2"
+            title="No past weeks yet"
+            detail="Each week comes here after its Sunday."
+          />
+        </Page>
       ) : (
         <FlashList
           data={weeks}

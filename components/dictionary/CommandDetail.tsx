@@ -6,11 +6,11 @@ import { Button } from '@/components/ui/Button';
 import { CodeBlock } from '@/components/ui/Code';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
 import { Panel } from '@/components/ui/Panel';
 import { Row, RowGroup } from '@/components/ui/Row';
-import { Page } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { StatusPill } from '@/components/ui/StatusPill';
+import { StateTag } from '@/components/ui/StateTag';
 import { Text } from '@/components/ui/Text';
 import { comparisonsWith } from '@/lib/dictionary/catalog';
 import { categoryName } from '@/lib/dictionary/categories';
@@ -91,9 +91,9 @@ export function CommandDetail({ command, onOpen }: Props) {
       <View className="gap-2">
         <Text variant="heading">{command.summary}</Text>
         <View className="flex-row flex-wrap gap-2">
-          <StatusPill label={categoryName(command.categoryId)} />
-          <StatusPill label={command.level} tone="accent" />
-          {hasMastered && <StatusPill label="Mastered" tone="good" />}
+          <StateTag label={categoryName(command.categoryId)} />
+          <StateTag label={command.level} tone="accent" />
+          {hasMastered && <StateTag label="Mastered" tone="good" />}
         </View>
         {aliases.length > 0 && (
           <Text variant="small" tone="muted">

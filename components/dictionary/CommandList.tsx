@@ -1,14 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
+import { cn } from '@/components/ui/cn';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { TextScale } from '@/components/ui/TextScale';
+import { useBreakpoints } from '@/hooks/use-breakpoints';
+import { useIsCramped } from '@/hooks/use-is-cramped';
 import {
   type Filter,
   groupByFilter,
@@ -17,55 +18,22 @@ import {
   looksLikeCommandLine,
   matchesFor,
 } from '@/lib/dictionary/listing';
-import { useBookmarkIds, useShelf } from '@/store/shelf';
+import { useBookmarkIds } from '@/store/shelf';
 
 import { CommandRow } from './CommandRow';
 import { FilterChips } from './FilterChips';
 import { openExplanation } from './links';
 import { NoMatches } from './NoMatches';
+import { Shortcuts } from './Shortcuts';
 
 type Props = { selectedId: string | null; onOpen: (id: string) => void };
 
 /** While the keyboard opens, so that the first key is as quick as the rest. */
 const loadSearchSoon = () => setTimeout(() => matchesFor('list files'));
 
-function Shortcuts({ onOpen }: Pick<Props, 'onOpen'>) {
-  const recentIds = useShelf((shelf) => shelf.recentIds);
-  return (
-    <View className="gap-3 border-b border-border py-3">
-      <View className="flex-row flex-wrap gap-2 px-4">
-        <Button
-          kind="quiet"
-          icon="manage-search"
-          label="Explain a line"
-          className="grow px-2"
-          onPress={() => openExplanation()}
-        />
-        <Button
-          kind="quiet"
-          icon="compare-arrows"
-          label="Compare"
-          className="grow px-2"
-          onPress={() => router.navigate('/compare')}
-        />
-      </View>
-      {recentIds.length > 0 && (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-          <View className="flex-row items-center gap-2 px-4">
-            <Text variant="label" tone="muted">
-              Recent
-            </Text>
-            {recentIds.map((id) => (
-              <Chip key={id} label={id} onPress={() => onOpen(id)} />
-            ))}
-          </View>
-        </ScrollView>
-      )}
-    </View>
-  );
-}
-
 export function CommandList({ selectedId, onOpen }: Props) {
+  const { isShort } = useBreakpoints();
+  const isCramped = useIsCramped();
   const [typed, setTyped] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
   // The field shows each key at once, and the list follows.
@@ -80,7 +48,7 @@ export function CommandList({ selectedId, onOpen }: Props) {
 
   return (
     <View className="flex-1">
-      <View className="gap-2 border-b border-border py-3">
+      <View className={cn('gap-2 border-b border-border', isShort ? 'py-1.5' : 'py-3')}>
         <TextField
           className="px-4"
           label="Search commands"
@@ -94,7 +62,11 @@ export function CommandList({ selectedId, onOpen }: Props) {
             typed !== '' && <IconButton icon="close" label="Clear the search" onPress={() => setTyped('')} />
           }
         />
-        <FilterChips groups={groups} value={filter} onChange={setFilter} />
+        {!isCramped && (
+          <TextScale place="bar">
+            <FilterChips groups={groups} value={filter} onChange={setFilter} />
+          </TextScale>
+        )}
       </View>
       <FlashList
         ref={list}
@@ -125,12 +97,14 @@ export function CommandList({ selectedId, onOpen }: Props) {
           </>
         }
         ListEmptyComponent={
-          <NoMatches
-            matches={matches}
-            hasQuery={query !== ''}
-            onShowAll={() => setFilter('all')}
-            onOpen={onOpen}
-          />
+          <View className="px-4">
+            <NoMatches
+              matches={matches}
+              hasQuery={query !== ''}
+              onShowAll={() => setFilter('all')}
+              onOpen={onOpen}
+            />
+          </View>
         }
       />
     </View>

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
+import { TextScale } from '@/components/ui/TextScale';
 import { findCommand } from '@/lib/dictionary/catalog';
 
 import { BookmarkButton } from './BookmarkButton';
@@ -18,7 +19,7 @@ export function DetailPane({
   const command = commandId === null ? undefined : findCommand(commandId);
   if (!command) {
     return (
-      <View className="flex-1 justify-center overflow-hidden">
+      <View className="flex-1 justify-center overflow-hidden px-4">
         <EmptyState
           icon="menu-book"
           title="Pick a command"
@@ -30,9 +31,11 @@ export function DetailPane({
   return (
     <View className="flex-1">
       <View className="flex-row items-center border-b border-border py-1 pl-4 pr-1">
-        <Text role="heading" variant="title" tone="accent" className="flex-1">
-          {command.name}
-        </Text>
+        <TextScale place="bar">
+          <Text role="heading" variant="title" tone="accent" className="flex-1">
+            {command.name}
+          </Text>
+        </TextScale>
         <BookmarkButton commandId={command.id} />
       </View>
       <CommandDetail key={command.id} command={command} onOpen={onOpen} />

@@ -1,7 +1,6 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { RowGroup } from '@/components/ui/Row';
+import { RowFrame, RowGroup } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { Token } from '@/lib/appearance/themes';
 import type { LinePart } from '@/lib/command-line/explain';
@@ -22,30 +21,26 @@ const TONES: Record<LinePart['kind'], Token> = {
   comment: 'muted',
 };
 
-const LINE = 'flex-row items-center gap-2 px-3 py-2';
-
 function Part({ part: { text, kind, meaning, commandId } }: { part: LinePart }) {
-  const content = (
-    <View className="flex-1">
-      <View className="flex-row flex-wrap items-baseline gap-x-3">
-        <Text tone={TONES[kind]} weight="bold" className="shrink">
-          {text}
-        </Text>
-        <Text variant="small" tone="muted">
-          {kind}
+  return (
+    <RowFrame
+      className="py-2"
+      onPress={kind === 'command' && commandId !== null ? () => openCommand(commandId) : undefined}
+    >
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-baseline gap-x-3">
+          <Text tone={TONES[kind]} weight="bold" className="shrink">
+            {text}
+          </Text>
+          <Text variant="small" tone="muted">
+            {kind}
+          </Text>
+        </View>
+        <Text variant="small" tone={meaning === null ? 'warn' : 'text'}>
+          {meaning ?? 'Unknown: not in the dictionary'}
         </Text>
       </View>
-      <Text variant="small" tone={meaning === null ? 'warn' : 'text'}>
-        {meaning ?? 'Unknown: not in the dictionary'}
-      </Text>
-    </View>
-  );
-  if (kind !== 'command' || commandId === null) return <View className={LINE}>{content}</View>;
-  return (
-    <Pressable role="button" onPress={() => openCommand(commandId)} className={`${LINE} active:bg-tint`}>
-      {content}
-      <Icon name="chevron-right" />
-    </Pressable>
+    </RowFrame>
   );
 }
 

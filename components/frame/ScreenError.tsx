@@ -2,7 +2,8 @@ import { type ErrorBoundaryProps, router } from 'expo-router';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Page, Screen } from '@/components/ui/Screen';
+import { Page } from '@/components/ui/Page';
+import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 
 /** Every route exports this as its ErrorBoundary, so a fault stays inside one screen. */

@@ -3,8 +3,9 @@ import { Pressable, View } from 'react-native';
 
 import { cn } from '@/components/ui/cn';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { StatusDot } from '@/components/ui/StatusPill';
+import { Lamp } from '@/components/ui/StateTag';
 import { Text } from '@/components/ui/Text';
+import { TextScale } from '@/components/ui/TextScale';
 import { useBreakpoints } from '@/hooks/use-breakpoints';
 
 export const TABS: Record<string, { title: string; icon: IconName }> = {
@@ -15,53 +16,64 @@ export const TABS: Record<string, { title: string; icon: IconName }> = {
   profile: { title: 'Profile', icon: 'person' },
 };
 
+/** Icon over label on a phone, icon beside label on a tablet, and a rail of icons on a phone's side. */
+const LAYOUTS = {
+  stacked: { bar: 'flex-row border-t', tab: '-mt-px min-h-14 gap-0.5 border-t-2' },
+  beside: { bar: 'flex-row border-t', tab: '-mt-px min-h-12 flex-row gap-2 border-t-2' },
+  rail: { bar: 'border-r', tab: '-mr-px min-h-11 w-14 border-r-2' },
+};
+
 /** A tab whose options have a `tabBarBadge` gets a dot, and the badge's text is read out with it. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
-  const { hasTwoPanes } = useBreakpoints();
+  const { isWide, isSideways } = useBreakpoints();
+  const layout = LAYOUTS[isSideways ? 'rail' : isWide ? 'beside' : 'stacked'];
   return (
     <View
       role="tablist"
-      className="flex-row border-t border-border bg-ground"
-      style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
+      className={cn('border-border bg-ground', layout.bar)}
+      style={{
+        paddingTop: isSideways ? insets.top : 0,
+        paddingRight: isSideways ? 0 : insets.right,
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left,
+      }}
     >
-      {state.routes.map(({ key, name }, index) => {
-        const { title, icon } = TABS[name]!;
-        const isActive = index === state.index;
-        const news = descriptors[key]?.options.tabBarBadge;
-        const tone = isActive ? 'accent' : 'muted';
-        return (
-          <Pressable
-            key={key}
-            role="tab"
-            aria-selected={isActive}
-            aria-label={news ? `${title}, ${news}` : title}
-            onPress={() => navigation.navigate(name)}
-            className={cn(
-              '-mt-px grow items-center justify-center border-t-2 active:bg-tint',
-              hasTwoPanes ? 'min-h-12 flex-row gap-2' : 'min-h-14 gap-0.5',
-              isActive ? 'border-accent bg-tint' : 'border-transparent',
-            )}
-          >
-            <View>
-              <Icon name={icon} tone={tone} size={22} />
-              {!!news && (
-                <View className="absolute -right-1.5 top-0">
-                  <StatusDot tone="warn" />
-                </View>
+      <TextScale place="strip">
+        {state.routes.map(({ key, name }, index) => {
+          const { title, icon } = TABS[name]!;
+          const isActive = index === state.index;
+          const news = descriptors[key]?.options.tabBarBadge;
+          const tone = isActive ? 'accent' : 'muted';
+          return (
+            <Pressable
+              key={key}
+              role="tab"
+              aria-selected={isActive}
+              aria-label={news ? `${title}, ${news}` : title}
+              onPress={() => navigation.navigate(name)}
+              className={cn(
+                'grow items-center justify-center active:bg-tint',
+                layout.tab,
+                isActive ? 'border-accent bg-tint' : 'border-transparent',
               )}
-            </View>
-            {/* Five labels fill a phone's width, so these cannot grow with the system's text size. */}
-            <Text
-              variant="small"
-              tone={tone}
-              weight={isActive ? 'bold' : 'regular'}
-              maxFontSizeMultiplier={hasTwoPanes ? 1.5 : 1.2}
             >
-              {title}
-            </Text>
-          </Pressable>
-        );
-      })}
+              <View>
+                <Icon name={icon} tone={tone} size={22} />
+                {!!news && (
+                  <View className="absolute -right-1 -top-0.5">
+                    <Lamp tone="warn" />
+                  </View>
+                )}
+              </View>
+              {!isSideways && (
+                <Text variant="small" tone={tone} weight={isActive ? 'bold' : 'regular'}>
+                  {title}
+                </Text>
+              )}
+            </Pressable>
+          );
+        })}
+      </TextScale>
     </View>
   );
 }

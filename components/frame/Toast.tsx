@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/ui/Text';
+import { TextScale } from '@/components/ui/TextScale';
 import { useToast } from '@/store/toast';
 
 /** Sits over the header, where it hides no content and the keyboard cannot cover it. */
@@ -10,15 +11,17 @@ export function Toast() {
   const { top, left, right } = useSafeAreaInsets();
   if (!message) return null;
   return (
-    <View className="pointer-events-none absolute items-center px-1" style={{ top: top + 4, left, right }}>
+    <View className="pointer-events-none absolute px-1" style={{ top: top + 4, left, right }}>
       <View
         role="alert"
         aria-live="polite"
-        className="min-h-11 w-full max-w-md justify-center rounded border border-accent bg-ground px-4 py-2"
+        className="min-h-11 w-full justify-center rounded border border-accent bg-ground px-4 py-2"
       >
-        <Text tone="accent" weight="bold" className="text-center">
-          {message}
-        </Text>
+        <TextScale place="bar">
+          <Text tone="accent" weight="bold" className="text-center">
+            {message}
+          </Text>
+        </TextScale>
       </View>
     </View>
   );

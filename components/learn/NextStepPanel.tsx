@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
-import { beginQuiz, openQuiz } from '@/components/quiz/begin';
+import { beginQuiz } from '@/components/quiz/begin';
+import { openQuiz } from '@/components/quiz/links';
 import { Button } from '@/components/ui/Button';
 import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';

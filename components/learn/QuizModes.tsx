@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 
-import { beginQuiz, openPastSession, openQuiz } from '@/components/quiz/begin';
+import { beginQuiz } from '@/components/quiz/begin';
+import { openPastSession, openQuiz } from '@/components/quiz/links';
 import { Row, RowGroup } from '@/components/ui/Row';
-import { StatusPill } from '@/components/ui/StatusPill';
+import { StateTag } from '@/components/ui/StateTag';
 import { reviewQueue } from '@/lib/progress/mastery';
 import { SOURCE_TITLES, XP } from '@/lib/progress/xp';
 import { DAILY_LENGTH, dailyStatus } from '@/lib/quiz/daily-status';
@@ -14,7 +15,7 @@ function DailyRow() {
   const status = dailyStatus(useLearner(), useToday());
   const row = { icon: 'today', title: SOURCE_TITLES.daily } as const;
   if (status.state === 'open') {
-    const pill = <StatusPill tone="accent" label="Start" />;
+    const pill = <StateTag tone="accent" label="Start" />;
     return (
       <Row
         {...row}
@@ -31,7 +32,7 @@ function DailyRow() {
     <Row
       {...row}
       detail={`Score ${status.score}/${DAILY_LENGTH}`}
-      trailing={<StatusPill tone="good" label="Done" />}
+      trailing={<StateTag tone="good" label="Done" />}
       onPress={sessionId === undefined ? undefined : () => openPastSession(sessionId)}
     />
   );
@@ -52,7 +53,7 @@ export function QuizModes() {
         icon="update"
         title={SOURCE_TITLES.review}
         detail="What you mastered"
-        trailing={<StatusPill tone={due > 0 ? 'warn' : 'muted'} label={`${due} due`} />}
+        trailing={<StateTag tone={due > 0 ? 'warn' : 'muted'} label={`${due} due`} />}
         onPress={() => router.navigate('/review')}
       />
       <Row

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Panel } from '@/components/ui/Panel';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { ConfirmSheet } from '@/components/ui/Sheet';
-import { StatusPill } from '@/components/ui/StatusPill';
+import { StateTag } from '@/components/ui/StateTag';
 import { Text } from '@/components/ui/Text';
 import { describeSize, type Listing } from '@/lib/packages/catalogue';
 import { counted } from '@/lib/wording';
@@ -13,11 +13,11 @@ import { type Activity, installPackage, removePackage, usePackages } from '@/sto
 import { runsShell, useTabs } from '@/store/tabs';
 
 function StatePill({ isInstalled, activity }: { isInstalled: boolean; activity: Activity | undefined }) {
-  if (isInstalled) return <StatusPill tone="good" label="Installed" />;
-  if (!activity) return <StatusPill label="Not installed" />;
-  if (activity.state === 'failed') return <StatusPill tone="bad" label="Failed" />;
+  if (isInstalled) return <StateTag tone="good" label="Installed" />;
+  if (!activity) return <StateTag label="Not installed" />;
+  if (activity.state === 'failed') return <StateTag tone="bad" label="Failed" />;
   const label = activity.progress < 1 ? `Downloading ${Math.floor(activity.progress * 100)}%` : 'Unpacking';
-  return <StatusPill tone="accent" label={label} />;
+  return <StateTag tone="accent" label={label} />;
 }
 
 export function PackageCard({ id, summary, entry }: Listing) {

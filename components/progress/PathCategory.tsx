@@ -18,15 +18,14 @@ export function PathCategory({ category, commands, mastered, level, startsOpen }
   return (
     <Disclosure
       heading={
-        <>
-          {' '}
-          <Text weight="medium" className="flex-1">
+        <View className="flex-1 flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Text weight="medium" className="shrink">
             {category.name}
           </Text>
           <Text variant="small" tone={mastered === commands.length ? 'good' : 'muted'}>
             {mastered}/{commands.length}
           </Text>
-        </>
+        </View>
       }
       startsOpen={startsOpen}
     >

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { openPastSession } from '@/components/quiz/begin';
+import { openPastSession } from '@/components/quiz/links';
 import { Button } from '@/components/ui/Button';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';

@@ -1,60 +1,23 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import Svg, { Line, Rect } from 'react-native-svg';
 
 import { Choices } from '@/components/ui/Choices';
 import { IconButton } from '@/components/ui/IconButton';
 import { Panel } from '@/components/ui/Panel';
-import { StatusDot } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
-import type { Token } from '@/lib/appearance/themes';
+import { TextScale } from '@/components/ui/TextScale';
 import { type DateKey, shiftDate } from '@/lib/calendar/date-key';
 import { formatDate } from '@/lib/calendar/wording';
-import { type Bar, barsUpTo, type Span } from '@/lib/progress/charts';
+import { barsUpTo, type Span } from '@/lib/progress/charts';
 import { sum } from '@/lib/progress/ledger';
 import type { History } from '@/lib/progress/records';
-import { SOURCE_TITLES, XP_SOURCES, type XpSource } from '@/lib/progress/xp';
+import { SOURCE_TITLES, XP_SOURCES } from '@/lib/progress/xp';
 import { withCommas } from '@/lib/wording';
-import { useAppearance } from '@/store/appearance';
 
-const TONES: Record<XpSource, Token> = {
-  classic: 'accent',
-  daily: 'flag',
-  review: 'string',
-  practice: 'variable',
-  weekly: 'operator',
-};
+import { SourceSwatch, StackedBars } from './StackedBars';
+
 const BARS = 14;
-const HEIGHT = 132;
 const SPANS: Span[] = ['day', 'week'];
-
-function StackedBars({ bars, top }: { bars: Bar[]; top: number }) {
-  const colours = useAppearance((appearance) => appearance.colours);
-  const heightOf = (xp: number) => (xp / top) * HEIGHT;
-  return (
-    <Svg width="100%" height={HEIGHT}>
-      {[0.5, HEIGHT / 2, HEIGHT - 0.5].map((y) => (
-        <Line key={y} x1="0%" x2="100%" y1={y} y2={y} stroke={colours.border} />
-      ))}
-      {bars.flatMap(({ start, bySource }, index) =>
-        XP_SOURCES.map(
-          (source, place) =>
-            bySource[place]! > 0 && (
-              <Rect
-                key={start + source}
-                x={`${((index + 0.15) / BARS) * 100}%`}
-                width={`${70 / BARS}%`}
-                y={HEIGHT - heightOf(sum(bySource.slice(0, place + 1)))}
-                // The gap keeps sources apart where their colours are close.
-                height={Math.max(1, heightOf(bySource[place]!) - 1)}
-                fill={colours[TONES[source]]}
-              />
-            ),
-        ),
-      )}
-    </Svg>
-  );
-}
 
 export function XpChart({ days, today }: { days: History['days']; today: DateKey }) {
   const [span, setSpan] = useState<Span>('day');
@@ -70,16 +33,18 @@ export function XpChart({ days, today }: { days: History['days']; today: DateKey
     <Panel>
       <View className="flex-row items-center">
         <View className="flex-1">
-          <Choices
-            label="Chart XP"
-            options={SPANS}
-            value={span}
-            titleOf={(option) => `By ${option}`}
-            onChange={(option) => {
-              setSpan(option);
-              setPagesBack(0);
-            }}
-          />
+          <TextScale place="strip">
+            <Choices
+              label="Chart XP"
+              options={SPANS}
+              value={span}
+              titleOf={(option) => `By ${option}`}
+              onChange={(option) => {
+                setSpan(option);
+                setPagesBack(0);
+              }}
+            />
+          </TextScale>
         </View>
         <IconButton
           icon="chevron-left"
@@ -95,7 +60,7 @@ export function XpChart({ days, today }: { days: History['days']; today: DateKey
         />
       </View>
       <Text variant="small" tone="muted">
-        {top > 0 ? `${withCommas(top)} XP` : 'No XP in this stretch'}
+        {top > 0 ? `Best ${span}: ${withCommas(top)} XP` : 'No XP in this stretch'}
       </Text>
       <View accessible role="img" aria-label={`XP by ${span}. ${spoken}`}>
         <StackedBars bars={bars} top={top || 1} />
@@ -110,7 +75,7 @@ export function XpChart({ days, today }: { days: History['days']; today: DateKey
       <View className="gap-1 border-t border-border pt-2">
         {XP_SOURCES.map((source, place) => (
           <View key={source} className="flex-row items-center gap-2">
-            <StatusDot tone={TONES[source]} />
+            <SourceSwatch source={source} />
             <Text variant="small" className="flex-1">
               {SOURCE_TITLES[source]}
             </Text>

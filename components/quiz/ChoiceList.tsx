@@ -4,6 +4,7 @@ import { cn } from '@/components/ui/cn';
 import { Code } from '@/components/ui/Code';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useBreakpoints } from '@/hooks/use-breakpoints';
 import type { Question } from '@/lib/quiz/bank';
 
 const LOOKS = {
@@ -27,6 +28,8 @@ type Props = {
 };
 
 export function ChoiceList({ question, choices, picked, isMarked, onPick }: Props) {
+  const { isShort } = useBreakpoints();
+
   function lookOf(choice: string) {
     if (isMarked && question.answers.includes(choice)) return LOOKS.right;
     if (choice !== picked) return LOOKS.idle;
@@ -45,7 +48,8 @@ export function ChoiceList({ question, choices, picked, isMarked, onPick }: Prop
             disabled={isMarked}
             onPress={() => onPick(choice)}
             className={cn(
-              'min-h-[52px] flex-row items-center gap-3 rounded-md border p-3 active:border-accent',
+              'flex-row items-center gap-3 rounded-md border px-3 active:border-accent',
+              isShort ? 'min-h-11 py-1' : 'min-h-[52px] py-3',
               classes,
             )}
           >

@@ -8,7 +8,7 @@ import { CodeBlock } from '@/components/ui/Code';
 import { Icon } from '@/components/ui/Icon';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
-import { StatusPill } from '@/components/ui/StatusPill';
+import { StateTag } from '@/components/ui/StateTag';
 import { Text } from '@/components/ui/Text';
 import { RIGHT_IN_A_ROW_TO_MASTER } from '@/lib/progress/mastery';
 import type { Session } from '@/lib/progress/records';
@@ -16,13 +16,15 @@ import type { Question } from '@/lib/quiz/bank';
 import { markAnswer } from '@/lib/quiz/marking';
 import { useProgress } from '@/store/progress';
 
+import { hasCodeAnswers } from './answers';
+
 const MOST_OTHER_ANSWERS = 3;
 
 function MasteryPill({ commandId }: { commandId: string }) {
   const card = useProgress((progress) => progress.cards[commandId]);
   if (!card) return null;
-  if (card.schedule) return <StatusPill tone="good" label={`${commandId}: mastered`} />;
-  return <StatusPill label={`${commandId}: ${card.correctStreak} of ${RIGHT_IN_A_ROW_TO_MASTER} in a row`} />;
+  if (card.schedule) return <StateTag tone="good" label={`${commandId}: mastered`} />;
+  return <StateTag label={`${commandId}: ${card.correctStreak} of ${RIGHT_IN_A_ROW_TO_MASTER} in a row`} />;
 }
 
 export function Feedback({ question, answer }: { question: Question; answer: Session['answers'][number] }) {
@@ -30,7 +32,7 @@ export function Feedback({ question, answer }: { question: Question; answer: Ses
   const { remark } = useMemo(() => markAnswer(question, given), [question, given]);
   const best = question.answers[0]!;
   const others = question.answers.filter((other) => other !== (correct ? given.trim() : best));
-  const isCode = question.kind === 'typeCommand' || question.choicesAreCode;
+
   const tone = correct ? 'good' : 'bad';
   return (
     <Panel aria-live="polite" className={correct ? 'gap-3 border-good' : 'gap-3 border-bad'}>
@@ -41,7 +43,7 @@ export function Feedback({ question, answer }: { question: Question; answer: Ses
         </Text>
         {correct && (
           <Appear spring="cheer">
-            <StatusPill
+            <StateTag
               tone={xp > 0 ? 'accent' : 'muted'}
               label={xp > 0 ? `+${xp} XP` : 'Already paid today'}
             />
@@ -51,7 +53,7 @@ export function Feedback({ question, answer }: { question: Question; answer: Ses
       {given !== '' && remark && <Text tone="warn">{remark}</Text>}
       {!correct && (
         <Section title="Right answer">
-          {isCode ? <CodeBlock code={best} /> : <Text weight="bold">{best}</Text>}
+          {hasCodeAnswers(question) ? <CodeBlock code={best} /> : <Text weight="bold">{best}</Text>}
         </Section>
       )}
       {others.length > 0 && (

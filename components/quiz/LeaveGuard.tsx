@@ -2,7 +2,7 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
-import { ConfirmSheet } from '@/components/ui/Sheet';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { sum } from '@/lib/progress/ledger';
 import type { Session } from '@/lib/progress/records';
 import { quitQuiz } from '@/store/quiz';

@@ -3,8 +3,9 @@ import { Fragment } from 'react';
 import { openCommand } from '@/components/dictionary/links';
 import { Button } from '@/components/ui/Button';
 import { CodeBlock } from '@/components/ui/Code';
+import { Page } from '@/components/ui/Page';
 import { Panel } from '@/components/ui/Panel';
-import { Page, Screen } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { findCommand } from '@/lib/dictionary/catalog';
 
@@ -16,7 +17,7 @@ export function Primer({ commandIds, onStart }: { commandIds: string[]; onStart:
   return (
     <Screen
       title="New to you"
-      footer={<Button kind="primary" label="Start the questions" onPress={onStart} />}
+      footer={<Button kind="primary" className="grow" label="Start the questions" onPress={onStart} />}
     >
       <Page className="gap-3">
         {commands.map(({ id, name, description, examples }) => (

@@ -1,12 +1,15 @@
-import { useMemo, useRef, useState } from 'react';
-import { Keyboard, type ScrollView, View } from 'react-native';
+import { useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { CodeBlock } from '@/components/ui/Code';
-import { Page, Screen } from '@/components/ui/Screen';
+import { Columns } from '@/components/ui/Columns';
+import { KeepInView, Page } from '@/components/ui/Page';
+import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { TapGuard } from '@/components/ui/TapGuard';
 import { Text } from '@/components/ui/Text';
+import { useBreakpoints } from '@/hooks/use-breakpoints';
 import type { Session } from '@/lib/progress/records';
 import type { Question } from '@/lib/quiz/bank';
 import { markAnswer } from '@/lib/quiz/marking';
@@ -27,7 +30,7 @@ export function QuestionScreen({ session, index, question, onNext }: Props) {
   const isTyped = question.kind === 'typeCommand';
   const total = session.questionIds.length;
   const choices = useMemo(() => choicesInOrder(question, session), [question, session]);
-  const page = useRef<ScrollView>(null);
+  const { isSideways, hasTwoPanes } = useBreakpoints();
   const [picked, setPicked] = useState('');
 
   function submit(given: string, correct: boolean) {
@@ -44,7 +47,7 @@ export function QuestionScreen({ session, index, question, onNext }: Props) {
   }
 
   const footer = answer ? (
-    <TapGuard>
+    <TapGuard className="grow">
       <Button kind="primary" label={index + 1 < total ? 'Next' : 'See results'} onPress={onNext} />
     </TapGuard>
   ) : (
@@ -52,6 +55,7 @@ export function QuestionScreen({ session, index, question, onNext }: Props) {
       <Button
         kind="primary"
         label="Check"
+        className="grow"
         disabled={picked === ''}
         onPress={() => submit(picked, markAnswer(question, picked).verdict === 'right')}
       />
@@ -68,36 +72,48 @@ export function QuestionScreen({ session, index, question, onNext }: Props) {
       }
       footer={footer}
     >
-      <Page ref={page} className="gap-4">
-        <StepMarks session={session} index={index} />
-        <Section
-          title={isTyped ? 'Type the command' : 'Choose one'}
-          aside={question.difficulty === 'hard' ? 'Hard' : undefined}
-        >
-          <Text variant="heading" weight="medium">
-            {question.prompt}
-          </Text>
-          {question.code !== undefined && <CodeBlock code={question.code} />}
-        </Section>
-        {!isTyped && (
-          <ChoiceList
-            question={question}
-            choices={choices}
-            picked={picked}
-            isMarked={!!answer}
-            onPick={setPicked}
-          />
-        )}
-        {isTyped && !answer && <TypedAnswer question={question} onAnswer={submit} />}
-        {isTyped && !!answer?.given && (
-          <Section title="You typed">
-            <CodeBlock code={answer.given} />
-          </Section>
-        )}
+      <Page className="gap-4">
+        <Columns
+          areBeside={isSideways && hasTwoPanes}
+          className="gap-4"
+          first={
+            <>
+              {!isSideways && <StepMarks session={session} index={index} />}
+              <Section
+                title={isTyped ? 'Type the command' : 'Choose one'}
+                aside={question.difficulty === 'hard' ? 'Hard' : undefined}
+              >
+                <Text variant="heading" weight="medium">
+                  {question.prompt}
+                </Text>
+                {question.code !== undefined && <CodeBlock code={question.code} />}
+              </Section>
+            </>
+          }
+          second={
+            <>
+              {!isTyped && (
+                <ChoiceList
+                  question={question}
+                  choices={choices}
+                  picked={picked}
+                  isMarked={!!answer}
+                  onPick={setPicked}
+                />
+              )}
+              {isTyped && !answer && <TypedAnswer question={question} onAnswer={submit} />}
+              {isTyped && !!answer?.given && (
+                <Section title="You typed">
+                  <CodeBlock code={answer.given} />
+                </Section>
+              )}
+            </>
+          }
+        />
         {answer && (
-          <View onLayout={({ nativeEvent }) => page.current?.scrollTo({ y: nativeEvent.layout.y })}>
+          <KeepInView when>
             <Feedback question={question} answer={answer} />
-          </View>
+          </KeepInView>
         )}
       </Page>
     </Screen>

@@ -1,4 +1,4 @@
-import { ConfirmSheet } from '@/components/ui/Sheet';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { SOURCE_TITLES, XP } from '@/lib/progress/xp';
 import { DAILY_LENGTH } from '@/lib/quiz/daily-status';
 import { useProgress } from '@/store/progress';

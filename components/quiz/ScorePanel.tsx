@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { LevelBar } from '@/components/progress/LevelBar';
 import { Panel } from '@/components/ui/Panel';
-import { StatusPill } from '@/components/ui/StatusPill';
+import { StateTag } from '@/components/ui/StateTag';
 import { Text } from '@/components/ui/Text';
 import { useCountUp } from '@/hooks/use-count-up';
 import type { EndedSession } from '@/lib/progress/records';
@@ -33,7 +33,7 @@ export function ScorePanel({ session, isFresh }: { session: EndedSession; isFres
         </View>
       </View>
       {session.state === 'abandoned' && (
-        <StatusPill
+        <StateTag
           tone="warn"
           label={`Left after ${session.answers.length} of ${session.questionIds.length}`}
         />

@@ -1,23 +1,20 @@
-import { router } from 'expo-router';
 import { create } from 'zustand';
 
 import { useProgress } from '@/store/progress';
 import { type QuizRequest, startQuiz } from '@/store/quiz';
 import { showToast } from '@/store/toast';
 
-type Navigation = 'push' | 'replace';
+import { type Navigation, openQuiz } from './links';
 
 /** A quiz that waits for the learner's word: see QuizPrompt. */
 export const useAskedQuiz = create<{ request: QuizRequest | null }>(() => ({ request: null }));
 
-export const openQuiz = (id: string, how: Navigation = 'push') =>
-  router[how]({ pathname: '/quiz/[id]', params: { id } });
-
-export const openPastSession = (id: string) =>
-  router.navigate({ pathname: '/results/[id]', params: { id, past: '1' } });
+/** What the last quiz was started for. */
+let started: { id: string; request: string } | undefined;
 
 export function startAndOpen(request: QuizRequest, how?: Navigation) {
   const id = startQuiz(request);
+  started = id === null ? undefined : { id, request: JSON.stringify(request) };
   if (id) openQuiz(id, how);
   else
     showToast(
@@ -25,14 +22,14 @@ export function startAndOpen(request: QuizRequest, how?: Navigation) {
     );
 }
 
-const DOUBLE_TAP_MS = 600;
-
 /** Asks first when that would use up the day's one attempt, or end a quiz that is under way. */
 export function beginQuiz(request: QuizRequest, how?: Navigation) {
   const { active } = useProgress.getState();
   const isUntouched = active?.answers.length === 0;
-  if (isUntouched && Math.abs(Date.now() - active.startedAt) < DOUBLE_TAP_MS) return;
-  if (request === 'daily' || (active && (active.mode === 'daily' || !isUntouched)))
+  // Asking again for a quiz that has only just opened, as a double tap does, leads to that quiz.
+  if (isUntouched && active.id === started?.id && JSON.stringify(request) === started.request)
+    openQuiz(active.id);
+  else if (request === 'daily' || (active && (active.mode === 'daily' || !isUntouched)))
     useAskedQuiz.setState({ request });
   else startAndOpen(request, how);
 }

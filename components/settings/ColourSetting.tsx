@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { cn } from '@/components/ui/cn';
+import { KeepInView } from '@/components/ui/Page';
 import { TextField } from '@/components/ui/TextField';
 import { SWATCHES } from '@/lib/appearance/backgrounds';
 import { parseColour } from '@/lib/appearance/colour';
@@ -36,19 +37,21 @@ export function ColourSetting({ label, colour, onChange }: Props) {
           </Pressable>
         ))}
       </View>
-      <TextField
-        label={`${label} as a hex code`}
-        placeholder="Or a hex code: #1a2b3c"
-        value={typed ?? colour ?? ''}
-        error={isWrong ? 'A colour is six hex digits, such as #1a2b3c.' : null}
-        onFocus={() => setIsEditing(true)}
-        onBlur={() => setIsEditing(false)}
-        onChangeText={(text) => {
-          setTyped(text);
-          const parsed = parseColour(text);
-          if (parsed) onChange(parsed);
-        }}
-      />
+      <KeepInView when={isEditing}>
+        <TextField
+          label={`${label} as a hex code`}
+          placeholder="Or type #1a2b3c"
+          value={typed ?? colour ?? ''}
+          error={isWrong ? 'A colour is six hex digits, such as #1a2b3c.' : null}
+          onFocus={() => setIsEditing(true)}
+          onBlur={() => setIsEditing(false)}
+          onChangeText={(text) => {
+            setTyped(text);
+            const parsed = parseColour(text);
+            if (parsed) onChange(parsed);
+          }}
+        />
+      </KeepInView>
     </Setting>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/Sheet';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { resetAllProgress } from '@/store/quiz';
 import { showToast } from '@/store/toast';
 

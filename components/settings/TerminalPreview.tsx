@@ -1,6 +1,6 @@
 import { Text, View } from 'react-native';
 
-import { FONT_FAMILY } from '@/components/ui/fonts';
+import { useTerminalFont } from '@/components/terminal/use-terminal-font';
 import { useAppearance } from '@/store/appearance';
 import { useSettings } from '@/store/settings';
 
@@ -13,16 +13,15 @@ export function TerminalPreview() {
     cursor: cursorColour,
     ansi,
   } = useAppearance((appearance) => appearance.palette);
-  const { fontSize, fontWeight, cursor } = useSettings();
+  const cursor = useSettings((settings) => settings.cursor);
+  const { fontSize, fontFamily, rowHeight, advance } = useTerminalFont();
   const font = {
-    color: foreground,
-    fontSize,
-    fontFamily: FONT_FAMILY[fontWeight],
-    lineHeight: fontSize * 1.35,
+    allowFontScaling: false,
+    style: { color: foreground, fontSize, fontFamily, lineHeight: rowHeight },
   };
   const cursorSize = {
-    width: cursor === 'bar' ? 2 : fontSize * 0.6,
-    height: cursor === 'underline' ? 2 : font.lineHeight,
+    width: cursor === 'bar' ? 2 : advance,
+    height: cursor === 'underline' ? 2 : rowHeight,
   };
   const prompt = <Text style={{ color: ansi[GREEN] }}>~$ </Text>;
   return (
@@ -34,12 +33,12 @@ export function TerminalPreview() {
       style={{ backgroundColor: background }}
     >
       <View>
-        <Text style={font}>{prompt}ls -F</Text>
-        <Text style={font}>
+        <Text {...font}>{prompt}ls -F</Text>
+        <Text {...font}>
           notes.txt <Text style={{ color: ansi[BLUE] }}>project/</Text>
         </Text>
         <View className="flex-row items-end">
-          <Text style={font}>{prompt}</Text>
+          <Text {...font}>{prompt}</Text>
           <View testID="preview-cursor" style={{ ...cursorSize, backgroundColor: cursorColour }} />
         </View>
       </View>

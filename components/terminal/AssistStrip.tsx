@@ -3,7 +3,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 
 import { cn } from '@/components/ui/cn';
 import { IconButton } from '@/components/ui/IconButton';
-import { StatusDot } from '@/components/ui/StatusPill';
+import { Lamp } from '@/components/ui/StateTag';
 import { Text } from '@/components/ui/Text';
 import type { TerminalInput } from '@/lib/terminal/input/terminal-input';
 import type { JobSummary, ShellStatus, VirtualShell } from '@/lib/terminal/virtual-shell';
@@ -33,15 +33,15 @@ function Tile({ label, meaning, spoken = label, className, onPress }: TileProps)
         onPress();
       }}
       className={cn(
-        'h-11 min-w-11 justify-center rounded border border-border px-2.5 active:bg-tint',
+        'min-h-11 min-w-11 justify-center rounded border border-border px-2.5 active:bg-tint',
         className,
       )}
     >
-      <Text variant="small" weight="bold" tone="accent" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+      <Text variant="small" weight="bold" tone="accent" numberOfLines={1}>
         {label}
       </Text>
       {!!meaning && (
-        <Text variant="small" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+        <Text variant="small" tone="muted" numberOfLines={1}>
           {meaning}
         </Text>
       )}
@@ -58,12 +58,12 @@ function JobsPill({ jobs, onPress }: { jobs: JobSummary[]; onPress: () => void }
       aria-label={`${label}, ${stopped} stopped`}
       onPress={onPress}
       className={cn(
-        'h-11 flex-row items-center gap-1.5 rounded border px-2.5 active:bg-tint',
+        'min-h-11 flex-row items-center gap-1.5 rounded border px-2.5 active:bg-tint',
         stopped > 0 ? 'border-warn' : 'border-good',
       )}
     >
-      <StatusDot tone={stopped > 0 ? 'warn' : 'good'} />
-      <Text variant="small" weight="medium" maxFontSizeMultiplier={1.15}>
+      <Lamp tone={stopped > 0 ? 'warn' : 'good'} />
+      <Text variant="small" weight="medium">
         {stopped === jobs.length ? `${stopped} stopped` : label}
       </Text>
     </Pressable>
@@ -87,7 +87,12 @@ export function AssistStrip({ input, shell, status, onHistory, onJobs }: Props) 
     <View className="flex-row gap-1 border-t border-border bg-ground p-1">
       {isEditing ? (
         <>
-          <IconButton icon="history" label="History" className="border border-border" onPress={onHistory} />
+          <IconButton
+            icon="history"
+            label="History"
+            className="h-auto min-h-11 border border-border"
+            onPress={onHistory}
+          />
           {status.mode === 'prompt' && status.jobs.length > 0 && (
             <JobsPill jobs={status.jobs} onPress={onJobs} />
           )}

@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
-import { setStringAsync } from 'expo-clipboard';
 import { memo, useCallback, useEffect, useImperativeHandle, useState, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { copyText } from '@/components/ui/copy';
 import { IconButton } from '@/components/ui/IconButton';
 import { useBufferGestures } from '@/hooks/terminal/use-buffer-gestures';
 import { useFrame } from '@/hooks/terminal/use-frame';
@@ -15,7 +15,6 @@ import { selectedText, selectWord, type Selection } from '@/lib/terminal/screen/
 import type { Session } from '@/lib/terminal/session';
 import { haptics } from '@/platform/haptics';
 import { useAppearance } from '@/store/appearance';
-import { showToast } from '@/store/toast';
 
 import { BufferRow } from './BufferRow';
 import { Cursor } from './Cursor';
@@ -42,9 +41,13 @@ export const Buffer = memo(function Buffer({ session, input, isShown, hasFocus, 
   const { screen } = session;
   useFrame(session, isShown);
   const surface = useAppearance((appearance) => appearance.palette.surface);
-  const { grid, viewHeight, ruler, onLayout } = useGrid(session);
+  const { grid, hiddenRows, viewHeight, ruler, onLayout } = useGrid(session);
   const { cellWidth, rowHeight } = grid;
-  const { scroller, range, top, isFollowing, follow, keepAtEnd, onScroll } = useScrollback(screen, rowHeight);
+  const { scroller, range, top, isFollowing, follow, keepAtEnd, onScroll } = useScrollback(
+    screen,
+    rowHeight,
+    hiddenRows,
+  );
 
   // Row numbers change with the width, and the alternate screen has rows of its own.
   const numbering = `${screen.cols} ${screen.isAlternate}`;
@@ -55,11 +58,10 @@ export const Buffer = memo(function Buffer({ session, input, isShown, hasFocus, 
   useEffect(() => input.typing.add(follow), [input, follow]);
   useEffect(() => input.typing.add(() => setChosen(undefined)), [input]);
 
-  async function copy() {
+  function copy() {
     if (!selection) return;
     select();
-    const isCopied = await setStringAsync(selectedText(screen, selection)).catch(() => false);
-    showToast(isCopied ? 'Copied' : 'Could not copy. Select less, or allow the clipboard.');
+    void copyText(selectedText(screen, selection));
   }
   useImperativeHandle(ref, () => ({ copy }));
 
@@ -126,6 +128,8 @@ export const Buffer = memo(function Buffer({ session, input, isShown, hasFocus, 
             scrollEventThrottle={16}
             onScroll={onScroll}
             onContentSizeChange={keepAtEnd}
+            // Resized in the same step as its content, or a resize would read as the user scrolling up.
+            style={{ height: viewHeight, flexGrow: 0, flexShrink: 0 }}
           >
             <View
               accessible

@@ -1,39 +1,13 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { openCommand } from '@/components/dictionary/links';
-import { Chip } from '@/components/ui/Chip';
-import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import type { Coach } from '@/hooks/terminal/use-coach';
-import type { Token } from '@/lib/appearance/themes';
 import { DRILLS } from '@/lib/terminal/coaching/drills';
 import type { NoteAction } from '@/lib/terminal/coaching/notes';
 
-/** Any larger, and a note takes the whole pane on a small phone. */
-const MOST_TEXT_SCALE = 1.3;
-
-type LineProps = { icon: IconName; tone: Token; heading?: string; text: string; children?: ReactNode };
-
-export function Line({ icon, tone, heading, text, children }: LineProps) {
-  return (
-    <View className="min-h-[52px] flex-row items-center gap-2 border-t border-border bg-panel py-1 pl-3 pr-1">
-      <Icon name={icon} tone={tone} size={18} />
-      <View role="status" aria-live="polite" className="flex-1">
-        {heading !== undefined && (
-          <Text variant="label" tone={tone} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
-            {heading}
-          </Text>
-        )}
-        <Text variant="small" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
-          {text}
-        </Text>
-      </View>
-      <View className="flex-row">{children}</View>
-    </View>
-  );
-}
+import { NoteLine, Strip } from './NoteLine';
 
 type Props = { coach: Coach; onRun: (command: string) => void; onReset: () => void; onDrills?: () => void };
 
@@ -43,15 +17,17 @@ export function CoachLine({ coach, onRun, onReset, onDrills }: Props) {
   if (drill && !note?.isWarning) {
     const { title, steps, lesson } = DRILLS[drill.id];
     const step = steps[drill.step];
+    const tone = step ? 'accent' : 'good';
     return (
-      <Line
-        icon={step ? 'fitness-center' : 'check-circle'}
-        tone={step ? 'accent' : 'good'}
-        heading={step ? `${title}: step ${drill.step + 1} of ${steps.length}` : `${title}: done`}
-        text={step?.instruction ?? lesson}
-      >
+      <Strip tone={tone}>
+        <View className="flex-1">
+          <Text variant="label" tone={tone}>
+            {step ? `${title}: step ${drill.step + 1} of ${steps.length}` : `${title}: done`}
+          </Text>
+          <Text variant="small">{step?.instruction ?? lesson}</Text>
+        </View>
         <IconButton icon="close" label="End the drill" onPress={coach.endDrill} />
-      </Line>
+      </Strip>
     );
   }
   if (!note) return null;
@@ -65,13 +41,11 @@ export function CoachLine({ coach, onRun, onReset, onDrills }: Props) {
   }
   const { action, isWarning, text } = note;
   return (
-    <Line
-      icon={isWarning ? 'warning-amber' : 'info-outline'}
-      tone={isWarning ? 'warn' : 'accent'}
-      text={text}
-    >
-      {action && <Chip label={action.label} onPress={() => act(action)} />}
-      <IconButton icon="close" label="Dismiss" onPress={coach.dismissNote} />
-    </Line>
+    <NoteLine
+      key={text}
+      {...{ text, isWarning }}
+      action={action && { label: action.label, onPress: () => act(action) }}
+      onDismiss={coach.dismissNote}
+    />
   );
 }

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Icon } from '@/components/ui/Icon';
-import { StatusDot } from '@/components/ui/StatusPill';
+import { Lamp } from '@/components/ui/StateTag';
 import { Text } from '@/components/ui/Text';
 import type { ShellStatus } from '@/lib/terminal/virtual-shell';
 import { ptyProvider } from '@/platform/pty';
@@ -30,7 +30,7 @@ export function ContextLine(props: Props) {
       <Text variant="small" tone="muted" numberOfLines={1} ellipsizeMode="head" className="flex-1">
         {props.isReal ? realPlace : (props.status?.directory ?? 'Sandbox')}
       </Text>
-      <StatusDot tone={tone} />
+      <Lamp tone={tone} />
       <Text variant="small" tone="muted">
         {label}
       </Text>

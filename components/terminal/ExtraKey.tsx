@@ -12,6 +12,8 @@ import type { KeyDefinition } from './key-pages';
 
 const REPEAT_AFTER_MS = 350;
 const REPEAT_EVERY_MS = 60;
+/** What the narrowest key holds at the usual size. */
+const LONGEST_LABEL = 4;
 
 type Props = { definition: KeyDefinition; input: TerminalInput; hold?: Hold; onSticky: () => void };
 
@@ -57,7 +59,12 @@ export function ExtraKey({ definition, input, hold, onSticky }: Props) {
       {icon ? (
         <Icon name={icon} tone={tone} size={18} />
       ) : (
-        <Text tone={tone} weight="medium" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+        <Text
+          variant={label.length > LONGEST_LABEL ? 'small' : 'body'}
+          tone={tone}
+          weight="medium"
+          numberOfLines={1}
+        >
           {label}
         </Text>
       )}

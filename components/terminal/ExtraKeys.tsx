@@ -9,7 +9,7 @@ import { ExtraKey } from './ExtraKey';
 import { FIRST_PAGE_IN_ONE_LINE, FIRST_PAGE_IN_TWO_LINES, FURTHER_PAGES } from './key-pages';
 
 /** Ten keys of thumb size fit in one line from here. It is the pane's width, which may be half the screen. */
-const ONE_LINE_FROM = 600;
+const ONE_LINE_FROM = 560;
 const DOTS_WIDTH = 44;
 
 /** `onSticky` runs when Ctrl or Alt is tapped, since a letter must follow. */

@@ -26,11 +26,11 @@ export function HistorySheet({ lines, onPick, onClose }: Props) {
     <Sheet title="History" scrolls={false} onClose={onClose}>
       <TextField
         label="Search history"
-        placeholder="Search, like Ctrl+R"
+        placeholder="Search the history"
         value={query}
         onChangeText={setQuery}
         leading={<Icon name="search" />}
-        className="p-3"
+        className="p-2"
       />
       <View className="h-80 shrink border-t border-border">
         <FlashList

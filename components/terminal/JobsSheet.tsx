@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Code } from '@/components/ui/Code';
 import { Panel } from '@/components/ui/Panel';
 import { Sheet } from '@/components/ui/Sheet';
-import { StatusPill } from '@/components/ui/StatusPill';
+import { StateTag } from '@/components/ui/StateTag';
 import { Text } from '@/components/ui/Text';
 import type { JobSummary } from '@/lib/terminal/virtual-shell';
 
@@ -16,12 +16,12 @@ export function JobsSheet({ jobs, onRun, onClose }: Props) {
     <Sheet title="Jobs" onClose={onClose}>
       {jobs.map(({ id, command, isStopped }) => (
         <Panel key={id}>
-          <StatusPill
+          <StateTag
             label={`[${id}] ${isStopped ? 'Stopped' : 'Running'}`}
             tone={isStopped ? 'warn' : 'good'}
           />
           <Code code={command} numberOfLines={3} />
-          <View className="flex-row gap-2">
+          <View className="flex-row flex-wrap gap-2">
             {(isStopped ? ['fg', 'bg', 'kill'] : ['fg', 'kill']).map((verb) => (
               <Button
                 key={verb}

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
-import { StatusPill } from '@/components/ui/StatusPill';
+import { StateTag } from '@/components/ui/StateTag';
 import { Text } from '@/components/ui/Text';
 import { DRILL_IDS, DRILLS, type DrillId } from '@/lib/terminal/coaching/drills';
 import type { TerminalTab } from '@/lib/terminal/tabs';
@@ -33,7 +33,7 @@ export function MenuSheet({ tab, onDrill, onEdit, onReset, onClose }: Props) {
                 key={id}
                 title={DRILLS[id].title}
                 detail={DRILLS[id].summary}
-                trailing={done.includes(id) ? <StatusPill label="Done" tone="good" /> : undefined}
+                trailing={done.includes(id) ? <StateTag label="Done" tone="good" /> : undefined}
                 onPress={closeThen(() => onDrill(id))}
               />
             ))}

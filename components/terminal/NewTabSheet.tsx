@@ -30,8 +30,20 @@ export function NewTabSheet({ onClose }: { onClose: () => void }) {
   const isReal = kind === 'real';
   const isUnavailable = isReal && provider.kind === 'unavailable';
 
+  const open = (
+    <Button
+      kind="primary"
+      className="grow"
+      label={`Open ${kind} tab`}
+      disabled={isUnavailable}
+      onPress={() => {
+        onClose();
+        openTab(kind, isReal ? shell : DEFAULT_SHELL);
+      }}
+    />
+  );
   return (
-    <Sheet title="New tab" onClose={onClose}>
+    <Sheet title="New tab" footer={open} onClose={onClose}>
       <Choices label="Kind" options={KINDS} value={kind} onChange={setKind} />
       <Text tone="muted">
         {!isReal ? ABOUT.virtual : provider.kind === 'unavailable' ? provider.reason : ABOUT[provider.kind]}
@@ -51,15 +63,6 @@ export function NewTabSheet({ onClose }: { onClose: () => void }) {
           {isLowOnMemory && <Notice kind="warning" text={LOW_MEMORY} />}
         </Section>
       )}
-      <Button
-        kind="primary"
-        label={`Open ${kind} tab`}
-        disabled={isUnavailable}
-        onPress={() => {
-          onClose();
-          openTab(kind, isReal ? shell : DEFAULT_SHELL);
-        }}
-      />
     </Sheet>
   );
 }

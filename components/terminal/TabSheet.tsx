@@ -1,16 +1,12 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { Section } from '@/components/ui/Section';
-import { ConfirmSheet, Sheet } from '@/components/ui/Sheet';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { cleanTitle, LONGEST_TITLE, type TerminalTab } from '@/lib/terminal/tabs';
 import { closeTabs, mayHaveJobs, renameTab } from '@/store/tabs';
-
-const STILL_RUNNING = {
-  virtual: 'A job is still running or stopped in this tab. Closing the tab ends it.',
-  real: 'Its shell is still running. Closing the tab ends the shell and any job in it.',
-};
 
 /** Renames or closes one tab. */
 export function TabSheet({ tab, onClose }: { tab: TerminalTab; onClose: () => void }) {
@@ -36,7 +32,7 @@ export function TabSheet({ tab, onClose }: { tab: TerminalTab; onClose: () => vo
     return (
       <ConfirmSheet
         title={`Close ${tab.title}?`}
-        message={STILL_RUNNING[tab.kind]}
+        message="A job is still running or stopped in this tab. Closing the tab ends it."
         confirmLabel="Close anyway"
         isDestructive
         onConfirm={closeTab}
@@ -44,21 +40,28 @@ export function TabSheet({ tab, onClose }: { tab: TerminalTab; onClose: () => vo
       />
     );
   }
+  const buttons = (
+    <>
+      <Button kind="danger" label="Close tab" className="grow" onPress={askOrClose} />
+      <Button kind="primary" label="Rename" className="grow" onPress={rename} />
+    </>
+  );
   return (
-    <Sheet title={tab.title} onClose={onClose}>
-      <Section title="Name">
-        <TextField
-          label="Tab name"
-          value={typed}
-          error={error}
-          maxLength={LONGEST_TITLE}
-          selectTextOnFocus
-          onChangeText={setTyped}
-          onSubmitEditing={rename}
-        />
-      </Section>
-      <Button kind="primary" label="Rename" onPress={rename} />
-      <Button kind="danger" label="Close tab" onPress={askOrClose} />
+    <Sheet title={tab.title} footer={buttons} onClose={onClose}>
+      <TextField
+        label="Tab name"
+        value={typed}
+        error={error}
+        maxLength={LONGEST_TITLE}
+        selectTextOnFocus
+        leading={
+          <Text variant="label" tone="muted" aria-hidden>
+            Name
+          </Text>
+        }
+        onChangeText={setTyped}
+        onSubmitEditing={rename}
+      />
     </Sheet>
   );
 }

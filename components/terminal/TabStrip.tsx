@@ -3,7 +3,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 
 import { cn } from '@/components/ui/cn';
 import { IconButton } from '@/components/ui/IconButton';
-import { StatusDot } from '@/components/ui/StatusPill';
+import { Lamp } from '@/components/ui/StateTag';
 import { Text } from '@/components/ui/Text';
 import type { TerminalTab } from '@/lib/terminal/tabs';
 import { capitalised } from '@/lib/wording';
@@ -65,7 +65,7 @@ export function TabStrip({ activeId, onEdit, onNew, onTools }: Props) {
                   isActive ? 'border-accent bg-tint' : 'border-border',
                 )}
               >
-                <StatusDot tone={hasExited ? 'muted' : 'good'} />
+                <Lamp tone={hasExited ? 'muted' : 'good'} />
                 <View>
                   <Text variant="small" weight="bold" tone={isActive ? 'text' : 'muted'} numberOfLines={1}>
                     {tab.title}

@@ -1,8 +1,10 @@
 import { useRef, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ConfirmSheet } from '@/components/ui/Sheet';
+import { Page } from '@/components/ui/Page';
+import { TextScale } from '@/components/ui/TextScale';
 import { useActiveTerminal } from '@/hooks/terminal/use-active-terminal';
 import { useIsCramped } from '@/hooks/use-is-cramped';
 import type { TerminalTab } from '@/lib/terminal/tabs';
@@ -14,7 +16,7 @@ import { NewTabSheet } from './NewTabSheet';
 import { TabLimitSheet } from './TabLimitSheet';
 import { TabSheet } from './TabSheet';
 import { TabStrip } from './TabStrip';
-import { TerminalPane, type PaneHandle } from './TerminalPane';
+import { ShellPanel, type PanelHandle } from './ShellPanel';
 
 function reset() {
   resetSandbox();
@@ -24,7 +26,7 @@ function reset() {
 export function TerminalTabs() {
   const { isLoaded, tab, terminal } = useActiveTerminal();
   const [sheet, setSheet] = useState<'new' | 'limit' | 'menu' | 'reset' | TerminalTab>();
-  const pane = useRef<PaneHandle>(null);
+  const pane = useRef<PanelHandle>(null);
   const isCramped = useIsCramped();
   const close = () => setSheet(undefined);
   const askForNewTab = () => setSheet(isAtTabLimit() ? 'limit' : 'new');
@@ -34,10 +36,12 @@ export function TerminalTabs() {
   return (
     <>
       {!isCramped && (
-        <TabStrip activeId={tab?.id} onEdit={setSheet} onNew={askForNewTab} onTools={openMenu} />
+        <TextScale place="strip">
+          <TabStrip activeId={tab?.id} onEdit={setSheet} onNew={askForNewTab} onTools={openMenu} />
+        </TextScale>
       )}
       {tab && terminal && (
-        <TerminalPane
+        <ShellPanel
           key={tab.id}
           ref={pane}
           terminal={terminal}
@@ -47,9 +51,11 @@ export function TerminalTabs() {
         />
       )}
       {!tab && (
-        <EmptyState icon="terminal" title="No open tabs" detail="Your sandbox files and history are kept.">
-          <Button kind="primary" icon="add" label="Open a tab" onPress={askForNewTab} />
-        </EmptyState>
+        <Page>
+          <EmptyState icon="terminal" title="No open tabs" detail="Your sandbox files and history are kept.">
+            <Button kind="primary" icon="add" label="Open a tab" onPress={askForNewTab} />
+          </EmptyState>
+        </Page>
       )}
       {sheet === 'new' && <NewTabSheet onClose={close} />}
       {sheet === 'limit' && <TabLimitSheet onClose={close} />}

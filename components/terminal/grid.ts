@@ -12,6 +12,6 @@ export type Grid = {
 /** Between the pane's edge and the first column. */
 export const GUTTER = 6;
 
-/** The grid has its own size setting, and must not be scaled a second time. */
+/** For text with `allowFontScaling` off: the grid's sizes are already scaled. */
 export const fixedText = ({ fontSize, fontFamily, rowHeight }: Omit<Grid, 'cellWidth' | 'palette'>) =>
   ({ position: 'absolute', fontSize, fontFamily, lineHeight: rowHeight, includeFontPadding: false }) as const;

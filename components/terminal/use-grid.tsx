@@ -1,17 +1,13 @@
 import { useEffect, useMemo, useState } from 'react';
 import { Text, View, type LayoutChangeEvent } from 'react-native';
 
-import { FONT_FAMILY } from '@/components/ui/fonts';
 import type { Session } from '@/lib/terminal/session';
 import { useAppearance } from '@/store/appearance';
-import { useSettings } from '@/store/settings';
 import { lastSize } from '@/store/terminal/terminals';
 
 import { fixedText, GUTTER, type Grid } from './grid';
+import { useTerminalFont } from './use-terminal-font';
 
-/** JetBrains Mono's advance and its line, in ems. */
-const CELL_EMS = 0.6;
-const ROW_EMS = 1.32;
 /** Long enough that rounding its width to a pixel does not matter. */
 const SAMPLE = '0'.repeat(200);
 /** The keyboard slides in over many frames, and a program should be told the new size once. */
@@ -20,13 +16,12 @@ const SMALLEST = { cols: 10, rows: 2 };
 
 /** The grid for the user's font, and the session kept at the size that fits the view. */
 export function useGrid(session: Session) {
-  const fontSize = useSettings((settings) => settings.fontSize);
-  const fontFamily = useSettings((settings) => FONT_FAMILY[settings.fontWeight]);
+  const { fontSize, fontFamily, rowHeight, advance } = useTerminalFont();
   const palette = useAppearance((appearance) => appearance.palette);
   const [view, setView] = useState({ width: 0, height: 0 });
-  const rowHeight = Math.round(fontSize * ROW_EMS);
+
   const [measured, setMeasured] = useState<{ fontSize: number; width: number }>();
-  const cellWidth = measured?.fontSize === fontSize ? measured.width / SAMPLE.length : fontSize * CELL_EMS;
+  const cellWidth = measured?.fontSize === fontSize ? measured.width / SAMPLE.length : advance;
   const grid = useMemo<Grid>(
     () => ({ cellWidth, rowHeight, fontSize, fontFamily, palette }),
     [cellWidth, rowHeight, fontSize, fontFamily, palette],
@@ -58,5 +53,7 @@ export function useGrid(session: Session) {
   );
   const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
     setView({ width: layout.width, height: layout.height });
-  return { grid, viewHeight: view.height, ruler, onLayout };
+  // A view too short for the smallest grid.
+  const hiddenRows = isLaidOut ? Math.max(0, rows - view.height / rowHeight) : 0;
+  return { grid, hiddenRows, viewHeight: view.height, ruler, onLayout };
 }

@@ -20,7 +20,7 @@ export function Button({ label, icon, kind = 'outline', className, ...rest }: Pr
       role="button"
       aria-label={label}
       className={cn(
-        'min-h-11 flex-row items-center justify-center gap-2 rounded border px-4 py-2 active:opacity-70',
+        'min-h-11 max-w-full flex-row items-center justify-center gap-2 rounded border px-4 py-2 active:opacity-70',
         classes,
         rest.disabled && 'opacity-40',
         className,

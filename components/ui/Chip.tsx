@@ -22,7 +22,7 @@ export function Chip({ label, onPress, selected, count, icon }: Props) {
       aria-label={count === undefined ? label : `${label}, ${count}`}
       onPress={onPress}
       className={cn(
-        'min-h-11 min-w-11 flex-row items-center justify-center gap-2 rounded border px-3 active:opacity-70',
+        'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-2 rounded border px-3 active:opacity-70',
         selected ? 'border-accent' : 'border-border',
         isOn ? 'bg-tint' : 'bg-panel',
       )}

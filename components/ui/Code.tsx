@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { Text as NativeText, type TextProps, View } from 'react-native';
+import { Platform, Text as NativeText, type TextProps, type TextStyle, View } from 'react-native';
 
 import type { Token } from '@/lib/appearance/themes';
 import { highlight, type Role } from '@/lib/command-line/highlight';
@@ -10,8 +10,10 @@ import { cn } from './cn';
 import { FONT_FAMILY } from './fonts';
 
 const SMALLEST_TEXT = 12;
+/** A browser would end a line between a flag's dash and its name. Android does not. */
+const UNBROKEN = Platform.select({ web: { display: 'inline-block' } as unknown as TextStyle });
 
-export const ROLE_TONES: Record<Role, Token> = {
+const ROLE_TONES: Record<Role, Token> = {
   command: 'accent',
   flag: 'flag',
   string: 'string',
@@ -21,11 +23,11 @@ export const ROLE_TONES: Record<Role, Token> = {
   plain: 'text',
 };
 
-/** The size and weight that the user chose for commands. */
-export function useCodeStyle() {
+/** The size and weight that the user chose for commands. Without `minWidth`, a browser would not break a long path. */
+function useCodeStyle() {
   const fontSize = useSettings((settings) => Math.max(settings.fontSize, SMALLEST_TEXT));
   const fontFamily = useSettings((settings) => FONT_FAMILY[settings.fontWeight]);
-  return { fontSize, fontFamily, lineHeight: Math.round(fontSize * 1.5) };
+  return { fontSize, fontFamily, lineHeight: Math.round(fontSize * 1.5), minWidth: 0 };
 }
 
 /** A syntax-coloured command line. */
@@ -35,7 +37,7 @@ export function Code({ code, ...rest }: TextProps & { code: string }) {
   return (
     <NativeText style={useCodeStyle()} {...rest}>
       {pieces.map(({ text, role }, index) => (
-        <NativeText key={index} style={{ color: colours[ROLE_TONES[role]] }}>
+        <NativeText key={index} style={[{ color: colours[ROLE_TONES[role]] }, role === 'flag' && UNBROKEN]}>
           {text}
         </NativeText>
       ))}

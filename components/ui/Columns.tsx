@@ -3,14 +3,18 @@ import { View } from 'react-native';
 
 import { useBreakpoints } from '@/hooks/use-breakpoints';
 
-/** Two stacks of sections: side by side on a tablet, one after the other on a phone. */
-export function Columns({ first, second }: { first: ReactNode; second: ReactNode }) {
+import { cn } from './cn';
+
+type Props = { first: ReactNode; second: ReactNode; areBeside?: boolean; className?: string };
+
+/** Two stacks of sections: side by side on a wide screen, one after the other on a phone. */
+export function Columns({ first, second, areBeside, className = 'gap-5' }: Props) {
   const { hasTwoPanes } = useBreakpoints();
-  const column = hasTwoPanes ? 'flex-1 gap-5' : 'gap-5';
+  const isRow = areBeside ?? hasTwoPanes;
   return (
-    <View className={hasTwoPanes ? 'flex-row gap-5' : 'gap-5'}>
-      <View className={column}>{first}</View>
-      <View className={column}>{second}</View>
+    <View className={cn(className, isRow && 'flex-row')}>
+      <View className={cn(className, isRow && 'flex-1')}>{first}</View>
+      <View className={cn(className, isRow && 'flex-1')}>{second}</View>
     </View>
   );
 }

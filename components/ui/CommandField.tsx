@@ -3,13 +3,15 @@ import { Pressable, ScrollView, type TextInput, View } from 'react-native';
 
 import { haptics } from '@/platform/haptics';
 
+import { KeepInView } from './Page';
 import { Text } from './Text';
 import { TextField, type TextFieldProps } from './TextField';
+import { TextScale } from './TextScale';
 
 // The ones that a phone's keyboard hides behind a second page.
 const SYMBOLS = [...'-/|\'"*.>$~_=&;:<\\{}[]()+%^#@!'];
 
-type Props = Omit<TextFieldProps, 'value' | 'onChangeText' | 'ref'> & {
+type Props = Omit<TextFieldProps, 'value' | 'onChangeText' | 'onFocus' | 'onBlur' | 'ref'> & {
   value: string;
   onChangeText: (text: string) => void;
 };
@@ -17,6 +19,7 @@ type Props = Omit<TextFieldProps, 'value' | 'onChangeText' | 'ref'> & {
 /** A field for a command line, with a row of shell symbols under it. */
 export function CommandField({ value, onChangeText, ...rest }: Props) {
   const field = useRef<TextInput>(null);
+  const [hasFocus, setHasFocus] = useState(false);
   const caret = useRef({ start: value.length, end: value.length });
   // Set only until the field reports back: a selection that is always controlled fights Android's keyboard.
   const [placedCaret, setPlacedCaret] = useState<{ start: number; end: number }>();
@@ -39,12 +42,14 @@ export function CommandField({ value, onChangeText, ...rest }: Props) {
   }
 
   return (
-    <View className="gap-2">
+    <KeepInView when={hasFocus} className="gap-2">
       <TextField
         ref={field}
         value={value}
         onChangeText={change}
         selection={placedCaret}
+        onFocus={() => setHasFocus(true)}
+        onBlur={() => setHasFocus(false)}
         onSelectionChange={({ nativeEvent }) => {
           caret.current = nativeEvent.selection;
           setPlacedCaret(undefined);
@@ -58,21 +63,23 @@ export function CommandField({ value, onChangeText, ...rest }: Props) {
       />
       <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false}>
         <View className="flex-row gap-1">
-          {SYMBOLS.map((symbol) => (
-            <Pressable
-              key={symbol}
-              role="button"
-              aria-label={`Type ${symbol}`}
-              onPress={() => insert(symbol)}
-              className="min-h-11 min-w-11 items-center justify-center rounded border border-border bg-tint active:border-accent"
-            >
-              <Text variant="heading" tone="accent">
-                {symbol}
-              </Text>
-            </Pressable>
-          ))}
+          <TextScale place="keys">
+            {SYMBOLS.map((symbol) => (
+              <Pressable
+                key={symbol}
+                role="button"
+                aria-label={`Type ${symbol}`}
+                onPress={() => insert(symbol)}
+                className="min-h-11 min-w-11 items-center justify-center rounded border border-border bg-tint active:border-accent"
+              >
+                <Text variant="heading" tone="accent">
+                  {symbol}
+                </Text>
+              </Pressable>
+            ))}
+          </TextScale>
         </View>
       </ScrollView>
-    </View>
+    </KeepInView>
   );
 }

@@ -1,24 +1,41 @@
 import { Children, Fragment, type ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
+import { cn } from './cn';
 import { Icon, type IconName } from './Icon';
 import { Panel } from './Panel';
 import { Text } from './Text';
+import { useTextScale } from './TextScale';
 
 type Props = { title: string; detail?: string; icon?: IconName; trailing?: ReactNode; onPress?: () => void };
 
-const ROW = 'min-h-12 flex-row items-center gap-3 px-3 py-2.5';
 /** From this text size, something beside the title would squeeze it until its words break. */
 const STACKED_FROM_SCALE = 1.5;
 
 /** A line of a `RowGroup`. With `onPress` it leads somewhere. */
+export function RowFrame({
+  onPress,
+  className,
+  children,
+}: Pick<Props, 'onPress'> & { className?: string; children: ReactNode }) {
+  const classes = cn('min-h-12 flex-row items-center gap-3 px-3 py-2.5', className);
+  if (!onPress) return <View className={classes}>{children}</View>;
+  return (
+    <Pressable role="button" onPress={onPress} className={cn(classes, 'active:bg-tint')}>
+      {children}
+      <Icon name="chevron-right" />
+    </Pressable>
+  );
+}
+
+/** The usual line: a title with a detail under it. */
 export function Row({ title, detail, icon, trailing, onPress }: Props) {
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FROM_SCALE;
+  const isStacked = useTextScale().system >= STACKED_FROM_SCALE;
   const end = trailing !== undefined && (
     <View className={isStacked ? 'items-start pt-2' : undefined}>{trailing}</View>
   );
-  const content = (
-    <>
+  return (
+    <RowFrame onPress={onPress}>
       {icon && <Icon name={icon} tone="accent" />}
       <View className="flex-1">
         <Text weight="medium">{title}</Text>
@@ -30,14 +47,7 @@ export function Row({ title, detail, icon, trailing, onPress }: Props) {
         {isStacked && end}
       </View>
       {!isStacked && end}
-    </>
-  );
-  if (!onPress) return <View className={ROW}>{content}</View>;
-  return (
-    <Pressable role="button" onPress={onPress} className={`${ROW} active:bg-tint`}>
-      {content}
-      <Icon name="chevron-right" />
-    </Pressable>
+    </RowFrame>
   );
 }
 

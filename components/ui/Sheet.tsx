@@ -4,13 +4,15 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBreakpoints } from '@/hooks/use-breakpoints';
+import { useIsCramped } from '@/hooks/use-is-cramped';
 import { useAppearance } from '@/store/appearance';
 
-import { Button } from './Button';
+import { ButtonBar } from './ButtonBar';
 import { cn } from './cn';
 import { IconButton } from './IconButton';
 import { TapGuard } from './TapGuard';
 import { Text } from './Text';
+import { TextScale } from './TextScale';
 import { ThemeScope } from './ThemeScope';
 
 type Props = {
@@ -18,14 +20,20 @@ type Props = {
   onClose: () => void;
   /** Turn off when the content is a list that scrolls by itself. */
   scrolls?: boolean;
+  /** The content of a `ButtonBar`. */
+  footer?: ReactNode;
   children: ReactNode;
 };
 
-/** Mount it to show it: from the bottom on a phone, centred on a tablet. Android's back button closes it. */
-export function Sheet({ title, onClose, scrolls = true, children }: Props) {
-  const { hasTwoPanes } = useBreakpoints();
-  const { top, bottom } = useSafeAreaInsets();
-  const bottomInset = hasTwoPanes ? 0 : bottom;
+/** Enough of the screen behind shows to be tapped. A phone on its side can spare less. */
+const MARGIN = { roomy: 24, short: 4 };
+
+/** Mount it to show it: from the bottom on a phone, centred on a wide screen. Android's back button closes it. */
+export function Sheet({ title, onClose, scrolls = true, footer, children }: Props) {
+  const { isWide, isShort } = useBreakpoints();
+  const isCramped = useIsCramped();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const margin = MARGIN[isShort ? 'short' : 'roomy'];
   const backgroundColor = useAppearance((appearance) => appearance.colours.ground);
   return (
     <Modal
@@ -40,67 +48,54 @@ export function Sheet({ title, onClose, scrolls = true, children }: Props) {
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-scrim" />
           <KeyboardAvoidingView
             behavior="padding"
-            keyboardVerticalOffset={-bottomInset}
+            keyboardVerticalOffset={-bottom}
             style={{
               flex: 1,
               pointerEvents: 'box-none',
-              justifyContent: hasTwoPanes ? 'center' : 'flex-end',
-              marginTop: top + 24,
+              justifyContent: isWide ? 'center' : 'flex-end',
+              marginTop: top + margin,
+              marginRight: right,
+              marginLeft: left,
             }}
           >
             <View
               className={cn(
-                'w-full max-w-xl shrink self-center rounded-t-md border border-border',
-                hasTwoPanes && 'mb-6 rounded-md',
+                'w-full max-w-xl shrink self-center overflow-hidden rounded-t-md border border-border',
+                isWide && 'rounded-md',
               )}
-              style={{ backgroundColor, paddingBottom: bottomInset }}
+              style={{
+                backgroundColor,
+                ...(isWide ? { marginBottom: bottom + margin } : { paddingBottom: bottom }),
+              }}
             >
-              <View className="flex-row items-center border-b border-border py-1 pl-4 pr-1">
-                <Text role="heading" variant="heading" className="flex-1">
-                  {title}
-                </Text>
-                <IconButton icon="close" label="Close" onPress={onClose} />
-              </View>
+              {!isCramped && (
+                <View
+                  className={cn('flex-row items-center border-b border-border pl-4 pr-1', !isShort && 'py-1')}
+                >
+                  <TextScale place="bar">
+                    <Text role="heading" variant="heading" className="flex-1">
+                      {title}
+                    </Text>
+                  </TextScale>
+                  <IconButton icon="close" label="Close" onPress={onClose} />
+                </View>
+              )}
               {scrolls ? (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-4">
+                <ScrollView
+                  tabIndex={0}
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerClassName={cn('gap-3 p-4', isCramped && 'py-2')}
+                >
                   {children}
                 </ScrollView>
               ) : (
                 children
               )}
+              {footer && <ButtonBar>{footer}</ButtonBar>}
             </View>
           </KeyboardAvoidingView>
         </TapGuard>
       </ThemeScope>
     </Modal>
-  );
-}
-
-type ConfirmProps = {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  isDestructive?: boolean;
-  onConfirm: () => void;
-  /** Also called before `onConfirm`. */
-  onClose: () => void;
-};
-
-export function ConfirmSheet(props: ConfirmProps) {
-  const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, onConfirm, onClose } = props;
-  return (
-    <Sheet title={title} onClose={onClose}>
-      <Text>{message}</Text>
-      <Button
-        kind={isDestructive ? 'danger' : 'primary'}
-        label={confirmLabel}
-        onPress={() => {
-          onClose();
-          onConfirm();
-        }}
-      />
-      <Button kind="quiet" label={cancelLabel} onPress={onClose} />
-    </Sheet>
   );
 }

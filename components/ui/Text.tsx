@@ -5,6 +5,7 @@ import type { Token } from '@/lib/appearance/themes';
 import { useAppearance } from '@/store/appearance';
 
 import { FONT_FAMILY } from './fonts';
+import { useTextScale } from './TextScale';
 
 const VARIANTS = {
   figure: { fontSize: 32, lineHeight: 40, fontFamily: FONT_FAMILY.bold },
@@ -21,13 +22,29 @@ const VARIANTS = {
   },
 } satisfies Record<string, TextStyle>;
 
-export type AppTextProps = TextProps & { variant?: keyof typeof VARIANTS; tone?: Token; weight?: FontWeight };
+/** Large type grows less than small, as it does from Android 14, so that a long word still fits a phone. */
+const MOST_VARIANT_SCALE: Partial<Record<Variant, number>> = { figure: 1.25, title: 1.5, heading: 1.75 };
+
+type Variant = keyof typeof VARIANTS;
+export type AppTextProps = TextProps & { variant?: Variant; tone?: Token; weight?: FontWeight };
 
 export function Text({ variant = 'body', tone = 'text', weight, style, ...rest }: AppTextProps) {
   const color = useAppearance((appearance) => appearance.colours[tone]);
+  const scale = useTextScale();
+  const most = Math.min(scale.most, MOST_VARIANT_SCALE[variant] ?? Infinity);
+  // Not maxFontSizeMultiplier: on Android that holds the letters, and lets the line's height grow on.
+  const isHeld = scale.system > most;
+  const { fontSize, lineHeight } = VARIANTS[variant];
   return (
     <NativeText
-      style={[VARIANTS[variant], { color }, weight && { fontFamily: FONT_FAMILY[weight] }, style]}
+      allowFontScaling={!isHeld}
+      style={[
+        VARIANTS[variant],
+        { color },
+        isHeld && { fontSize: fontSize * most, lineHeight: lineHeight * most },
+        weight && { fontFamily: FONT_FAMILY[weight] },
+        style,
+      ]}
       {...rest}
     />
   );

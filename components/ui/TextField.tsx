@@ -1,11 +1,13 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { useBreakpoints } from '@/hooks/use-breakpoints';
 import { useAppearance } from '@/store/appearance';
 
 import { cn } from './cn';
 import { FONT_FAMILY } from './fonts';
 import { Text } from './Text';
+import { TextScale, useMostScale } from './TextScale';
 
 export type TextFieldProps = TextInputProps & {
   label: string;
@@ -27,6 +29,8 @@ export function TextField({
   ...rest
 }: TextFieldProps) {
   const { text, muted, accent } = useAppearance((appearance) => appearance.colours);
+  const { isShort } = useBreakpoints();
+  const mostScale = useMostScale('field');
   const [hasFocus, setHasFocus] = useState(false);
   return (
     <View className={cn('gap-1', className)}>
@@ -36,7 +40,7 @@ export function TextField({
           error ? 'border-bad' : hasFocus ? 'border-accent' : 'border-border',
         )}
       >
-        {leading}
+        <TextScale place="field">{leading}</TextScale>
         <TextInput
           aria-label={label}
           autoCapitalize="none"
@@ -47,7 +51,12 @@ export function TextField({
           disableFullscreenUI
           placeholderTextColor={muted}
           cursorColor={accent}
-          className="min-h-11 min-w-0 flex-1 py-2.5 pl-0 pr-3 web:outline-none"
+          maxFontSizeMultiplier={mostScale}
+          // A field of several lines grows with its text, which a browser must be told.
+          className={cn(
+            'min-h-11 min-w-0 flex-1 py-3 pl-0 pr-3 web:outline-none web:[field-sizing:content]',
+            isShort ? 'max-h-20' : 'max-h-40',
+          )}
           style={{ color: text, fontFamily: FONT_FAMILY.regular, fontSize: 15 }}
           onFocus={(event) => {
             setHasFocus(true);

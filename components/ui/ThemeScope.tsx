@@ -4,7 +4,9 @@ import { View } from 'react-native';
 
 import { useAppearance } from '@/store/appearance';
 
-/** Gives its children the theme as CSS variables. A new theme changes their values and remounts nothing. */
+import { TextScale } from './TextScale';
+
+/** Gives its children the text size, and the theme as CSS variables. A new theme remounts nothing. */
 export function ThemeScope({ children }: { children: ReactNode }) {
   const colours = useAppearance((appearance) => appearance.colours);
   const style = useMemo(
@@ -13,7 +15,7 @@ export function ThemeScope({ children }: { children: ReactNode }) {
   );
   return (
     <View className="flex-1" style={style}>
-      {children}
+      <TextScale place="content">{children}</TextScale>
     </View>
   );
 }

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { CodeBlock } from '@/components/ui/Code';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
-import { ConfirmSheet } from '@/components/ui/Sheet';
-import { StatusPill } from '@/components/ui/StatusPill';
+import { StateTag } from '@/components/ui/StateTag';
 import { Text } from '@/components/ui/Text';
 import { useAttempt } from '@/hooks/weekly/use-attempt';
 import { marksAfterHints } from '@/lib/weekly/attempts';
@@ -57,7 +57,7 @@ export function ForMarks({ scenario }: { scenario: Scenario }) {
       scenario={scenario}
       standing={
         <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <StatusPill tone="accent" label={`${marksNow} of ${maxMarks} marks`} />
+          <StateTag tone="accent" label={`${marksNow} of ${maxMarks} marks`} />
           <Text variant="small" tone="muted">
             Closes in <Countdown to={revealDay(isoWeek)} variant="small" tone="muted" />
           </Text>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { StatusPill } from '@/components/ui/StatusPill';
+import { StateTag } from '@/components/ui/StateTag';
 import { useAttempt } from '@/hooks/weekly/use-attempt';
 import { effectsOf } from '@/lib/weekly/grading/effects';
 import { gradeScenario, type Verdict } from '@/lib/weekly/grading/grade';
@@ -48,7 +48,7 @@ export function ForPractice({ scenario }: { scenario: Scenario }) {
     <TaskForm
       scenario={scenario}
       standing={
-        <StatusPill
+        <StateTag
           tone={isPractised ? 'good' : 'muted'}
           label={isPractised ? 'Solved in practice' : 'Practice: no marks, free hints'}
         />
@@ -59,16 +59,22 @@ export function ForPractice({ scenario }: { scenario: Scenario }) {
       <Hints hints={hints} used={hintsShown} onNext={showHint} />
       <Button kind="quiet" icon="visibility" label="Show the solution" onPress={showSolution} />
       {verdict && (
-        <Sheet title="Verdict" onClose={closeVerdict}>
+        <Sheet
+          title="Verdict"
+          footer={
+            <Button
+              kind="primary"
+              className="grow"
+              label={verdict.fault ? 'Try again' : 'Compare with the solution'}
+              onPress={verdict.fault ? closeVerdict : showSolution}
+            />
+          }
+          onClose={closeVerdict}
+        >
           <VerdictPanel verdict={verdict.fault ? 'wrong' : 'right'}>
             <Sentence text={verdict.fault ?? 'That solves it.'} />
           </VerdictPanel>
           {verdict.visible && <EffectsView effects={effectsOf(verdict.visible.answer)} />}
-          {verdict.fault ? (
-            <Button kind="primary" label="Try again" onPress={closeVerdict} />
-          ) : (
-            <Button kind="primary" label="Compare with the solution" onPress={showSolution} />
-          )}
         </Sheet>
       )}
     </TaskForm>

@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Code } from '@/components/ui/Code';
 import { Icon } from '@/components/ui/Icon';
+import { RowGroup } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useAnswerText } from '@/hooks/weekly/use-attempt';
@@ -35,46 +36,51 @@ export function LinePicker({ id, history, onPicked, onClose }: Props) {
     saveDraft(id, [...kept, ...newestFirst.filter((line) => picked.includes(line)).reverse()].join('\n'));
   }
 
+  const isNonePicked = picked.length === 0;
+  const buttons = history.length > 0 && (
+    <>
+      {hasAnswer && (
+        <Button
+          kind="quiet"
+          label="Add to the answer"
+          className="grow"
+          disabled={isNonePicked}
+          onPress={() => finish([answer.trimEnd()])}
+        />
+      )}
+      <Button
+        kind="primary"
+        label={hasAnswer ? 'Replace the answer' : 'Put in the answer'}
+        className="grow"
+        disabled={isNonePicked}
+        onPress={() => finish([])}
+      />
+    </>
+  );
   return (
-    <Sheet title="Pick lines for your answer" scrolls={false} onClose={onClose}>
-      <Text variant="small" tone="muted" className="px-4 py-3">
+    <Sheet title="Pick lines for your answer" footer={buttons} onClose={onClose}>
+      <Text variant="small" tone="muted">
         {history.length === 0
           ? 'Run a command in the terminal first. It will be listed here.'
           : 'Newest first. Your answer starts in the home folder of a fresh machine, so pick every line that it needs.'}
       </Text>
-      <ScrollView className="max-h-80 shrink">
-        {newestFirst.map((line) => (
-          <Pressable
-            key={line}
-            role="checkbox"
-            aria-checked={picked.includes(line)}
-            onPress={() => toggle(line)}
-            className="min-h-11 flex-row items-center gap-3 border-t border-border px-4 py-2 active:bg-tint"
-          >
-            <Icon name={picked.includes(line) ? 'check-box' : 'check-box-outline-blank'} tone="accent" />
-            <View className="flex-1">
-              <Code code={line} numberOfLines={4} />
-            </View>
-          </Pressable>
-        ))}
-      </ScrollView>
       {history.length > 0 && (
-        <View className="gap-2 border-t border-border p-4">
-          <Button
-            kind="primary"
-            label={hasAnswer ? 'Replace the answer' : 'Put in the answer'}
-            disabled={picked.length === 0}
-            onPress={() => finish([])}
-          />
-          {hasAnswer && (
-            <Button
-              kind="quiet"
-              label="Add to the answer"
-              disabled={picked.length === 0}
-              onPress={() => finish([answer.trimEnd()])}
-            />
-          )}
-        </View>
+        <RowGroup>
+          {newestFirst.map((line) => (
+            <Pressable
+              key={line}
+              role="checkbox"
+              aria-checked={picked.includes(line)}
+              onPress={() => toggle(line)}
+              className="min-h-11 flex-row items-center gap-3 px-3 py-2 active:bg-tint"
+            >
+              <Icon name={picked.includes(line) ? 'check-box' : 'check-box-outline-blank'} tone="accent" />
+              <View className="flex-1">
+                <Code code={line} numberOfLines={4} />
+              </View>
+            </Pressable>
+          ))}
+        </RowGroup>
       )}
     </Sheet>
   );

@@ -1,7 +1,7 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { StatusPill } from '@/components/ui/StatusPill';
+import { RowFrame } from '@/components/ui/Row';
+import { StateTag } from '@/components/ui/StateTag';
 import { Text } from '@/components/ui/Text';
 import { useAttempt, useScenarioState } from '@/hooks/weekly/use-attempt';
 import type { Token } from '@/lib/appearance/themes';
@@ -36,10 +36,9 @@ export function ScenarioRow({ scenario: { id, isoWeek, title, maxMarks } }: { sc
     ? counted(marksAfterHints(id, hintsUsed), 'mark') + hints
     : marks !== null && answer !== null && `${marks} of ${maxMarks} marks`;
   return (
-    <Pressable
-      role="button"
+    <RowFrame
       onPress={() => (isPast && answer === null ? openPractice(id) : openScenario(id))}
-      className="flex-row items-center gap-3 p-3 active:bg-tint"
+      className="py-3"
     >
       <View
         aria-hidden
@@ -52,7 +51,7 @@ export function ScenarioRow({ scenario: { id, isoWeek, title, maxMarks } }: { sc
       <View className="flex-1 gap-1">
         <Text weight="medium">{title}</Text>
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <StatusPill {...statusOf(state, attempt, isPast)} />
+          <StateTag {...statusOf(state, attempt, isPast)} />
           {worth && (
             <Text variant="small" tone="muted">
               {worth}
@@ -60,7 +59,6 @@ export function ScenarioRow({ scenario: { id, isoWeek, title, maxMarks } }: { sc
           )}
         </View>
       </View>
-      <Icon name="chevron-right" />
-    </Pressable>
+    </RowFrame>
   );
 }

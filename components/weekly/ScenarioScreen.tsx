@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { NotFound } from '@/components/frame/NotFound';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Page } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
 import { useScenarioState } from '@/hooks/weekly/use-attempt';
 import { useSettlement } from '@/hooks/weekly/use-settlement';
@@ -26,16 +27,20 @@ function Stage({ scenario, wantsPractice }: { scenario: Scenario; wantsPractice:
     const opens = formatDate(openingDay(scenario.isoWeek), 'EEEE d MMMM yyyy');
     return (
       <Screen title="Weekly">
-        <EmptyState icon="lock-clock" title="Not open yet" detail={`This scenario opens on ${opens}.`}>
-          <Button kind="primary" label="See this week" onPress={() => router.dismissTo('/weekly')} />
-        </EmptyState>
+        <Page>
+          <EmptyState icon="lock-clock" title="Not open yet" detail={`This scenario opens on ${opens}.`}>
+            <Button kind="primary" label="See this week" onPress={() => router.dismissTo('/weekly')} />
+          </EmptyState>
+        </Page>
       </Screen>
     );
   }
   if (state === 'marking') {
     return (
       <Screen title={scenario.title}>
-        <EmptyState icon="hourglass-empty" title="Marking your answer" detail="This takes a moment." />
+        <Page>
+          <EmptyState icon="hourglass-empty" title="Marking your answer" detail="This takes a moment." />
+        </Page>
       </Screen>
     );
   }

@@ -1,10 +1,11 @@
-import { type ReactNode, useRef, useState } from 'react';
-import { Keyboard, type ScrollView, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonBar } from '@/components/ui/ButtonBar';
 import { CodeBlock } from '@/components/ui/Code';
 import { CommandField } from '@/components/ui/CommandField';
-import { Page } from '@/components/ui/Screen';
+import { KeepInView, Page } from '@/components/ui/Page';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -23,16 +24,6 @@ const HOW_IT_IS_RUN =
   'It runs on a fresh copy of the machine, and on hidden copies with other data, so let it work out the names and numbers itself.';
 const HOW_IT_IS_MATCHED =
   'This one has no machine. Your command is compared with the right ones, in any flag order.';
-
-/** About how many characters fit on a line of the field on a small phone. */
-const FIELD_COLUMNS = 30;
-const MAX_FIELD_ROWS = 8;
-
-const rowsFor = (text: string) =>
-  Math.min(
-    MAX_FIELD_ROWS,
-    text.split('\n').reduce((rows, line) => rows + 1 + Math.floor(line.length / FIELD_COLUMNS), 0),
-  );
 
 type Props = {
   scenario: Scenario;
@@ -60,13 +51,12 @@ export function TaskForm({
   const text = useAnswerText(scenario.id);
   const [refusal, setRefusal] = useState<{ text: string; problem: string }>();
   const [preview, setPreview] = useState<Effects>();
-  const page = useRef<ScrollView>(null);
-  const answerTop = useRef(0);
-  const showAnswer = () => page.current?.scrollTo({ y: answerTop.current });
+  const [sentText, setSentText] = useState<string>();
+  const standingRefusal = refusal?.text === text ? refusal : undefined;
 
   function unless(problem: string | undefined, act: () => void) {
     setPreview(undefined);
-    showAnswer();
+
     if (problem) {
       haptics.failure();
       return setRefusal({ text, problem });
@@ -80,58 +70,64 @@ export function TaskForm({
       kind="primary"
       label={sendLabel}
       disabled={!canSend}
-      onPress={() => unless(sendingProblem(scenario, text), () => onSend(text))}
+      onPress={() =>
+        unless(sendingProblem(scenario, text), () => {
+          setSentText(text);
+          onSend(text);
+        })
+      }
       className="grow"
     />
   );
 
   return (
     <View className="flex-1">
-      <Page ref={page}>
+      <Page>
         <View className="gap-3">
           {standing}
           <Prose text={scenario.task} />
         </View>
-        <View onLayout={({ nativeEvent }) => (answerTop.current = nativeEvent.layout.y - 12)}>
-          <Section title="Your answer">
+
+        <Section title="Your answer">
+          <KeepInView when={standingRefusal}>
             <CommandField
               label="Your answer"
-              placeholder={isRun(scenario) ? 'One line or several' : 'One command'}
+              placeholder={isRun(scenario) ? 'One line or more' : 'One command'}
               multiline
-              numberOfLines={rowsFor(text)}
+
               value={text}
               onChangeText={(typed) => saveDraft(scenario.id, typed)}
-              error={refusal?.text === text ? refusal.problem : null}
+              error={standingRefusal?.problem}
             />
+          </KeepInView>
+          <KeepInView when={!!receipt && sentText === text} className="gap-2">
             {receipt}
             <Text variant="small" tone="muted">
               {isRun(scenario) ? HOW_IT_IS_RUN : HOW_IT_IS_MATCHED}
             </Text>
-          </Section>
-        </View>
+          </KeepInView>
+        </Section>
         {children}
       </Page>
-      <View className="border-t border-border bg-panel">
-        <View className="w-full max-w-3xl flex-row flex-wrap gap-2 self-center px-4 py-3">
-          {isRun(scenario) && (
-            <Button
-              label="Preview"
-              icon="play-arrow"
-              onPress={() =>
-                unless(answerProblem(scenario, text), () =>
-                  setPreview(effectsOf(previewAnswer(scenario, text))),
-                )
-              }
-            />
-          )}
-          {send}
-        </View>
-      </View>
+      <ButtonBar>
+        {isRun(scenario) && (
+          <Button
+            label="Preview"
+            icon="play-arrow"
+            className="px-3"
+            onPress={() =>
+              unless(answerProblem(scenario, text), () =>
+                setPreview(effectsOf(previewAnswer(scenario, text))),
+              )
+            }
+          />
+        )}
+        {send}
+      </ButtonBar>
       {preview && (
-        <Sheet title="On a fresh copy" onClose={() => setPreview(undefined)}>
+        <Sheet title="On a fresh copy" footer={send} onClose={() => setPreview(undefined)}>
           <CodeBlock code={readAnswer(scenario, text)} />
           <EffectsView effects={preview} />
-          {send}
         </Sheet>
       )}
     </View>

@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { cn } from '@/components/ui/cn';
 import { Icon } from '@/components/ui/Icon';
 import { Panel } from '@/components/ui/Panel';
-import { StatusPill } from '@/components/ui/StatusPill';
+import { StateTag } from '@/components/ui/StateTag';
 import { Text } from '@/components/ui/Text';
+import { TextScale } from '@/components/ui/TextScale';
 import { useWeekMarks } from '@/hooks/weekly/use-attempt';
 import { daysBetween, shiftDate } from '@/lib/calendar/date-key';
 
@@ -52,7 +53,7 @@ export function WeekPanel({ week }: { week: Week }) {
         <Text variant="small" tone="muted">
           {describeWeek(week.id)}
         </Text>
-        <StatusPill label={isOpen ? 'Open' : 'Reveal'} tone={isOpen ? 'good' : 'warn'} />
+        <StateTag label={isOpen ? 'Open' : 'Reveal'} tone={isOpen ? 'good' : 'warn'} />
       </View>
       <View className="gap-1">
         <Text role="heading" variant="title">
@@ -74,7 +75,9 @@ export function WeekPanel({ week }: { week: Week }) {
           <Text variant="title">{`${isOpen ? atStake : earned} of ${most}`}</Text>
         </View>
       </View>
-      <DayStrip dayIndex={daysBetween(openingDay(week.id), today)} />
+      <TextScale place="keys">
+        <DayStrip dayIndex={daysBetween(openingDay(week.id), today)} />
+      </TextScale>
     </Panel>
   );
 }

@@ -1,103 +1,71 @@
 import { type ReactNode, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { TerminalPane } from '@/components/terminal/TerminalPane';
+import { ShellPanel } from '@/components/terminal/ShellPanel';
 import { Chip } from '@/components/ui/Chip';
 import { cn } from '@/components/ui/cn';
-import { Icon } from '@/components/ui/Icon';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { ConfirmSheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { TextScale } from '@/components/ui/TextScale';
 import { useBreakpoints } from '@/hooks/use-breakpoints';
 import { useScenarioTerminal } from '@/hooks/weekly/use-scenario-terminal';
 import { isRun, type Scenario } from '@/lib/weekly/types';
-import { paragraphsOf } from '@/lib/weekly/wording';
 
 import { LinePicker } from './LinePicker';
-import { Sentence } from './Prose';
+import { type Pane, PaneTabs } from './PaneTabs';
+import { TaskReminder } from './TaskReminder';
 
-const PANES = ['Task', 'Terminal'] as const;
-type Pane = (typeof PANES)[number];
 type Props = { scenario: Scenario; children: ReactNode };
 
-function PaneTabs({ pane, onChange }: { pane: Pane; onChange: (pane: Pane) => void }) {
-  return (
-    <View role="tablist" className="flex-row">
-      {PANES.map((name) => (
-        <Pressable
-          key={name}
-          role="tab"
-          aria-selected={name === pane}
-          onPress={() => onChange(name)}
-          className={cn(
-            'min-h-[52px] justify-center border-b-2 px-4 active:bg-tint',
-            name === pane ? 'border-accent' : 'border-transparent',
-          )}
-        >
-          <Text weight={name === pane ? 'bold' : 'regular'} tone={name === pane ? 'accent' : 'muted'}>
-            {name}
-          </Text>
-        </Pressable>
-      ))}
-    </View>
-  );
-}
-
-/** Keeps what to do in sight above a phone's terminal. */
-function Reminder({ task }: { task: string }) {
-  const [isWhole, setIsWhole] = useState(false);
-  const paragraphs = paragraphsOf(task);
-  return (
-    <Pressable
-      role="button"
-      aria-expanded={isWhole}
-      onPress={() => setIsWhole(!isWhole)}
-      className="min-h-11 flex-row items-center gap-2 border-b border-border bg-panel py-1 pl-4 pr-3 active:bg-tint"
-    >
-      <Sentence
-        text={paragraphs.slice(paragraphs.length > 1 ? 1 : 0).join('\n')}
-        variant="small"
-        numberOfLines={isWhole ? undefined : 2}
-        className="flex-1"
-      />
-      <Icon name={isWhole ? 'expand-less' : 'expand-more'} />
-    </Pressable>
-  );
-}
-
 function WithTerminal({ scenario, children }: Props) {
-  const { hasTwoPanes } = useBreakpoints();
+  const { hasTwoPanes, isShort, isSideways } = useBreakpoints();
+  const isKeyboardUp = useKeyboardState(({ isVisible }) => isVisible);
   const { terminal, reset, history } = useScenarioTerminal(scenario.id);
   const [pane, setPane] = useState<Pane>('Task');
   const [sheet, setSheet] = useState<'pick' | 'reset'>();
-  const showsTerminal = hasTwoPanes || pane === 'Terminal';
-  // A phone's keyboard leaves the terminal only a few rows, so the header makes way.
-  const isCramped = useKeyboardState(({ isVisible }) => isVisible) && showsTerminal && !hasTwoPanes;
+  // On a phone's side, half the width would fold the keys into two lines and leave the terminal two rows.
+  const showsBoth = hasTwoPanes && !isShort;
+  const showsTerminal = showsBoth || pane === 'Terminal';
+  const hasPaneBar = !showsBoth && !isSideways;
   const closeSheet = () => setSheet(undefined);
-  const pick = <Chip icon="playlist-add-check" label="Use as answer" onPress={() => setSheet('pick')} />;
-  const actions = showsTerminal && (
-    <>
-      {hasTwoPanes && pick}
-      <IconButton icon="restart-alt" label="Reset the machine" onPress={() => setSheet('reset')} />
-    </>
+
+  const controls = (
+    <TextScale place="strip">
+      {!showsBoth && <PaneTabs pane={pane} onChange={setPane} />}
+      {showsTerminal && (
+        <Chip icon="playlist-add-check" label="Use as answer" onPress={() => setSheet('pick')} />
+      )}
+    </TextScale>
+  );
+  const actions = (
+    <View className="flex-row items-center gap-1">
+      {!hasPaneBar && controls}
+      {showsTerminal && (
+        <IconButton icon="restart-alt" label="Reset the machine" onPress={() => setSheet('reset')} />
+      )}
+    </View>
   );
 
   return (
-    <Screen title={isCramped ? undefined : scenario.title} actions={actions}>
-      {!hasTwoPanes && (
-        <View className="flex-row flex-wrap items-center justify-between border-b border-border pr-2">
-          <PaneTabs pane={pane} onChange={setPane} />
-          {showsTerminal && pick}
+    // A phone's keyboard leaves only a few rows, so the header makes way.
+    <Screen title={hasPaneBar && isKeyboardUp ? undefined : scenario.title} actions={actions}>
+      {hasPaneBar && (
+        <View className="min-h-[52px] flex-row items-center justify-between border-b border-border pl-1 pr-2">
+          {controls}
         </View>
       )}
       <View className="flex-1 flex-row">
-        <View className={hasTwoPanes || pane === 'Task' ? 'flex-[4]' : 'hidden'}>{children}</View>
+        <View className={showsBoth || pane === 'Task' ? 'flex-[4]' : 'hidden'}>{children}</View>
         {showsTerminal && terminal && (
-          <View className={cn('flex-[5]', hasTwoPanes && 'border-l border-border')}>
-            {!hasTwoPanes && <Reminder task={scenario.task} />}
-            <TerminalPane terminal={terminal} onReset={reset} wantsFocus={!hasTwoPanes && !sheet} />
+          <View className={cn('flex-[5]', showsBoth && 'border-l border-border')}>
+            {!showsBoth && !(isShort && isKeyboardUp) && (
+              <TextScale place="strip">
+                <TaskReminder task={scenario.task} />
+              </TextScale>
+            )}
+            <ShellPanel terminal={terminal} onReset={reset} wantsFocus={!showsBoth && !sheet} />
           </View>
         )}
       </View>

@@ -9,7 +9,7 @@ import { openVirtualTerminal, type VirtualTerminal } from '@/store/terminal/term
  * `makeMachine` must keep its identity between renders. `reset` starts a new shell on a new machine, and
  * the history stays.
  */
-export function usePrivateTerminal(makeMachine: () => Machine, cwd?: string) {
+export function usePrivateTerminal(makeMachine: () => Machine) {
   const [opened, setOpened] = useState<{ terminal: VirtualTerminal; reset: () => void }>();
   const [history, setHistory] = useState<string[]>([]);
 
@@ -18,7 +18,7 @@ export function usePrivateTerminal(makeMachine: () => Machine, cwd?: string) {
     let lines: string[] = [];
     const keep = (next: string[]) => setHistory((lines = next));
     const savedHistory = savedHistoryOver(() => lines, keep);
-    const terminal = openVirtualTerminal(() => machine, { cwd, savedHistory });
+    const terminal = openVirtualTerminal(() => machine, { savedHistory });
     const reset = () => {
       terminal.session.hangUp();
       machine.shutDown();
@@ -31,7 +31,7 @@ export function usePrivateTerminal(makeMachine: () => Machine, cwd?: string) {
       terminal.session.close();
       machine.shutDown();
     };
-  }, [makeMachine, cwd]);
+  }, [makeMachine]);
 
   return { terminal: opened?.terminal, reset: () => opened?.reset(), history };
 }

@@ -11,9 +11,10 @@ type Held = { origin: number; offset: number; liveTop: number; cols: number };
 
 /**
  * Scrolling for a screen. An empty scroll view supplies the feel and the bar, and `top` says which rows to
- * draw, so following the output never waits on a list's layout.
+ * draw, so following the output never waits on a list's layout. Where the view lacks the room for `hiddenRows`
+ * of the screen, the cursor's row is one that shows.
  */
-export function useScrollback(screen: Screen, rowHeight: number) {
+export function useScrollback(screen: Screen, rowHeight: number, hiddenRows: number) {
   const scroller = useRef<ScrollView>(null);
   const lastOffset = useRef(0);
   const [remembered, setHeld] = useState<Held>();
@@ -49,7 +50,9 @@ export function useScrollback(screen: Screen, rowHeight: number) {
     /** How far the view can scroll, in dp. */
     range,
     /** The row at the top of the view. It has a fraction between rows. */
-    top: held ? Math.max(screen.firstRow, Math.min(liveTop, origin + held.offset / rowHeight)) : liveTop,
+    top: held
+      ? Math.max(screen.firstRow, Math.min(liveTop, origin + held.offset / rowHeight))
+      : Math.min(liveTop + hiddenRows, screen.cursor.row),
     isFollowing,
     follow: useCallback(() => setHeld(undefined), []),
     keepAtEnd,

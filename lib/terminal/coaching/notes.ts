@@ -1,4 +1,4 @@
-// One-line notes shown beside the buffer, never in it.
+// Notes shown beside the buffer, never in it. A small phone shows about 30 characters until one is tapped.
 import { lowerFirstLetter } from '@/lib/command-line/tidy';
 
 import type { ShellEvent } from '../virtual-shell';
@@ -25,13 +25,13 @@ const CURLY_PUNCTUATION = /[‘’“”]|(?:^|\s)[–—]/;
 const PROMPT_WORD = /^(?:[$%❯]|[\w.-]+@[\w.-]+:\S*[$#])$/;
 
 export const WELCOME_NOTE: Note = {
-  text: 'A practice machine: nothing here can touch your phone.',
+  text: 'Nothing here harms your phone',
   action: { kind: 'drills', label: 'Drills' },
   once: 'welcome',
 };
 
 function missingCommandNote(name: string, { entryFor }: NoteContext): Note | undefined {
-  if (PROMPT_WORD.test(name)) return { text: `${name} is the prompt. Type only what follows it.` };
+  if (PROMPT_WORD.test(name)) return { text: `${name} is the prompt: leave it out.` };
   const commandId = entryFor(name);
   if (commandId) {
     return {
@@ -40,24 +40,26 @@ function missingCommandNote(name: string, { entryFor }: NoteContext): Note | und
     };
   }
   const lower = [lowerFirstLetter(name), name.toLowerCase()].find(entryFor);
-  return lower === undefined ? undefined : { text: `Capitals matter here: type ${lower}, not ${name}.` };
+  return lower === undefined ? undefined : { text: `Capitals matter: type ${lower}, not ${name}.` };
 }
 
 export function noteFor(event: ShellEvent, context: NoteContext): Note | undefined {
   if (event.type === 'command-missing') return missingCommandNote(event.name, context);
   if (event.type === 'filesystem-wiped') {
     return {
-      text: 'Only the sandbox was wiped. Real rm refuses / unless forced, and then there is no undo.',
+      text: 'Sandbox wiped. Real rm refuses / unless forced, and then there is no undo. Your phone was not touched.',
       action: { kind: 'reset', label: 'Reset' },
       isWarning: true,
     };
   }
   if (event.type === 'started' && CURLY_PUNCTUATION.test(event.line)) {
-    return { text: 'Curly quotes and long dashes are plain letters to a shell. Use \' " and - instead.' };
+    return {
+      text: 'Type plain \' " and - instead. Curly quotes and long dashes are just letters to a shell.',
+    };
   }
   if (event.type === 'finished' && event.status === STOPPED_STATUS && !context.seen.includes('suspend')) {
     return {
-      text: 'Ctrl+Z paused the job. Resume it with fg or bg.',
+      text: 'Job paused: resume with fg or bg',
       action: { kind: 'run', label: 'fg', command: 'fg' },
       once: 'suspend',
     };

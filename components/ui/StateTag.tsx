@@ -5,15 +5,15 @@ import { useAppearance } from '@/store/appearance';
 
 import { Text } from './Text';
 
-export function StatusDot({ tone }: { tone: Token }) {
+export function Lamp({ tone }: { tone: Token }) {
   const backgroundColor = useAppearance((appearance) => appearance.colours[tone]);
   return <View className="h-2 w-2 rounded-full" style={{ backgroundColor }} />;
 }
 
-export function StatusPill({ label, tone = 'muted' }: { label: string; tone?: Token }) {
+export function StateTag({ label, tone = 'muted' }: { label: string; tone?: Token }) {
   return (
     <View className="max-w-full flex-row items-center gap-1.5 self-start rounded-sm border border-border px-2 py-0.5">
-      <StatusDot tone={tone} />
+      <Lamp tone={tone} />
       <Text variant="small" weight="medium" tone={tone} className="shrink">
         {label}
       </Text>

@@ -12,8 +12,8 @@ import {
 import { Platform, View, type LayoutChangeEvent, type TextInput } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
-import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/Sheet';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { TextScale } from '@/components/ui/TextScale';
 import { useCoach } from '@/hooks/terminal/use-coach';
 import { useShellStatus } from '@/hooks/terminal/use-shell-status';
 import { useTerminalInput } from '@/hooks/terminal/use-terminal-input';
@@ -23,8 +23,9 @@ import { virtualShellOf, type Terminal } from '@/store/terminal/terminals';
 
 import { AssistStrip } from './AssistStrip';
 import { Buffer, type BufferHandle } from './Buffer';
-import { CoachLine, Line } from './CoachLine';
+import { CoachLine } from './CoachLine';
 import { ContextLine } from './ContextLine';
+import { ExitedBar } from './ExitedBar';
 import { ExtraKeys } from './ExtraKeys';
 import { HistorySheet } from './HistorySheet';
 import { JobsSheet } from './JobsSheet';
@@ -36,14 +37,9 @@ const FOCUS_AFTER_MS = Platform.OS === 'android' ? 150 : 0;
 const KEEP_FOCUS = Platform.select({ web: { onMouseDown: (event: Event) => event.preventDefault() } });
 
 /** In a pane shorter than these, as under a keyboard on its side, each would leave no room for the prompt. */
-const NOTES_FROM = 260;
-const ASSIST_FROM = 200;
+const ROOM = { assist: 200, notes: 260, context: 300 };
 
-const KILLED_TEXT =
-  'Android ended this shell, most likely to free memory or because apps had too many processes. ' +
-  'Your files are safe. Fewer real tabs make it rarer.';
-
-export type PaneHandle = { startDrill: (id: DrillId) => void };
+export type PanelHandle = { startDrill: (id: DrillId) => void };
 
 type Props = {
   /** Give the pane a new `key` with a new terminal. */
@@ -54,7 +50,7 @@ type Props = {
   onReset: () => void;
   /** Given, a first-time user is pointed to the drills. */
   onDrills?: () => void;
-  ref?: Ref<PaneHandle>;
+  ref?: Ref<PanelHandle>;
 };
 
 function KeepAwake() {
@@ -63,7 +59,7 @@ function KeepAwake() {
 }
 
 /** One shell with all its controls. It fills its parent. */
-export function TerminalPane({ terminal, wantsFocus = false, onReset, onDrills, ref }: Props) {
+export function ShellPanel({ terminal, wantsFocus = false, onReset, onDrills, ref }: Props) {
   const { session } = terminal;
   const isShown = useIsFocused();
   const exitCode = useSyncExternalStore(session.changes.add, () => session.exitCode);
@@ -73,8 +69,7 @@ export function TerminalPane({ terminal, wantsFocus = false, onReset, onDrills, 
   const coach = useCoach(terminal, shell, onDrills !== undefined);
   const [sheet, setSheet] = useState<'history' | 'jobs'>();
   const [hasFocus, setHasFocus] = useState(false);
-  const [hasRoomForNotes, setHasRoomForNotes] = useState(true);
-  const [hasRoomForAssist, setHasRoomForAssist] = useState(true);
+  const [room, setRoom] = useState(ROOM.context);
   const field = useRef<TextInput>(null);
   const buffer = useRef<BufferHandle>(null);
   useImperativeHandle(ref, () => ({ startDrill: coach.startDrill }));
@@ -109,41 +104,40 @@ export function TerminalPane({ terminal, wantsFocus = false, onReset, onDrills, 
   }
 
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    setHasRoomForNotes(layout.height >= NOTES_FROM);
-    setHasRoomForAssist(layout.height >= ASSIST_FROM);
+    // In steps, so that a keyboard sliding in does not render the pane on every frame.
+    setRoom(Math.max(0, ...Object.values(ROOM).filter((needed) => needed <= layout.height)));
   }
 
   return (
     <View className="flex-1" onLayout={onLayout}>
       <View className="flex-1" {...KEEP_FOCUS}>
-        <ContextLine isReal={terminal.kind === 'real'} status={status} hasExited={exitCode !== null} />
-        <KeyboardField ref={field} {...{ input, hasFocus }} onFocusChange={setHasFocus} onCopy={copy} />
-        <Buffer ref={buffer} {...{ session, input, isShown, hasFocus }} onTap={showKeyboard} />
-        {(hasRoomForNotes || coach.drill) && (
-          <CoachLine coach={coach} onRun={run} {...{ onReset, onDrills }} />
-        )}
-        {exitCode === null ? (
-          <>
-            {isShown && <KeepAwake />}
-            {hasRoomForAssist && (
-              <AssistStrip
-                {...{ input, shell, status }}
-                onHistory={() => setSheet('history')}
-                onJobs={() => setSheet('jobs')}
-              />
-            )}
-            <ExtraKeys input={input} onSticky={showKeyboard} />
-          </>
-        ) : (
-          <>
-            {exitCode === KILLED_CODE && terminal.kind === 'real' && (
-              <Line icon="warning-amber" tone="warn" text={KILLED_TEXT} />
-            )}
-            <View className="border-t border-border bg-ground p-2">
-              <Button kind="primary" icon="refresh" label="Restart" onPress={restart} />
-            </View>
-          </>
-        )}
+        <TextScale place="strip">
+          {room >= ROOM.context && (
+            <ContextLine isReal={terminal.kind === 'real'} status={status} hasExited={exitCode !== null} />
+          )}
+          <KeyboardField ref={field} {...{ input, hasFocus }} onFocusChange={setHasFocus} onCopy={copy} />
+          <Buffer ref={buffer} {...{ session, input, isShown, hasFocus }} onTap={showKeyboard} />
+          {(room >= ROOM.notes || coach.drill || coach.note?.isWarning) && (
+            <CoachLine coach={coach} onRun={run} {...{ onReset, onDrills }} />
+          )}
+          {exitCode === null ? (
+            <>
+              {isShown && <KeepAwake />}
+              {room >= ROOM.assist && (
+                <AssistStrip
+                  {...{ input, shell, status }}
+                  onHistory={() => setSheet('history')}
+                  onJobs={() => setSheet('jobs')}
+                />
+              )}
+              <TextScale place="keys">
+                <ExtraKeys input={input} onSticky={showKeyboard} />
+              </TextScale>
+            </>
+          ) : (
+            <ExitedBar wasKilled={exitCode === KILLED_CODE && terminal.kind === 'real'} onRestart={restart} />
+          )}
+        </TextScale>
       </View>
       {sheet === 'history' && (
         <HistorySheet
