@@ -7,7 +7,8 @@ ignored: >-
   being, am, it, its, itself, this, that, these, those, there, their, them, they, i, me, you, your, we, our, do, does,
   did, can, could, should, would, will, may, has, have, had, how, what, so, such, than, then, via, also, just, some,
   any, about, please, want, need, specific, specified, given, particular, certain, various, utility,
-  utilities, e, g, etc, s, within, inside, during, something, everything, someone, usually, optionally, possibly, actually, whose, respectively
+  utilities, e, g, etc, s, within, inside, during, something, everything, someone, usually, optionally, possibly, actually, whose, respectively,
+  whats, whos, wheres, hows, im, ive, pls, plz, thing, things, stuff, really, why
 
 # Kept, but they say little about which command is meant.
 weak: >-
@@ -16,6 +17,16 @@ weak: >-
   if, whether, not, no, up, out, over, new, custom, result, stdout, stdin, default, instead, including, even, way,
   manage, like, based, well, single, many, much, own, two, command, program, related, target, standard, without,
   linux, unix, now, here, off, down, less, most, same, different, else
+
+# Names that are also everyday words. Any other name at the start of a query is taken as the command that it is about.
+everyday: >-
+  age, alias, alien, as, at, batch, bind, black, break, bridge, bundle, case, clear, column, command, complete, continue,
+  cut, date, declare, drill, eject, env, exit, expand, expect, export, false, file, find, finger, fold, for, free,
+  function, go, groups, halt, hash, head, help, history, host, hostname, http, id, if, info, install, ip, jobs, join, kill,
+  kind, last, less, let, local, locate, logout, mail, make, more, mount, named, nice, node, parallel, paste, patch, read,
+  reboot, rename, reset, return, route, screen, script, select, service, set, shift, shutdown, size, sleep, snap, sort,
+  source, split, strings, strip, suspend, sync, test, time, timeout, top, tree, true, truncate, type, unlink, unset, until,
+  unzip, wait, watch, which, while, who, write, yes, zip
 
 # The stemmer would confuse these with other words: container with contain, locale with local.
 unstemmed: >-
@@ -35,7 +46,7 @@ spellings:
   symbolic link: symlink, symlinks, soft link, softlink
   hard link: hardlink, hardlinks
   login: log in, logged in, logging in, logs in, log into, log onto, log on, logged on, logon, sign in
-  logout: log out, logged out, log off, logoff, sign out, logging out
+  logout: me out, log out, logged out, log off, logoff, sign out, logging out
   shutdown: shut down, shutting down
   backup: back up, backing up, backed up
   lookup: look up, looks up, looking up
@@ -68,7 +79,7 @@ spellings:
   bootloader: boot loader
   builtin: built in
   white space: whitespace, whitespaces
-  uppercase: upper case, capitals, capital letters
+  uppercase: capitalize, capitalise, upper case, capitals, capital letters
   lowercase: lower case
   newline: line break, line breaks
   website: web site
@@ -109,7 +120,38 @@ spellings:
   build: built
   keep: kept
   hide: hidden
-  delete: get rid
+  delete: get rid, throw away, throw out, nuke, zap
+  find out: figure out
+  owner: owns, owned
+  readonly: read only
+  disable: turned off, switched off
+  undo: take back, roll back
+  combine: put together, glue, stick together
+  recover: get back, bring back
+  inspect: look inside, look into, peek
+  view: look at
+  usb: thumb drive, flash drive, pen drive, pendrive, memory stick
+  graphics: gpu, video card
+  password: passwords, pw, pass word
+  process: proc, procs
+  package: pkg, pkgs
+  library: lib, libs
+  temporary: tmp
+  authentication: auth
+  maximum: max
+  minimum: min
+  number: num
+  second: sec, secs
+  minute: mins
+  message: msg, msgs
+  address: addr
+  network: lan
+  permission: perm, perms
+  picture: pic, pics, screenshot
+  specification hardware: specs
+  computer: laptop, desktop pc, box, vps
+  alphabetical: abc, alphabetically
+  everyone: everybody, anyone, anybody
   count: how many
   realtime: real time
   now: right now
@@ -117,6 +159,7 @@ spellings:
   gigabyte: gb, gib
   megabyte: mb, mib
   kilobyte: kb, kib
+  virtual environment: virtualenv, venv
 
 # Words of a line stand for each other.
 same:
@@ -344,7 +387,7 @@ near:
   help: manual, usage
   verbose: detail
   detailed: verbose, long, full
-  quiet, silent, suppress: quiet, silent, hide
+  quiet, silent, silence, mute, suppress: quiet, silent, hide
   prompt, ask, confirm: prompt, ask, confirm, interactive
   interactive: prompt, ask
   input: read, stdin
@@ -373,3 +416,41 @@ near:
   code: status, source
   conditional: condition, test
   evaluate: calculate, run
+  junk, garbage, gibberish: garbled, unwanted
+  accident, accidentally, mistake: undo, recover, restore
+  private: owner, secret
+  statement, construct: keyword, branch, condition
+  temp: temporary, temperature
+  common, frequent, popular: frequent, count, repeated
+  stick, stitch, attach: combine, join, append
+  chop, slice: split, cut
+  grab, pull, snag: get, fetch, download, extract, pick
+  flip: reverse
+  hog, eat, consume: use, usage, busy
+  laggy, lag, sluggish: slow, latency
+  die, dead, crash: fail, crash, stop
+  kick: logout, terminate
+  spot, hunt: find, search
+  tidy, cleanup: clean, remove
+  sniff, snoop, intercept: capture, packet
+  fresh, brand: new
+  shrink: compress, resize, small
+  unlock: open, decrypt
+  protect: encrypt, password
+  runnable: executable
+  forget, forgot: reset
+  wrong, incorrect: set, correct
+  problem, trouble, issue, troubleshoot, diagnose: error, debug, fail
+  bulk, lots, mass: many, several, batch
+  automatically, automate: schedule, boot, script
+  midnight, tonight, tomorrow, noon, morning: schedule, later, time
+  freeze: frozen, hang, crash
+  daily, nightly, weekly, hourly: schedule, cron, day
+  permanently, persist, persistent: permanent, boot, saved
+  completely, totally: whole, everything, secure
+  tweak: change, tune
+  spy: trace, watch
+  word: text, string
+  document, essay: file, text
+  spreadsheet, excel: csv, table
+  song, music: audio

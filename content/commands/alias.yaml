@@ -4,7 +4,8 @@ level: Beginner
 tier: 1
 summary: Define a short name for a longer command
 keywords: [shortcut, abbreviation, nickname, custom command, bashrc, create an alias, list all aliases,
-  see what an alias stands for, give a command default options, replace a word with a command]
+  see what an alias stands for, give a command default options, replace a word with a command,
+  shorter name for a long command]
 syntax: alias [-p] [NAME[=VALUE]]...
 description: >-
   Makes the shell swap a word at the start of a command for text of your choosing. It lasts until

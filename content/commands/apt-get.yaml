@@ -5,7 +5,7 @@ tier: 1
 summary: Manage Debian packages with a stable interface for scripts
 keywords: [install in dockerfile, unattended install, dist-upgrade, build dependencies, download package,
   update the package list, purge with configuration files, upgrade all packages, remove unneeded packages,
-  clean the package cache, install packages, remove packages]
+  clean the package cache, install packages, remove packages, free space used by old packages]
 syntax: apt-get [OPTION]... SUBCOMMAND [PACKAGE]...
 description: >-
   The older sibling of apt. Its output and behaviour stay the same from release to release, so it is

@@ -6,7 +6,8 @@ summary: Pick, filter and total the columns of text with a small program
 aliases: [gawk, mawk]
 keywords: [print column, fields, sum a column, average, report, rows where, whitespace separated,
   text processing language, print the nth field, last column, field separator, lines matching a condition,
-  every nth line, add up values, text between two patterns]
+  every nth line, add up values, text between two patterns, total or average of a column,
+  rows that meet a condition]
 syntax: awk [OPTION]... 'PATTERN { ACTION }' [FILE]...
 description: >-
   Splits each line into fields called $1, $2 and so on, then runs your action on the lines that fit

@@ -5,7 +5,10 @@ tier: 1
 summary: Start the standard GNU shell, or run a script with it
 keywords: [run script, interpreter, bourne again, debug script, subshell, command line,
   interactive shell session, execute a command string, skip startup files, trace each command,
-  stop at the first error, read commands from input, restricted shell]
+  stop at the first error, read commands from input, restricted shell, bad substitution,
+  check a script for syntax errors, run a .sh file, "chain two commands with && or ;",
+  "pipe one command into another with |", "silence output with > /dev/null", "redirect errors with 2>&1",
+  "run in the background with &", "exit code of the last command in $?", "wildcards such as *"]
 syntax: bash [OPTION]... [SCRIPT [ARGUMENT]...]
 description: >-
   The program that reads your commands on most Linux systems. Give it a file to run that script,

@@ -5,7 +5,8 @@ tier: 1
 summary: Print whole files, one after another
 keywords: [show file contents, display, read, view, concatenate, combine files, merge, dump,
   output a whole text file, join files into one, append one file to another, write typed input to a file,
-  number the output lines, reveal non-printing characters]
+  number the output lines, reveal non-printing characters, open a text file, read a file,
+  see what is in a file, join two files into one]
 syntax: cat [OPTION]... [FILE]...
 description: >-
   Copies each file to the screen from start to finish. Use it to read something short, to glue

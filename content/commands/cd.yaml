@@ -5,7 +5,8 @@ tier: 1
 summary: Change to another directory
 keywords: [go to folder, enter, navigate, go back, go up, home, switch directory,
   change the working directory, go to the parent directory, return to the previous directory,
-  go to my home folder, go to the root directory]
+  go to my home folder, go to the root directory, go to another folder, open a folder, go home,
+  folder name has spaces]
 syntax: cd [-L | -P] [DIRECTORY]
 description: >-
   Moves your shell to another working directory. A path that starts with / is counted from the top

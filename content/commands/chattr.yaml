@@ -4,7 +4,7 @@ level: Advanced
 tier: 2
 summary: Make a file immutable or append-only
 keywords: [protect from deletion, lock file, even root, file attributes, undeletable, change file attributes,
-  make a file mutable again]
+  make a file mutable again, cannot delete a file even as root]
 syntax: chattr [OPTION]... {+|-|=}ATTRIBUTES FILE...
 description: >-
   Sets filesystem flags that outrank permissions. With i nobody, not even root, can change, rename

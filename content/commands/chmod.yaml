@@ -5,7 +5,10 @@ tier: 1
 summary: Change who may read, write or run a file
 keywords: [permissions, make executable, mode, '755', read only, permission denied, access rights,
   add or remove execute permission, give the owner write access, take rights away from group or others,
-  let everyone read, set permissions recursively, octal or symbolic mode, setuid and sticky bit]
+  let everyone read, set permissions recursively, octal or symbolic mode, setuid and sticky bit,
+  permission denied running a script, make a file read-only, unprotected private key file,
+  cannot save a read-only file, cannot run my script, let everyone read a file, make a file private,
+  run an AppImage or a downloaded program]
 syntax: chmod [OPTION]... MODE FILE...
 description: >-
   Sets the rights of a file's owner (u), its group (g) and others (o). Adjust them with letters, as

@@ -5,7 +5,8 @@ tier: 1
 summary: Change the owner of files
 keywords: [ownership, give file to user, take ownership, user and group, belongs to root,
   change user and group ownership, set the owner of a folder recursively, owner of a symbolic link,
-  'match a reference file''s owner', hand over to another user]
+  'match a reference file''s owner', hand over to another user, files belong to root,
+  fix ownership of my home folder]
 syntax: chown [OPTION]... [OWNER][:GROUP] FILE...
 description: >-
   Hands a file to another user, and optionally another group in the same step. Only root may give

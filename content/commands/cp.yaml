@@ -5,7 +5,8 @@ tier: 1
 summary: Copy files or directories
 keywords: [duplicate, clone, make a copy, folder, replicate, copy paste, copy a file to another place,
   copy a folder recursively, copy into a directory, confirm before overwriting, preserve attributes,
-  follow symbolic links when copying, verbose copy]
+  follow symbolic links when copying, verbose copy, duplicate a file, make a backup copy,
+  omitting directory]
 syntax: cp [OPTION]... SOURCE... DEST
 description: >-
   Makes a second, independent copy under a new name or inside another directory. With several

@@ -6,7 +6,8 @@ summary: Schedule commands to run repeatedly at set times
 aliases: [cron]
 keywords: [scheduled task, every day, recurring job, automate, nightly, timer, cron job, edit my cron jobs,
   list scheduled jobs, remove all cron jobs, 'another user''s schedule', run at intervals,
-  replace the table from a file]
+  replace the table from a file, run a script every night, every 5 minutes, cron job not running,
+  run at reboot]
 syntax: crontab [-u USER] -e | -l | -r | FILE
 description: >-
   Manages your table of recurring jobs. Each line has five time fields (minute, hour, day of month,

@@ -6,7 +6,9 @@ summary: Send a request to a URL and print the response
 keywords: [http request, api, download, post json, rest, headers, fetch web page, upload, status code,
   transfer data from or to a server, 'GET, POST or PUT request', follow redirects, save a URL to a file,
   send form data, custom header, basic authentication, proxy, client certificate,
-  skip certificate validation]
+  skip certificate validation, my public IP address, external IP, test an API, is a website up,
+  HTTP status code, send a POST request, SSL certificate problem, use a proxy,
+  check how fast a site responds]
 syntax: curl [OPTION]... URL...
 description: >-
   Talks to web servers and many other kinds, and writes the reply to the terminal unless told to

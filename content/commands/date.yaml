@@ -5,7 +5,7 @@ tier: 1
 summary: Print or format the current day and time
 keywords: [clock, today, now, timestamp, epoch, unix time, yesterday, what time is it, set the system date,
   current time in UTC, ISO 8601 or RFC 3339 format, convert a Unix timestamp, week number,
-  custom date format]
+  custom date format, today's date, convert between time zones, add the date to a file name]
 syntax: date [OPTION]... [+FORMAT]
 description: >-
   Shows the present moment, or any other that you describe, in the layout you choose. In a format,

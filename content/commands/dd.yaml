@@ -5,7 +5,8 @@ tier: 1
 summary: Copy raw bytes between files and devices, block by block
 keywords: [write iso to usb, disk image, clone drive, bootable stick, zero fill, flash sd card,
   low-level copy with conversion, test disk read or write speed, back up or restore a drive image,
-  file of random data, show copy progress, bootable USB from an ISO, convert data while copying]
+  file of random data, show copy progress, bootable USB from an ISO, convert data while copying,
+  bootable USB stick]
 syntax: dd [if=FILE] [of=FILE] [OPERAND]...
 description: >-
   Copies data with no regard for filesystems, which lets it write installer images, clone drives and

@@ -3,7 +3,8 @@ category: disks-hardware
 level: Expert
 tier: 3
 summary: Explore the inodes of an ext filesystem without mounting it
-keywords: [forensics, inode, low level, rescue files, filesystem debugger]
+keywords: [forensics, inode, low level, rescue files, filesystem debugger, recover deleted files,
+  deleted a file by accident]
 syntax: debugfs [OPTION]... DEVICE
 description: >-
   Opens an ext filesystem at a prompt with its own ls, stat and dump commands. It can copy files off

@@ -5,7 +5,7 @@ tier: 1
 summary: Show used and free space on each mounted filesystem
 keywords: [disk space, disk full, storage left, capacity, no space left on device, drive usage,
   filesystem usage overview, free inodes, which filesystem holds a file, human-readable sizes,
-  filesystem types]
+  filesystem types, how much storage is left, disk is full]
 syntax: df [OPTION]... [FILE]...
 description: >-
   Reports the size, used space and remaining room of every mounted filesystem, or of the one that

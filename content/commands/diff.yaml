@@ -5,7 +5,7 @@ tier: 1
 summary: Show how two files differ, line by line
 keywords: [compare files, differences, what changed, compare folders, make a patch, versions,
   compare directories recursively, side by side, unified format, ignore white space,
-  only names of differing files]
+  only names of differing files, what changed between two files]
 syntax: diff [OPTION]... FILE1 FILE2
 description: >-
   Lists the edits that would turn the first file into the second, and prints nothing when they are

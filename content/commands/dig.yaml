@@ -5,7 +5,8 @@ tier: 1
 summary: Query DNS and show the server's full answer
 keywords: [dns lookup, domain records, mx record, resolve name, reverse lookup, name server, ttl,
   ip of domain, 'look up a host''s IP addresses', query a record type, use another DNS server,
-  trace the delegation, PTR record, authoritative name servers]
+  trace the delegation, PTR record, authoritative name servers, could not resolve host,
+  name or service not known, IP address of a website]
 syntax: dig [@SERVER] [OPTION]... NAME [TYPE] [+QUERY_OPTION]...
 description: >-
   Asks a name server a question and prints the reply exactly as it came, with its status, records

@@ -4,7 +4,8 @@ level: Novice
 tier: 2
 summary: Print the kernel's recent messages
 keywords: [kernel log, boot messages, hardware errors, usb plugged in, driver problem, oom,
-  kernel ring buffer, kernel errors, follow new kernel messages, readable timestamps]
+  kernel ring buffer, kernel errors, follow new kernel messages, readable timestamps,
+  killed for lack of memory, input/output error, hardware not detected]
 syntax: dmesg [OPTION]...
 description: >-
   Shows what the kernel has reported about devices, drivers, disks and memory. Look here when

@@ -3,7 +3,7 @@ category: disks-hardware
 level: Intermediate
 tier: 2
 summary: Read the serial number, BIOS and RAM slots from firmware
-keywords: [smbios, bios version, motherboard model, service tag, memory type, ram speed]
+keywords: [smbios, bios version, motherboard model, service tag, memory type, ram speed, serial number]
 syntax: dmidecode [OPTION]...
 description: >-
   Prints the table in which the manufacturer describes the machine, so you can plan an upgrade

@@ -4,7 +4,8 @@ level: Novice
 tier: 1
 summary: Install a .deb file or inspect installed Debian packages
 keywords: [deb file, which package owns file, list installed, package contents, interrupted install,
-  Debian package manager, remove or purge a package, files installed by a package, contents of a local deb]
+  Debian package manager, remove or purge a package, files installed by a package, contents of a local deb,
+  broken install, install a downloaded deb file, is a package installed]
 syntax: dpkg ACTION [PACKAGE|FILE]...
 description: >-
   The low-level tool beneath apt. It unpacks and records packages but never downloads, so it cannot

@@ -5,7 +5,8 @@ tier: 1
 summary: Measure how much disk space files and folders take up
 keywords: [folder size, directory size, biggest folders, what is using space, disk usage, how large,
   estimate space used by files, size of each subdirectory, total size of a folder, human-readable units,
-  limit the depth]
+  limit the depth, what is taking up disk space, how big is a folder, largest folders,
+  disk quota exceeded]
 syntax: du [OPTION]... [FILE]...
 description: >-
   Walks through folders and adds up the space that their contents occupy. Use it to learn how big a

@@ -5,7 +5,7 @@ tier: 1
 summary: Pass a variable on to the programs that the shell starts
 keywords: [set environment variable, add to PATH, env var, child process, inherit,
   make a variable visible to child processes, append a directory to PATH, export a function,
-  stop exporting a variable]
+  stop exporting a variable, add a directory to PATH]
 syntax: export [-fn] [NAME[=VALUE]]...
 description: >-
   A plain variable is private to your shell. Marking it puts it in the environment, so every command

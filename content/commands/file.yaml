@@ -4,7 +4,8 @@ level: Novice
 tier: 1
 summary: Identify a format by looking at the contents
 keywords: [file type, what kind of file, mime type, detect encoding, binary or text, magic,
-  determine the type of a file, describe a file, look inside compressed files, special or device files]
+  determine the type of a file, describe a file, look inside compressed files, special or device files,
+  exec format error, cannot execute binary file, what kind of file is this]
 syntax: file [OPTION]... FILE...
 description: >-
   Reads the opening bytes and tells you what they are: text, an image, an archive, a program. The

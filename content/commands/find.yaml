@@ -7,7 +7,8 @@ keywords: [look for files, where is my file, large files, recently modified, old
   empty files, recursive, search folders recursively, match a name or path pattern,
   run a command on each file found, files changed in the last days, files over a given size,
   delete matching files, only directories, exclude a path, limit the depth, by owner or permissions,
-  locate empty files or folders, delete old files]
+  locate empty files or folders, delete old files, files changed today, recently modified files,
+  paths must precede expression]
 syntax: find [PATH]... [TEST]... [ACTION]
 description: >-
   Walks through every directory under a starting point and tries your tests on each entry. Tests

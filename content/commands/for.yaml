@@ -5,7 +5,8 @@ tier: 1
 summary: Repeat commands once per item of a list
 keywords: [loop over files, iterate, each, foreach, counter, batch, shell loop,
   do something for every element, iterate over arguments, loop over a range of numbers,
-  loop over directories, perform a command several times]
+  loop over directories, perform a command several times, do something to every file,
+  repeat a command several times]
 syntax: for NAME in WORD...; do COMMANDS; done
 description: >-
   Gives a variable each word of a list in turn and runs the body every time. The list may be typed

@@ -3,8 +3,9 @@ category: disks-hardware
 level: Intermediate
 tier: 1
 summary: Check and repair a filesystem of any type
-keywords: [corrupted disk, fix errors, chkdsk, power cut, disk check, unclean, check filesystem integrity,
-  repair damaged blocks automatically or interactively]
+keywords: [corrupted disk, fix errors, power cut, disk check, unclean, check filesystem integrity,
+  repair damaged blocks automatically or interactively, structure needs cleaning,
+  boots into emergency mode]
 syntax: fsck [OPTION]... [DEVICE]... [FS-OPTIONS]
 description: >-
   Detects the kind of filesystem and runs the matching checker. Use it after a crash or when the

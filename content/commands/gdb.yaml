@@ -3,7 +3,8 @@ category: development-git
 level: Advanced
 tier: 2
 summary: Step through a program and inspect crashes with the GNU debugger
-keywords: [debugger, breakpoint, segfault, backtrace, core dump]
+keywords: [debugger, breakpoint, segfault, backtrace, core dump, segmentation fault, core dumped,
+  why a program crashes]
 syntax: gdb [OPTION]... [PROGRAM [CORE]]
 description: >-
   Runs a program under your control. At its prompt, break sets a stopping point, run starts, next

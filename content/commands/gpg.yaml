@@ -6,7 +6,7 @@ summary: Encrypt, sign and verify files with OpenPGP keys
 aliases: [gpg2]
 keywords: [pgp, decrypt, password protect file, signature, gnupg, public key, encryption, keyring,
   GNU Privacy Guard, create a key pair, import or export a public key, list keys, sign a document,
-  symmetric encryption with a passphrase, encrypt for a recipient]
+  symmetric encryption with a passphrase, encrypt for a recipient, NO_PUBKEY, password-protect a file]
 syntax: gpg [OPTION]... [FILE]
 description: >-
   Locks files so that only a chosen person, or someone with the passphrase, can read them, and makes

@@ -7,7 +7,7 @@ keywords: [search text in files, find word, contains, filter lines, regex, look 
   search files for a pattern, exact string, ignore case, search a folder recursively,
   context lines around a match, invert the match, file name and line number of matches,
   print only the matched text, filter piped input, skip binary files, which files contain a word,
-  count matching lines]
+  count matching lines, find text in files, binary file matches]
 syntax: grep [OPTION]... PATTERN [FILE]...
 description: >-
   Reads files or piped text and keeps the lines in which a pattern occurs. The pattern is a regular

@@ -3,7 +3,8 @@ category: basic-linux
 level: Novice
 tier: 2
 summary: List by name the memberships of a user
-keywords: [group membership, belongs to, am I in sudo, my groups, team, groups that a user is in]
+keywords: [group membership, belongs to, am I in sudo, my groups, team, groups that a user is in,
+  which groups am I in]
 syntax: groups [USER]...
 description: >-
   Names each group that an account belongs to. Check it when a shared directory or a device refuses

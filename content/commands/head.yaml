@@ -4,7 +4,7 @@ level: Beginner
 tier: 1
 summary: Show the first lines of a file
 keywords: [beginning, top, start, preview, peek, first rows, first few lines, first bytes,
-  all but the last lines, start of a file]
+  all but the last lines, start of a file, preview a file]
 syntax: head [OPTION]... [FILE]...
 description: >-
   Prints the opening part of a file, ten lines unless you ask for another amount. Reach for it to

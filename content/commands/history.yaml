@@ -5,7 +5,8 @@ tier: 1
 summary: List the commands you have typed before
 keywords: [previous commands, recall, recent, past, repeat last command, forget, command line history,
   last few commands entered, clear the history, delete a history entry, rerun an earlier command,
-  history with timestamps, what I typed earlier]
+  history with timestamps, what I typed earlier, what did I type before, repeat the last command,
+  find an old command, clear my tracks, commands with dates]
 syntax: history [OPTION]... [COUNT]
 description: >-
   Shows your earlier command lines with a number beside each. !42 reruns number 42, !! reruns the

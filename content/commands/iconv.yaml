@@ -4,7 +4,7 @@ level: Intermediate
 tier: 1
 summary: 'Re-encode text into a different character set, such as UTF-8'
 keywords: [utf-8, latin1, charset, garbled accents, mojibake, utf-16, 'convert a file''s encoding',
-  list supported encodings, transliterate to ASCII]
+  list supported encodings, transliterate to ASCII, strange characters in a file]
 syntax: iconv [-f FROM] [-t TO] [OPTION]... [FILE]...
 description: >-
   Re-encodes a file, most often from an old Windows or Latin character set to UTF-8. It is the cure

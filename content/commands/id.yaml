@@ -4,7 +4,7 @@ level: Novice
 tier: 2
 summary: Show a user's numeric identity and group memberships
 keywords: [uid, gid, user number, account details, primary group, user ID as a number,
-  primary and supplementary group IDs]
+  primary and supplementary group IDs, am I root]
 syntax: id [OPTION]... [USER]
 description: >-
   Prints the user number, main group and extra groups of an account, yours by default. These numbers

@@ -6,7 +6,7 @@ summary: Run commands only when a condition succeeds
 aliases: [then, else, elif, fi]
 keywords: [conditional, branch, decision, otherwise, check before running, conditional statement in a script,
   test whether a command succeeded or failed, if a file or directory exists, if a string is empty,
-  if a variable is defined]
+  if a variable is defined, if else statement]
 syntax: if COMMAND; then COMMANDS; [elif COMMAND; then COMMANDS;]... [else COMMANDS;] fi
 description: >-
   Runs a command and chooses a branch by its exit status, where 0 counts as true. Square brackets

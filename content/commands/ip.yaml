@@ -5,7 +5,9 @@ tier: 1
 summary: Show and change addresses, interfaces and routes
 keywords: [my ip address, network interface, default gateway, routing table, mac address, network card,
   subnet, bring up, list interfaces and their details, enable or disable an interface,
-  add or delete an address, add a default route, ARP neighbours, link layer, tunnels and policy rules]
+  add or delete an address, add a default route, ARP neighbours, link layer, tunnels and policy rules,
+  network is unreachable, no route to host, my local IP address, change my MAC address,
+  add a second IP address]
 syntax: ip [OPTION]... OBJECT [COMMAND] [ARGUMENT]...
 description: >-
   The standard tool for the kernel's network settings. You name an object, such as address, link or

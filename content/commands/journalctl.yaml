@@ -4,7 +4,9 @@ level: Novice
 tier: 1
 summary: Read and filter the systemd logs
 keywords: [service logs, system log, errors since boot, follow log, why did it fail, syslog,
-  messages of a unit or process, filter by priority or time, previous boot, delete old journal logs]
+  messages of a unit or process, filter by priority or time, previous boot, delete old journal logs,
+  why a service failed, cause of a crash or reboot, logs of the last boot, system logs,
+  system keeps freezing]
 syntax: journalctl [OPTION]... [MATCH]...
 description: >-
   Searches the journal, where messages from the kernel and every service are collected. Filter by

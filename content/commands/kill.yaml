@@ -5,7 +5,8 @@ tier: 1
 summary: Send a signal to a process by its ID or job number
 keywords: [stop process, terminate, force quit, end task, frozen program, sigterm, sigkill, pid,
   stop a background job, list signal names, hang up or interrupt a process, pause or continue a process,
-  signal a process group]
+  signal a process group, close a program that is not responding, force close, no such process,
+  process will not die]
 syntax: kill [-s SIGNAL | -SIGNAL] PID|%JOB...
 description: >-
   Delivers a signal to the processes or shell jobs that you name. The default, TERM, politely asks a

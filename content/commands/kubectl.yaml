@@ -5,7 +5,7 @@ tier: 2
 summary: Inspect and change what runs in a Kubernetes cluster
 keywords: [kubernetes, k8s, pods, deployment, pod logs, apply manifest, scale, namespace,
   run commands against a cluster, list or describe resources, execute a command in a pod, label a pod,
-  resource usage of nodes]
+  resource usage of nodes, CrashLoopBackOff, pod will not start]
 syntax: kubectl COMMAND [TYPE] [NAME] [OPTION]...
 description: >-
   The standard client for Kubernetes. You declare what should run in YAML files and apply them, then

@@ -4,7 +4,8 @@ level: Novice
 tier: 2
 summary: Show the history of logins and reboots
 keywords: [who logged in, login history, past sessions, wtmp, reboot history, recently logged-in users,
-  login records of one user, last reboot or shutdown, session durations]
+  login records of one user, last reboot or shutdown, session durations, history of reboots,
+  who logged in recently]
 syntax: last [OPTION]... [USER]...
 description: >-
   Lists past sessions, newest first, with where they came from and how long they lasted.

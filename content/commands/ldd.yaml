@@ -4,7 +4,8 @@ level: Intermediate
 tier: 1
 summary: List the shared libraries that a program needs
 keywords: [dependencies of binary, missing library, dynamic linking, so files, not found,
-  shared library dependencies, unused dependencies, libraries a binary links against]
+  shared library dependencies, unused dependencies, libraries a binary links against,
+  error while loading shared libraries, cannot open shared object file, missing .so file]
 syntax: ldd [OPTION]... FILE...
 description: >-
   Shows each library that a program loads and the file that would supply it. A line saying "not

@@ -4,7 +4,7 @@ level: Novice
 tier: 1
 summary: Create a symbolic or hard link to a file
 keywords: [symlink, shortcut, soft link, point to, second name, make links between files,
-  link to a directory, repoint an existing symlink, create a hard link]
+  link to a directory, repoint an existing symlink, create a hard link, shortcut to a file]
 syntax: ln [OPTION]... TARGET [LINK_NAME]
 description: >-
   Gives a file another name. A symbolic link is a signpost holding a path, and can point at

@@ -3,7 +3,7 @@ category: system-administration
 level: Intermediate
 tier: 3
 summary: Compile the languages listed in /etc/locale.gen
-keywords: [cannot set locale, add language, utf-8, perl warning, generate locales]
+keywords: [cannot set locale, add language, utf-8, perl warning, generate locales, cannot change locale]
 syntax: locale-gen [--keep-existing]
 description: >-
   Builds the language and region definitions that are uncommented in /etc/locale.gen. It cures

@@ -5,7 +5,9 @@ tier: 1
 summary: List the contents of a directory
 keywords: [folder, show files, hidden files, dotfiles, what is here, view permissions, newest files,
   see what is in a folder, long listing with sizes and owners, sort files by size or date, one name per line,
-  list subfolders recursively, only directories, human-readable sizes, list files]
+  list subfolders recursively, only directories, human-readable sizes, list files,
+  who is the owner of a file, the ll and la aliases, no such file or directory, see my files,
+  file permissions, newest files first]
 syntax: ls [OPTION]... [FILE]...
 description: >-
   Shows what is in a directory, the current one unless you name another. It is the first thing to

@@ -3,7 +3,8 @@ category: system-administration
 level: Beginner
 tier: 2
 summary: Print the distribution's name, version and codename
-keywords: [which distro, os version, ubuntu version, debian version, codename, which Linux version]
+keywords: [which distro, os version, ubuntu version, debian version, codename, which Linux version,
+  which Linux am I running]
 syntax: lsb_release [OPTION]...
 description: >-
   Tells you which distribution and release you are on, which install instructions often need.

@@ -3,7 +3,7 @@ category: disks-hardware
 level: Novice
 tier: 2
 summary: Produce an inventory of all the machine's hardware
-keywords: [system specs, hardware list, motherboard, components, computer info]
+keywords: [system specs, hardware list, motherboard, components, computer info, computer specs]
 syntax: lshw [OPTION]...
 description: >-
   Gathers processor, memory, storage, display and network details into a single report.

@@ -5,7 +5,8 @@ tier: 1
 summary: List open files and sockets with the processes holding them
 keywords: [who is using port, file in use, device busy, address already in use, file descriptors, listening,
   which processes have a file open, process on a local port, files opened by a user or command,
-  open network connections, open files in a directory]
+  open network connections, open files in a directory, file is in use, could not get lock, text file busy,
+  deleted files still taking space]
 syntax: lsof [OPTION]... [FILE]...
 description: >-
   Links processes to the files, folders and network sockets that they have open. It answers what is

@@ -4,7 +4,8 @@ level: Novice
 tier: 1
 summary: List graphics, network and other PCI devices
 keywords: [graphics card, gpu, wifi card, which driver, hardware, expansion cards, PCI buses,
-  drivers and modules of each device, details of one device]
+  drivers and modules of each device, details of one device, what graphics card do I have, GPU model,
+  no sound card or network card found, which driver is in use]
 syntax: lspci [OPTION]...
 description: >-
   Shows the controllers and cards inside the machine, whether or not they have a driver. Use it to

@@ -4,7 +4,8 @@ level: Novice
 tier: 2
 summary: Rebuild whatever is out of date according to a Makefile
 keywords: [build project, compile from source, targets, makefile, install from source, task runner,
-  call a Makefile target, parallel jobs, use another Makefile, force a rebuild, override a variable]
+  call a Makefile target, parallel jobs, use another Makefile, force a rebuild, override a variable,
+  missing separator, no rule to make target, build from source]
 syntax: make [OPTION]... [TARGET]... [NAME=VALUE]...
 description: >-
   Reads rules that say how files are made from others and runs only the steps whose inputs have

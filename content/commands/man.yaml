@@ -5,7 +5,7 @@ tier: 1
 summary: Read the manual page of a command
 keywords: [documentation, help, how to use, reference, instructions, options,
   format and display manual pages, page from a section, search manuals by keyword, path of a manual page,
-  manual in another language]
+  manual in another language, how do I use a command]
 syntax: man [OPTION]... [SECTION] NAME...
 description: >-
   Opens the reference page for a program, file format or system call. Pages are filed in numbered

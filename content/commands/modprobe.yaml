@@ -4,7 +4,7 @@ level: Intermediate
 tier: 1
 summary: Load or unload a kernel module along with its dependencies
 keywords: [load driver, enable module, remove driver, blacklist, kernel module,
-  'show a module''s dependencies']
+  'show a module''s dependencies', module not found, blacklist a driver]
 syntax: modprobe [OPTION]... MODULE [PARAMETER=VALUE]...
 description: >-
   Finds a module by name and loads it after everything it needs, applying the settings in

@@ -5,7 +5,9 @@ tier: 1
 summary: Attach a filesystem to a folder
 keywords: [usb drive, attach disk, open iso, access partition, external drive, fstab, remount, network share,
   list mounted filesystems, mount a device on a directory, mount everything in fstab,
-  bind one directory to another, read-only mount, make a drive accessible]
+  bind one directory to another, read-only mount, make a drive accessible, read-only file system,
+  open a USB stick, access an external drive, open an ISO, wrong fs type, unknown filesystem type,
+  make a drive writable]
 syntax: mount [-t TYPE] [-o OPTIONS] DEVICE DIRECTORY
 description: >-
   Makes the files on a partition, disk image or network share appear under a folder. Linux has no

@@ -5,7 +5,7 @@ tier: 1
 summary: Move or rename files and directories
 keywords: [relocate, change name, cut and paste, folder, put somewhere else, move files into a folder,
   give a file a new name, overwrite without confirmation, never overwrite an existing file,
-  ask before replacing, verbose move]
+  ask before replacing, verbose move, put a file in another folder, cut and paste a file]
 syntax: mv [OPTION]... SOURCE... DEST
 description: >-
   Gives a file a new name, a new place or both. When the last argument is an existing directory the

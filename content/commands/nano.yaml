@@ -3,8 +3,9 @@ category: basic-linux
 level: Beginner
 tier: 1
 summary: Edit text in a simple editor with its keys shown on screen
-keywords: [easy text editor, beginner, edit config file, write, modify file, notepad,
-  command-line text editor, pico, open a file at a line and column, line wrapping, back up on saving]
+keywords: [easy text editor, beginner, edit config file, write, modify file,
+  command-line text editor, pico, open a file at a line and column, line wrapping, back up on saving,
+  open a file to edit it, save and exit]
 syntax: nano [OPTION]... [+LINE] [FILE]...
 description: >-
   The editor to start with: you just type, and the shortcuts are listed at the bottom, where ^ means

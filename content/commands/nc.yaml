@@ -5,7 +5,8 @@ tier: 2
 summary: Open a raw TCP or UDP connection, or listen for one
 aliases: [netcat]
 keywords: [test port, is port open, socket, listen, send data, check connection, banner,
-  read and write TCP or UDP data, listen on a port, send or receive a file, scan ports, act as a proxy]
+  read and write TCP or UDP data, listen on a port, send or receive a file, scan ports, act as a proxy,
+  is a port open on another machine, connection refused]
 syntax: nc [OPTION]... [HOST] PORT
 description: >-
   Joins your keyboard and screen, or a pipe, to a network connection. It is the quickest way to

@@ -5,7 +5,7 @@ tier: 1
 summary: Scan hosts to find their open ports and services
 keywords: [port scan, network discovery, find devices, service version, os detection, live hosts, scanner,
   network exploration and security auditing, ping sweep of a subnet, which machines are up,
-  scan chosen ports, run NSE scripts]
+  scan chosen ports, run NSE scripts, devices on my network, who is on my wifi]
 syntax: nmap [SCAN_TYPE]... [OPTION]... TARGET...
 description: >-
   Probes machines to learn which are up, which ports they leave open and what software answers. It

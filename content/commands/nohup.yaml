@@ -5,7 +5,8 @@ tier: 1
 summary: Run a command that keeps going after you log out
 keywords: [background, survive disconnect, close terminal, keep running, hangup, detach, long job,
   process survives when the terminal is closed or killed, immune to hangups,
-  launch a script that outlives the session, output to nohup.out]
+  launch a script that outlives the session, output to nohup.out, keep running after closing the terminal,
+  survive an SSH disconnect]
 syntax: nohup COMMAND [ARG]...
 description: >-
   Starts a command with the hang-up signal ignored, so closing the terminal or losing an SSH

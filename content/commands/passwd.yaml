@@ -4,7 +4,8 @@ level: Beginner
 tier: 1
 summary: Change or lock an account's password
 keywords: [reset password, new password, forgot password, lock user, credentials, change my password,
-  'set another user''s password', password status, blank password, expire a password]
+  'set another user''s password', password status, blank password, expire a password, forgot my password,
+  reset a password, authentication token manipulation error]
 syntax: passwd [OPTION]... [LOGIN]
 description: >-
   Sets your own password after asking for the old one. Root can set anyone's without knowing it, and

@@ -5,7 +5,7 @@ tier: 2
 summary: Install Python libraries from PyPI
 aliases: [pip3]
 keywords: [python packages, requirements.txt, pypi, module not found, virtual environment, install a version,
-  freeze installed packages, install from a requirements file]
+  freeze installed packages, install from a requirements file, no module named, ModuleNotFoundError]
 syntax: pip SUBCOMMAND [OPTION]... [PACKAGE]...
 description: >-
   Adds libraries to the active Python environment and lists or removes them.

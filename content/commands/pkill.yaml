@@ -4,7 +4,8 @@ level: Novice
 tier: 1
 summary: Send a signal to every process that matches a pattern
 keywords: [kill by name, stop program, terminate, force quit, close app, end process,
-  signal processes by name, match the full command line, kill the oldest or newest match]
+  signal processes by name, match the full command line, kill the oldest or newest match,
+  close a program by name, frozen app, log a user out by force, kick a user off]
 syntax: pkill [-SIGNAL] [OPTION]... PATTERN
 description: >-
   Picks processes the way pgrep does and signals them all, asking them to terminate unless you

@@ -5,7 +5,7 @@ tier: 1
 summary: Print values laid out by a format string
 keywords: [formatted output, pad with zeros, decimal places, align text, no newline, decimal to hex,
   format and print text, print a message, integers and floats, store formatted text in a variable,
-  bold or coloured text]
+  bold or coloured text, leading zeros, round a number]
 syntax: printf [-v VAR] FORMAT [ARGUMENT]...
 description: >-
   Fills the placeholders of a format with your values: %s for text, %d for whole numbers, %f for

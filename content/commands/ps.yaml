@@ -5,7 +5,7 @@ tier: 1
 summary: List a snapshot of the running processes
 keywords: [running programs, tasks, process list, pid, what is running, task manager, process id,
   information about processes, status of active processes, processes of one user, full command line,
-  sort processes by memory, parent process ID]
+  sort processes by memory, parent process ID, defunct process, when a process started]
 syntax: ps [OPTION]...
 description: >-
   Prints one line for each process at the moment you ask: its ID, owner, resource use and command.

@@ -5,7 +5,8 @@ tier: 1
 summary: Run a .py program or open its interactive prompt
 aliases: [python3]
 keywords: [interpreter, repl, virtual environment, venv, quick http server, run script, Python language,
-  execute an expression, interactive shell, debugger, serve a folder over HTTP]
+  execute an expression, interactive shell, debugger, serve a folder over HTTP,
+  externally managed environment, share a folder over HTTP]
 syntax: python3 [OPTION]... [SCRIPT | -c CODE | -m MODULE] [ARGUMENT]...
 description: >-
   Starts the Python interpreter, the usual next step when a shell script grows too large. Its

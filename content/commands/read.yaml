@@ -5,7 +5,8 @@ tier: 1
 summary: Take a line of input and store it in variables
 keywords: [ask user, prompt, keyboard input, password entry, split line, press any key,
   shell builtin that gets input, store what is typed, read a line into an array, hide typed characters,
-  custom delimiter, limit the characters read, keep backslashes]
+  custom delimiter, limit the characters read, keep backslashes, press any key to continue,
+  yes or no question]
 syntax: read [OPTION]... [NAME]...
 description: >-
   Waits for a line from the keyboard or a redirection and splits it among the names you give, the

@@ -4,7 +4,7 @@ level: Beginner
 tier: 2
 summary: Restart the machine straight away
 keywords: [restart computer, reset, boot again, power cycle, restart server, reboot the system,
-  force an immediate restart]
+  force an immediate restart, restart the computer]
 syntax: reboot [OPTION]...
 description: >-
   Stops services, unmounts the disks and starts the system again, with no delay or confirmation.

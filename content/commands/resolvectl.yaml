@@ -3,7 +3,8 @@ category: networking
 level: Intermediate
 tier: 2
 summary: Inspect systemd's DNS resolver and flush its cache
-keywords: [flush dns, clear dns cache, which dns server, resolve name, systemd-resolve]
+keywords: [flush dns, clear dns cache, which dns server, resolve name, systemd-resolve,
+  temporary failure in name resolution, which DNS server am I using]
 syntax: resolvectl [OPTION]... COMMAND [NAME]...
 description: >-
   Talks to systemd-resolved, the local DNS service on Ubuntu and Fedora among others. It shows which

@@ -4,7 +4,8 @@ level: Beginner
 tier: 1
 summary: Delete files, or directories with their contents
 keywords: [remove, erase, get rid of, folder, wipe, non-empty directory, remove files or folders,
-  delete recursively, 'force, ignoring missing files', confirm each removal, report each deleted file]
+  delete recursively, 'force, ignoring missing files', confirm each removal, report each deleted file,
+  directory not empty, delete a folder with everything in it, rm -rf, is a directory]
 syntax: rm [OPTION]... FILE...
 description: >-
   Removes files for good: there is no wastebasket and no undo. Directories are refused unless you

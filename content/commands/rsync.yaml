@@ -6,7 +6,8 @@ summary: Synchronise directories, sending only what has changed
 keywords: [mirror, incremental backup, copy to server, sync folders, resume transfer, copy with progress,
   transfer files to or from a remote host, archive mode preserving attributes, compress during transfer,
   delete extraneous files, skip newer files, 'transfer a folder''s contents', over SSH on another port,
-  dry run]
+  dry run, resume an interrupted copy, copy with a progress bar, keep two folders the same,
+  back up my home directory]
 syntax: rsync [OPTION]... SOURCE... DEST
 description: >-
   Makes a destination match a source, on this machine or over SSH. Files that are already the same

@@ -4,7 +4,8 @@ level: Novice
 tier: 1
 summary: Copy files to or from another machine in one SSH command
 keywords: [upload, download, transfer, remote copy, send file to server, secure copy,
-  copy between hosts over SSH, copy a directory recursively to a server, use another port or private key]
+  copy between hosts over SSH, copy a directory recursively to a server, use another port or private key,
+  copy a file to a server, get a file from a server]
 syntax: scp [OPTION]... [[USER@]HOST:]SOURCE... [[USER@]HOST:]TARGET
 description: >-
   Works like cp, except that either side may be on another computer, written as host:path. It uses

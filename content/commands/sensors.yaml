@@ -3,7 +3,7 @@ category: disks-hardware
 level: Novice
 tier: 2
 summary: Show temperatures, fan speeds and voltages
-keywords: [cpu temperature, overheating, fan rpm, thermal, how hot]
+keywords: [cpu temperature, overheating, fan rpm, thermal, how hot, fan speed]
 syntax: sensors [OPTION]... [CHIP]...
 description: >-
   Prints the current readings of the monitoring chips in the processor, motherboard and drives.

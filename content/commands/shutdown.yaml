@@ -4,7 +4,7 @@ level: Beginner
 tier: 1
 summary: Power off or restart at a chosen time, warning users
 keywords: [turn off computer, schedule reboot, power down, timer, switch off, halt or reboot the system,
-  power off now, restart after some minutes, cancel a pending shutdown]
+  power off now, restart after some minutes, cancel a pending shutdown, turn off the computer]
 syntax: shutdown [OPTION]... [TIME] [MESSAGE]
 description: >-
   Brings the machine down in an orderly way: now, after some minutes or at a clock time. Logged-in

@@ -4,7 +4,7 @@ level: Intermediate
 tier: 2
 summary: Read a drive's health data and run its self-tests
 keywords: [smart, disk health, failing hard drive, ssd wear, reallocated sectors, drive temperature,
-  SMART data, start a self-test, is my drive failing]
+  SMART data, start a self-test, is my drive failing, is my drive dying, SSD health]
 syntax: smartctl [OPTION]... DEVICE
 description: >-
   Asks a drive for the error counts, wear and temperature that it records about itself, which often

@@ -5,7 +5,7 @@ tier: 1
 summary: Put lines in alphabetical or numerical order
 keywords: [arrange, rank, ascending, descending, order by column, alphabetise, largest first,
   sort a text file, reverse order, ignore case, numeric order, sort by a field, keep unique lines,
-  human-readable numbers]
+  human-readable numbers, remove duplicates, put in order]
 syntax: sort [OPTION]... [FILE]...
 description: >-
   Reads all its input and prints the lines in order. It compares them as text unless told otherwise,

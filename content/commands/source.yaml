@@ -5,7 +5,7 @@ tier: 1
 summary: Run a file's commands in the current shell
 aliases: [.]
 keywords: [reload bashrc, load variables, dot command, include script, activate virtualenv,
-  evaluate a file in this shell, execute commands from a file]
+  evaluate a file in this shell, execute commands from a file, activate a virtual environment]
 syntax: source FILE [ARGUMENT]...
 description: >-
   Reads a file as though you had typed it, so its variables, functions and changes of directory stay

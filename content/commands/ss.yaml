@@ -5,7 +5,8 @@ tier: 1
 summary: List open sockets, listening ports and their processes
 keywords: [open ports, which process uses port, connections, listening, tcp, address already in use,
   established, investigate sockets, 'TCP, UDP or Unix sockets',
-  'filter connections by port, state or address']
+  'filter connections by port, state or address', what is listening on a port, which program uses a port,
+  port already in use, who is connected to my server]
 syntax: ss [OPTION]... [FILTER]
 description: >-
   Shows the network connections of this machine and the ports on which programs are waiting. Use it

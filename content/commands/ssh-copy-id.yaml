@@ -4,7 +4,8 @@ level: Novice
 tier: 2
 summary: Install your public key on a server for key-based login
 keywords: [passwordless login, authorized keys, upload key, no password, set up key,
-  add a key to authorized_keys]
+  add a key to authorized_keys, log in without a password, passwordless SSH login,
+  permission denied publickey]
 syntax: ssh-copy-id [OPTION]... [USER@]HOST
 description: >-
   Logs in once with your password and appends your public key to the account's authorized_keys,

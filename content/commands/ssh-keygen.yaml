@@ -5,7 +5,8 @@ tier: 1
 summary: Create and manage SSH key pairs
 keywords: [generate key, public key, private key, passphrase, fingerprint, known hosts, ed25519, github key,
   generate an RSA key, 'change a key''s password', remove a host from known hosts,
-  public key from a private key, key format]
+  public key from a private key, key format, host key verification failed,
+  remote host identification has changed, remove a host from known_hosts]
 syntax: ssh-keygen [OPTION]...
 description: >-
   Makes a private key, which stays with you, and a matching .pub file to give to servers, so that

@@ -5,7 +5,10 @@ tier: 1
 summary: Log in to a remote machine over an encrypted connection
 keywords: [remote login, connect to server, secure shell, tunnel, port forwarding, bastion,
   run command remotely, socks proxy, connect to a remote host, use an identity key, connect on another port,
-  execute a command on a server, jump host, dynamic or local forwarding, agent forwarding]
+  execute a command on a server, jump host, dynamic or local forwarding, agent forwarding,
+  connect to another computer, log in to a server, broken pipe, connection timed out,
+  keep the session alive, too many authentication failures, connection reset by peer,
+  no matching host key type, run a command on another machine]
 syntax: ssh [OPTION]... [USER@]HOST [COMMAND]
 description: >-
   Opens a shell on another computer, or runs one command there, with everything encrypted on the

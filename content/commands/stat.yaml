@@ -5,7 +5,8 @@ tier: 1
 summary: Show a file's size, mode, owner and timestamps in full
 keywords: [metadata, file details, inode, last modified, octal permissions, creation time, properties,
   file or filesystem status, 'access, change and birth times', owner name and group, size in bytes,
-  filesystem holding a file]
+  filesystem holding a file, who is the owner of a file, when a file was created or modified,
+  permissions as a number]
 syntax: stat [OPTION]... FILE...
 description: >-
   Prints all that the filesystem records about a file. A format picks out single facts for scripts:

@@ -3,7 +3,8 @@ category: bash-shell
 level: Advanced
 tier: 3
 summary: Show or change the terminal's line settings and control keys
-keywords: [hide typing, terminal size, baud rate, ctrl+s freeze, backspace key, raw mode]
+keywords: [hide typing, terminal size, baud rate, ctrl+s freeze, backspace key, raw mode,
+  terminal frozen after Ctrl+S, backspace does not work]
 syntax: stty [-F DEVICE] [SETTING]...
 description: >-
   Controls the layer between keyboard and program: whether typing is echoed, and which keys

@@ -5,7 +5,8 @@ tier: 1
 summary: Run one command as root or as another user
 keywords: [administrator, superuser, permission denied, elevate, privileges, run as admin, root access,
   execute as the superuser, run as a different user or group, open a root shell,
-  repeat the last command as root, edit a protected file, list my allowed commands]
+  repeat the last command as root, edit a protected file, list my allowed commands, are you root,
+  must be run as root]
 syntax: sudo [OPTION]... COMMAND [ARG]...
 description: >-
   Runs a command with another account's rights, root's by default, after checking that you are

@@ -4,7 +4,7 @@ level: Intermediate
 tier: 2
 summary: Enable swap space or list what is active
 keywords: [activate swap, add swap, virtual memory, swap file, show swap, enable a swap area,
-  show swap areas]
+  show swap areas, add more memory]
 syntax: swapon [OPTION]... [DEVICE|FILE]
 description: >-
   Lets the kernel start moving idle memory to a prepared partition or file.

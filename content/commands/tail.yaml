@@ -4,7 +4,7 @@ level: Beginner
 tier: 1
 summary: Show the last lines of a file, or follow it as it grows
 keywords: [end of file, bottom, watch log live, latest entries, real time, skip header, last part of a file,
-  last bytes, start from a line number, keep reading as lines are appended]
+  last bytes, start from a line number, keep reading as lines are appended, last few lines, watch a log]
 syntax: tail [OPTION]... [FILE]...
 description: >-
   Prints the final ten lines, or as many as you ask for. In follow mode it stays open and shows new

@@ -5,7 +5,8 @@ tier: 1
 summary: Pack files into one archive, or unpack one
 keywords: [tarball, extract tar.gz, tgz, compress folder, untar, bundle, unzip tar, archiving,
   create a compressed archive from a folder, extract an archive into a directory, extract matching files,
-  'gzip, bzip2 or xz archive']
+  'gzip, bzip2 or xz archive', unzip a tar.gz, open a tgz, compress a folder, not in gzip format,
+  removing leading slash, back up my home directory]
 syntax: tar {-c|-x|-t} [OPTION]... -f ARCHIVE [FILE]...
 description: >-
   Bundles a tree of files into one, keeping names, permissions and times, and usually compresses it

@@ -5,7 +5,7 @@ tier: 1
 summary: Save piped output to a file while passing it on
 keywords: [log and display, write to screen and file, duplicate output, sudo write, capture,
   copy input to files and to the output, append to a file from a pipe, see output and save it,
-  send output to several places]
+  send output to several places, write to a file with sudo]
 syntax: tee [OPTION]... [FILE]...
 description: >-
   A T-junction for a pipeline: all that comes in goes both to the named files and onward to the

@@ -3,7 +3,8 @@ category: bash-shell
 level: Novice
 tier: 2
 summary: Measure how long a command takes
-keywords: [stopwatch, duration, elapsed, benchmark, execution speed, cpu usage, 'real, user and system time']
+keywords: [stopwatch, duration, elapsed, benchmark, execution speed, cpu usage, 'real, user and system time',
+  time a command, how long a command takes]
 syntax: time [-p] PIPELINE
 description: >-
   Runs a command and then reports three figures: real is what a clock on the wall would show, user

@@ -5,7 +5,7 @@ tier: 1
 summary: Keep terminal sessions alive and split them into panes
 keywords: [multiplexer, detach, reattach, survive ssh disconnect, split window, persistent session,
   terminal multiplexer, new named session, list sessions, attach to a session, kill a session,
-  windows and panes]
+  windows and panes, come back to a session later]
 syntax: tmux [OPTION]... [COMMAND [ARGUMENT]...]
 description: >-
   Runs shells inside a server that outlives your connection, so you can leave and come back later.

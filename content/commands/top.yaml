@@ -5,7 +5,7 @@ tier: 1
 summary: Watch processes live, with the busiest first
 keywords: [cpu usage, task manager, system monitor, slow computer, load, real time, memory hog,
   dynamic view of running processes, processes of one user, show threads, sort by CPU or memory,
-  hide idle processes]
+  hide idle processes, what is using the CPU, what is using the memory, system is slow, high CPU]
 syntax: top [OPTION]...
 description: >-
   Fills the terminal with load, CPU and memory figures and a table of processes that refreshes every

@@ -4,7 +4,8 @@ level: Beginner
 tier: 1
 summary: Create an empty file or update its timestamps
 keywords: [new file, blank file, make file, modification time, mtime, change file date, create files,
-  set access and modification times, 'copy another file''s times', do not create a missing file]
+  set access and modification times, 'copy another file''s times', do not create a missing file,
+  new empty file]
 syntax: touch [OPTION]... FILE...
 description: >-
   Sets a file's access and modification times to now, and creates it empty if it is missing. The

@@ -5,7 +5,8 @@ tier: 1
 summary: Swap, squeeze or delete individual characters
 keywords: [translate, uppercase, lowercase, convert case, strip characters, replace newlines, remove spaces,
   replace one character with another, map one set of characters to another, delete characters,
-  squeeze repeats, change to upper case, strip non-printable characters, one word per line]
+  squeeze repeats, change to upper case, strip non-printable characters, one word per line,
+  remove line breaks, delete a character]
 syntax: tr [OPTION]... SET1 [SET2]
 description: >-
   Changes each character of the first set into its partner in the second. It works on single

@@ -3,7 +3,7 @@ category: networking
 level: Novice
 tier: 1
 summary: List the routers that packets pass on the way to a host
-keywords: [hops, network path, tracert, route to server, where connection fails, latency,
+keywords: [hops, network path, route to server, where connection fails, latency,
   trace the route of packets, probes per hop, wait time for a reply, use ICMP or TCP probes]
 syntax: traceroute [OPTION]... HOST [PACKET_LENGTH]
 description: >-

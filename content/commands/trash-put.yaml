@@ -4,7 +4,7 @@ level: Novice
 tier: 3
 summary: Send files to the wastebasket so that they can be restored
 aliases: [trash]
-keywords: [recycle bin, safe delete, undo delete, recoverable, remove]
+keywords: [recycle bin, safe delete, undo delete, recoverable, remove, throw a file away safely]
 syntax: trash-put [OPTION]... FILE...
 description: >-
   Moves files to the same wastebasket that the desktop uses, noting where each came from. Its

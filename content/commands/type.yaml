@@ -4,7 +4,8 @@ level: Novice
 tier: 1
 summary: Tell whether a name is an alias, function, builtin or program
 keywords: [what is this command, which one runs, show function definition, shadowed, resolve name,
-  kind of command, all locations of an executable, 'builtin, keyword or alias', file that would be executed]
+  kind of command, all locations of an executable, 'builtin, keyword or alias', file that would be executed,
+  is it an alias or a program]
 syntax: type [-afptP] NAME...
 description: >-
   Explains what the shell would do with a word used as a command. Because the shell itself answers,

@@ -4,7 +4,7 @@ level: Advanced
 tier: 2
 summary: Show or cap the resources that this shell's programs may use
 keywords: [too many open files, core dump size, process limit, stack size, nofile, get and set user limits,
-  hard and soft limits, maximum open files, processes per user]
+  hard and soft limits, maximum open files, processes per user, resource temporarily unavailable]
 syntax: ulimit [-SH] [OPTION] [LIMIT]
 description: >-
   Reads or sets ceilings that the shell and everything it starts must live within. A soft limit is

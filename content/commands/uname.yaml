@@ -5,7 +5,7 @@ tier: 1
 summary: Show the kernel's name, version and architecture
 keywords: [system information, kernel release, '32 or 64 bit', cpu architecture, os,
   details of the machine and operating system, kernel version, hardware name, processor type, host name,
-  which Linux version]
+  which Linux version, "32-bit or 64-bit"]
 syntax: uname [OPTION]...
 description: >-
   Reports on the running kernel and the kind of machine under it. You need it to pick the right

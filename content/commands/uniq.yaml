@@ -5,7 +5,7 @@ tier: 1
 summary: Collapse or count repeated neighbouring lines
 keywords: [remove duplicates, dedupe, distinct, frequency, tally, count occurrences, unique,
   omit duplicate lines, show each line once, only unique lines, only duplicated lines,
-  count how often each line appears]
+  count how often each line appears, most common lines, most frequent values, top IP addresses in a log]
 syntax: uniq [OPTION]... [INPUT [OUTPUT]]
 description: >-
   Compares each line with the one before and drops the repeats. It sees only neighbours, so the

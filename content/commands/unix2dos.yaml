@@ -3,7 +3,7 @@ category: text-processing
 level: Novice
 tier: 3
 summary: Convert Linux line endings to Windows ones
-keywords: [lf to crlf, add carriage return, notepad, batch file, newlines]
+keywords: [lf to crlf, add carriage return, for Windows editors, newlines]
 syntax: unix2dos [OPTION]... [FILE]...
 description: >-
   Puts a carriage return before each line break, for Windows programs and devices that insist on it.

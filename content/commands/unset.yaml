@@ -3,7 +3,8 @@ category: bash-shell
 level: Novice
 tier: 1
 summary: Delete a variable or function from the shell
-keywords: [remove environment variable, clear, undefine, forget, drop array element, remove a function]
+keywords: [remove environment variable, clear, undefine, forget, drop array element, remove a function,
+  delete a variable]
 syntax: unset [-f | -v] NAME...
 description: >-
   Removes a name altogether, which is not the same as making it empty. Programs started afterwards

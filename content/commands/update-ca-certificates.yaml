@@ -3,7 +3,8 @@ category: web-security
 level: Intermediate
 tier: 2
 summary: Rebuild the system's list of trusted certificate authorities
-keywords: [trust certificate, add root ca, corporate proxy, unknown issuer, trust store]
+keywords: [trust certificate, add root ca, corporate proxy, unknown issuer, trust store,
+  certificate verify failed, unable to get local issuer certificate]
 syntax: update-ca-certificates [OPTION]...
 description: >-
   Gathers the distribution's authorities and those that you put in /usr/local/share/ca-certificates

@@ -3,7 +3,7 @@ category: system-administration
 level: Intermediate
 tier: 2
 summary: Rebuild Debian's boot menu in its standard place
-keywords: [apply grub settings, boot menu, kernel parameters, timeout, dual boot]
+keywords: [apply grub settings, boot menu, kernel parameters, timeout, dual boot, change the boot menu]
 syntax: update-grub
 description: >-
   Debian's shorthand for running grub-mkconfig with /boot/grub/grub.cfg as the output. Run it after

@@ -4,7 +4,7 @@ level: Beginner
 tier: 2
 summary: Show how long the machine has been on, and its load
 keywords: [load average, last boot, since reboot, running time, busy, time since the system started,
-  when it booted, number of users and load]
+  when it booted, number of users and load, how long the server has been up, time since the last reboot]
 syntax: uptime [OPTION]...
 description: >-
   Prints the time since boot, the number of logins and the load averaged over 1, 5 and 15 minutes.

@@ -4,7 +4,9 @@ level: Novice
 tier: 2
 summary: Change an existing account's groups, shell, name or home
 keywords: [add user to group, make admin, rename user, lock account, modify user, modify a user account,
-  change a user name or ID, supplementary groups, move the home directory, 'change a user''s shell']
+  change a user name or ID, supplementary groups, move the home directory, 'change a user''s shell',
+  give a user sudo, make a user an administrator, add someone to a group, change a user name,
+  disable a user]
 syntax: usermod [OPTION]... LOGIN
 description: >-
   Edits the details of an account. Its commonest job is adding someone to a group such as sudo or

@@ -3,7 +3,7 @@ category: development-git
 level: Advanced
 tier: 2
 summary: Find memory leaks and invalid accesses in a running program
-keywords: [memory leak, use after free, uninitialised, memcheck, heap]
+keywords: [memory leak, use after free, uninitialised, memcheck, heap, segmentation fault]
 syntax: valgrind [OPTION]... PROGRAM [ARG]...
 description: >-
   Runs a program on a simulated processor and reports each misuse of memory with the line

@@ -5,7 +5,8 @@ tier: 1
 summary: Edit text with the improved modal editor
 aliases: [vimdiff]
 keywords: [text editor, how to quit, insert mode, syntax highlighting, code editor, modify file,
-  open a file at a line number, save and quit, undo, search and replace in the editor, normal mode]
+  open a file at a line number, save and quit, undo, search and replace in the editor, normal mode,
+  get out of vim, stuck in vim]
 syntax: vim [OPTION]... [FILE]...
 description: >-
   An editor in which keys are commands until you press i to insert text. Esc returns to commands,

@@ -4,7 +4,7 @@ level: Beginner
 tier: 1
 summary: Count lines, words and bytes
 keywords: [word count, how many lines, number of characters, length, count files, total, count characters,
-  count bytes, count words, count piped lines, longest line length]
+  count bytes, count words, count piped lines, longest line length, how many files are in a folder]
 syntax: wc [OPTION]... [FILE]...
 description: >-
   Prints three figures for each file: lines, words and bytes, with a total when there are several.

@@ -5,7 +5,7 @@ tier: 1
 summary: Download files from the web, or mirror a whole site
 keywords: [download, fetch url, save page, resume, offline copy, recursive, internet,
   download a URL to a file, continue an incomplete download, download a list of URLs, limit download speed,
-  page with its images and styles, HTTP or FTP with a password]
+  page with its images and styles, HTTP or FTP with a password, save a web page]
 syntax: wget [OPTION]... URL...
 description: >-
   Fetches each address and saves it as a file, following redirects and retrying when the connection

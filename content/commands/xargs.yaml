@@ -5,7 +5,7 @@ tier: 1
 summary: Turn lines of input into arguments for a command
 keywords: [run for each line, build command from list, batch, pipe file names, bulk,
   execute a command with piped arguments, use input as arguments, placeholder for each line, run in parallel,
-  null-separated names from find, delete or copy every file in a list]
+  null-separated names from find, delete or copy every file in a list, argument list too long]
 syntax: xargs [OPTION]... [COMMAND [ARGUMENT]...]
 description: >-
   Collects words from standard input and adds them to the end of a command. It bridges a program

@@ -2,6 +2,7 @@ import { MAX_LINE_LENGTH, TOO_LONG } from '@/lib/command-line/limits';
 import { plainReadings } from '@/lib/command-line/tidy';
 
 import type { Command, CommandSummary } from '../types';
+import { counterpartsOf } from './counterparts';
 import { rangeOf, type SearchIndex } from './format';
 import { createIdeaReader } from './ideas';
 import { aliasReason, linesOf, reasonFrom, type Line } from './lines';
@@ -21,6 +22,9 @@ const WEAKEST_SHARE = 0.35;
 const MOST_BY_MEANING = 25;
 /** Someone who typed a command's whole name has little use for the rest. */
 const MOST_BESIDE_A_NAME = 8;
+
+/** "log in with ssh without a password" may be about another command, but ssh belongs on the first screen. */
+const BEFORE_A_MENTION = 4;
 
 const NOTHING: SearchResult = { hits: [], nearestIds: [], problem: null };
 
@@ -63,10 +67,14 @@ export function createSearch(index: SearchIndex, commands: CommandSummary[], ope
     const firstWord = tokens[0]!.toLowerCase();
     const isOneWord = tokens.length === 1;
 
-    const exact = names.exact(text);
+    const exact = [...names.exact(text), ...names.askedAbout(text)];
     const called = names.calledIn(text);
-    const leading = [...exact, ...called, ...names.startingWith(text)];
-    if (isOneWord && leading.length === 0) leading.push(...namesLike(firstWord));
+    const counterparts = counterpartsOf(index, text);
+    const leading = [...names.startingWith(text), ...called];
+    if (exact.length + counterparts.length + leading.length === 0) {
+      // Among other words, a slip is taken only for one of the most used names.
+      leading.push(...namesLike(firstWord).filter(({ entry }) => isOneWord || commands[entry]!.tier === 1));
+    }
     const matches = rank(
       index,
       ideasIn(tokens),
@@ -79,11 +87,15 @@ export function createSearch(index: SearchIndex, commands: CommandSummary[], ope
       const match = called.includes(named) ? matches.find(({ entry }) => entry === named.entry) : undefined;
       reasons.set(named.entry, reasonFor(match) ?? (named.isAlias ? aliasReason(named.spelling) : null));
     }
+    exact.forEach(addNamed);
+    for (const { entry, reason } of counterparts) if (!reasons.has(entry)) reasons.set(entry, reason);
     leading.forEach(addNamed);
     const most = exact.length + called.length > 0 ? MOST_BESIDE_A_NAME : MOST_BY_MEANING;
-    for (const match of strongest(matches, most)) {
-      if (!reasons.has(match.entry)) reasons.set(match.entry, reasonFor(match));
-    }
+    const addMatch = (match: Match) => reasons.has(match.entry) || reasons.set(match.entry, reasonFor(match));
+    const byMeaning = strongest(matches, most);
+    byMeaning.slice(0, BEFORE_A_MENTION).forEach(addMatch);
+    names.mentionedIn(tokens).slice(0, 1).forEach(addNamed);
+    byMeaning.forEach(addMatch);
     if (isOneWord) names.containing(firstWord).forEach(addNamed);
 
     if (reasons.size === 0) return { ...NOTHING, nearestIds: names.nearest(firstWord).map(idOf) };

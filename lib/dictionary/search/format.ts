@@ -28,6 +28,10 @@ export type SearchIndex = {
   lines: string[];
   /** By entry: how commonly it is used, as a factor in hundredths. */
   lifts: string;
+  /** Names that are also everyday words. */
+  everyday: string[];
+  /** Names from other systems, each with the places of the entries that do its job. */
+  counterparts: { name: string; system: string; entries: string }[];
   /** By entry: its keywords, one a line. The catalogue leaves them out. */
   keywords: string[];
 };

@@ -1,7 +1,7 @@
 // Reads a query as a list of ideas: each word, with the terms that can stand for it.
 import { HUNDREDTHS, placeIn, rangeOf, type SearchIndex } from './format';
 import { slipsBetween } from './spelling';
-import { createReader, isCode, isFlag, isSymbol, splitWords } from './words';
+import { createReader, isBundle, isCode, isFlag, isSymbol, splitWords, withoutFileNames } from './words';
 
 export type Idea = {
   /** What a full match is worth. */
@@ -21,6 +21,7 @@ const MOST_CORRECTIONS = 2;
 const SHORTEST_COMPLETED = 2;
 /** Shorter words are one slip away from too many others. */
 const SHORTEST_CORRECTED = 5;
+const SHORTEST_TWICE_CORRECTED = 6;
 /** What a correction earns, or any completion but the likeliest. */
 const GUESS_SHARE = 0.8;
 /** What "user" earns when the last word, "use", is whole already. */
@@ -57,6 +58,10 @@ export function createIdeaReader(index: SearchIndex): (tokens: string[]) => Idea
     if (longer.length > 0) return longer.map((term, place) => [term, place === 0 ? 1 : GUESS_SHARE]);
     if (word.length < SHORTEST_CORRECTED || /\d/.test(word)) return [];
     const corrections = commonest(word[0]!, MOST_CORRECTIONS, (other) => slipsBetween(word, other, 1) <= 1);
+    if (corrections.length === 0 && word.length >= SHORTEST_TWICE_CORRECTED) {
+      // The first two letters are taken on trust, which keeps the search short.
+      corrections.push(...commonest(word.slice(0, 2), 1, (other) => slipsBetween(word, other, 2) <= 2));
+    }
     return corrections.map((term) => [term, GUESS_SHARE]);
   }
 
@@ -73,12 +78,13 @@ export function createIdeaReader(index: SearchIndex): (tokens: string[]) => Idea
     return [{ worth: index.importance.charCodeAt(likeliest) / HUNDREDTHS, shares, isCode: isCode(word) }];
   }
 
-  /** "-name" is one flag, and "-xzf" three. */
+  /** "-name" is one flag, and "-xzf" three as well as a well-known run. */
   function flagsIn(token: string): string[] {
     const flag = token.replace(/=.*/, '');
     if (flag.startsWith('--')) return [flag.toLowerCase()];
-    if (placeIn(index.terms, flag) !== undefined) return [flag];
-    return (flag.match(/[a-z]/gi) ?? []).map((letter) => `-${letter}`);
+    const letters = (flag.match(/[a-z]/gi) ?? []).map((letter) => `-${letter}`);
+    if (placeIn(index.terms, flag) === undefined) return letters;
+    return isBundle(flag) ? [flag, ...letters] : [flag];
   }
 
   return function ideasIn(tokens) {
@@ -89,7 +95,9 @@ export function createIdeaReader(index: SearchIndex): (tokens: string[]) => Idea
     const prose = tokens.filter(
       (token, at) => !isFlag(token) && !(at === tokens.length - 1 && /^[a-z]$/i.test(token)),
     );
-    const words = [...new Set([...wordsOf(prose.join(' ')), ...tokens.filter(isFlag).flatMap(flagsIn)])];
+    const words = [
+      ...new Set([...wordsOf(withoutFileNames(prose.join(' '))), ...tokens.filter(isFlag).flatMap(flagsIn)]),
+    ];
     // Alone, "for" is the start of "format".
     if (words.length === 0 && tokens.length === 1 && !/^\w$/.test(last)) words.push(last.toLowerCase());
     return words.slice(0, MOST_IDEAS).flatMap((word) => ideaOf(word, word === unfinished));

@@ -1,4 +1,6 @@
 // Finds the commands that a query names, rightly or nearly.
+import { nameSet, WRAPPERS } from '@/lib/command-line/habits';
+
 import type { CommandSummary, Subcommand } from '../types';
 import { liftOf, type SearchIndex } from './format';
 import { slipsBetween } from './spelling';
@@ -14,8 +16,17 @@ const TWO_SLIPS_FROM = 4;
 /** One row of chips. */
 const MOST_NEAREST = 5;
 
+/** Words that ask about a command, and say nothing of a task. */
+const ASKING = nameSet(`
+  a about an and basics between can cheat cheatsheet cmd command commands difference differences do does example
+  examples explain flags for guide help how i in is learn linux man manual mean meaning means of on options or page sheet
+  syntax the to tutorial usage use used using versus vs what whats what's with work works`);
+
+/** With the wrappers, these are followed by another command's name: "which python". */
+const TAKES_A_NAME = nameSet('info kill type which');
+
 const SEPARATOR = /\s*(?:\|\|?|&&|;|\$\()\s*/;
-const isOperand = (token: string) => /[\d/=:+@~$*<>"']|\.\w|^\.+$/.test(token);
+const isOperand = (token: string) => /[\d/=:+@~$*<>"!]|^'|\.\w|^\.+$/.test(token);
 const isPresent = (named: Named | undefined) => named !== undefined;
 
 /** "ssh keygen" and "apt get" are names too. */
@@ -48,11 +59,16 @@ export function createNameFinder(
       ? []
       : where(({ spelling }) => slipsBetween(word, spelling, slips) <= slips);
 
-  /** "find large files" is a task, while "find . -size +1M" and "git commit" are command lines. */
-  function areArguments(tokens: string[], { entry }: Named): boolean {
+  const isOnlyAName = ({ spelling, isAlias }: Named) => !isAlias && !index.everyday.includes(spelling);
+
+  /** "find large files" is a task, while "find . -size +1M", "git commit" and "grep errors" are about the command. */
+  function areArguments(tokens: string[], command: Named): boolean {
+    const { entry, spelling } = command;
+    if (isOnlyAName(command)) return true;
+    if (tokens.length === 1 && find(tokens[0]) && (WRAPPERS.has(spelling) || TAKES_A_NAME.has(spelling)))
+      return true;
     if (tokens.some(isFlag) || 2 * tokens.filter(isOperand).length >= tokens.length) return true;
     const first = tokens[0]!.toLowerCase();
-    if (first === 'command' && tokens.length === 1) return true;
     const fits = (name: string) => (tokens.length === 1 ? name.startsWith(first) : name === first);
     return subcommandsOf(entry).some(({ name }) => name.split(', ').some(fits));
   }
@@ -67,6 +83,14 @@ export function createNameFinder(
 
   return {
     exact: (text: string) => [find(hyphenated(text)), find(text.replace(/ /g, ''))].filter(isPresent),
+    /** The commands of "man tar", "how do I use grep" or "top vs htop". */
+    askedAbout(text: string): Named[] {
+      const words = text.toLowerCase().replace(/\?$/, '').split(' ');
+      const subjects = words.filter((word) => !ASKING.has(word)).map(find);
+      return subjects.length < words.length && subjects.every(isPresent) ? subjects : [];
+    },
+    /** Names among the words that can be nothing but a command. */
+    mentionedIn: (tokens: string[]) => tokens.map(find).filter(isPresent).filter(isOnlyAName),
     /** The commands of a command line, in order. */
     calledIn(text: string): Named[] {
       const parts = text.split(SEPARATOR);

@@ -9,6 +9,8 @@ export type Reader = {
 };
 
 export const isFlag = (token: string): boolean => /^--?[a-z0-9]/i.test(token);
+/** Such as -rf. Longer ones are more often one flag, as -name is. */
+export const isBundle = (token: string): boolean => /^-[a-z]{2,3}$/i.test(token);
 /** Such as ">>", "&&" or "$?". */
 export const isSymbol = (token: string): boolean => !/[a-z]/i.test(token) && /[|&<>$*;!~{(]/.test(token);
 export const isCode = (token: string): boolean => isFlag(token) || isSymbol(token);
@@ -17,10 +19,20 @@ export const isCode = (token: string): boolean => isFlag(token) || isSymbol(toke
 const american = (word: string): string =>
   word.replace(/(\w{3}[iy])s(e[drs]?|ing|ations?)$/, '$1z$2').replace(/(\w{3})our(s|ed|ing|ful)?$/, '$1or$2');
 
+/** The names of files and hosts say nothing about a command: "notes.txt" is read as "file". */
+export const withoutFileNames = (text: string): string =>
+  text
+    .replace(/[\w/-]+\.(txt|log|md|ini)\b/g, 'file')
+    .replace(/[\w/-]+\.sh\b/g, 'script')
+    .replace(/[\w/-]+\.(csv|tsv|json|tar|zip|html|jpg|png)\b/g, '$1 file')
+    .replace(/[\w.-]+\.(com|org|test)\b|\b\d+(\.\d+){3}\b/g, 'host');
+
 export const splitWords = (text: string): string[] =>
   text
     .toLowerCase()
+    .replace(/\b(?:ca|wo|do|does|did|is|are)n'?t\b|\bcannot\b/g, 'not')
     .replace(/n't\b|'(s|re|ve|ll|m)\b/g, '')
+    .replace(/(\d)([kmg]i?b)\b/g, '$1 $2')
     .match(/[a-z0-9]+(\+\+)?/g) ?? [];
 
 export function createReader(wording: Wording): Reader {

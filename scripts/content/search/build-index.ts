@@ -1,11 +1,19 @@
 import { HUNDREDTHS, packed, TENTHS, type SearchIndex } from '@/lib/dictionary/search/format';
 import { LINE_KINDS, linesOf, type Line, type LineKind } from '@/lib/dictionary/search/lines';
-import { createReader, isCode, isFlag, isSymbol, type Reader } from '@/lib/dictionary/search/words';
+import {
+  createReader,
+  isBundle,
+  isCode,
+  isFlag,
+  isSymbol,
+  type Reader,
+  withoutFileNames,
+} from '@/lib/dictionary/search/words';
 import { sum } from '@/lib/progress/ledger';
 
 import type { CommandSource } from '../command-schema';
 import { liftsOf } from './lifts';
-import { wordingOf, type SynonymSource } from './synonyms';
+import { wordingOf, type CounterpartSource, type SynonymSource } from './synonyms';
 
 type ReadLine = { kind: LineKind; terms: string[] };
 
@@ -30,17 +38,14 @@ const WEAK_SHARE = 0.35;
 /** A flag is there or not, so the commands that have it are told apart by their lift alone. */
 const CODE_STRENGTH = 0.5;
 
-/** The sample files' names say nothing about a command: "notes.txt" is read as "file". */
-const withoutSampleNames = (text: string) =>
-  text
-    .replace(/[\w/-]+\.(txt|log|md|ini)\b/g, 'file')
-    .replace(/[\w/-]+\.sh\b/g, 'script')
-    .replace(/[\w/-]+\.(csv|tsv|json|tar|zip|html|jpg|png)\b/g, '$1 file')
-    .replace(/[\w.]*example\.(com|test)\b|\b\d+(\.\d+){3}\b/g, 'host');
+/** The run of letters straight after an example's command, as the -rf of rm -rf. */
+const ownBundles = (tokens: string[]) => tokens.slice(1, 3).filter(isBundle).slice(0, 1);
 
 function wordsIn({ kind, code, text }: Line, reader: Reader): string[] {
   const tokens = code.split(/,?\s+/);
-  if (kind === 'example') return [...reader.wordsOf(withoutSampleNames(text)), ...tokens.filter(isSymbol)];
+  if (kind === 'keyword') return [...reader.wordsOf(text), ...text.split(' ').filter(isCode)];
+  if (kind === 'example')
+    return [...reader.wordsOf(withoutFileNames(text)), ...tokens.filter(isSymbol), ...ownBundles(tokens)];
   const named = tokens.filter((token) => token.replace(/^-+/, '').length > 1).join(' ');
   return [...reader.wordsOf(`${named} ${text}`), ...tokens.filter(isFlag)];
 }
@@ -69,7 +74,24 @@ function likenesses({ same, near }: SynonymSource): [from: string, to: string, l
   ];
 }
 
-export function buildIndex(commands: CommandSource[], synonyms: SynonymSource): SearchIndex {
+function counterpartsOf(source: CounterpartSource, commands: CommandSource[]): SearchIndex['counterparts'] {
+  const placeOf = (id: string) => {
+    const place = commands.findIndex(({ name }) => name === id);
+    if (place < 0) throw new Error(`content/counterparts.yaml: ${id} has no entry`);
+    return place;
+  };
+  return Object.entries(source).flatMap(([system, rows]) =>
+    Object.entries(rows).flatMap(([names, ids]) =>
+      names.split(', ').map((name) => ({ name, system, entries: packed(ids.map(placeOf)) })),
+    ),
+  );
+}
+
+export function buildIndex(
+  commands: CommandSource[],
+  synonyms: SynonymSource,
+  counterparts: CounterpartSource,
+): SearchIndex {
   const wording = wordingOf(synonyms);
   const reader = createReader(wording);
   const termByWord = new Map<string, string>();
@@ -135,6 +157,8 @@ export function buildIndex(commands: CommandSource[], synonyms: SynonymSource): 
     wordTerms: packed(words.map((word) => numberOf(termByWord.get(word)!))),
     lines: entries.map((lines) => lines.map(packLine).join('')),
     lifts: packed(liftsOf(commands).map((lift) => lift * HUNDREDTHS)),
+    everyday: synonyms.everyday,
+    counterparts: counterpartsOf(counterparts, commands),
     keywords: commands.map(({ keywords }) => keywords.join('\n')),
   };
 }

@@ -8,6 +8,7 @@ const commaList = z.string().transform((text) => text.trim().split(/\s*,\s*/));
 export const synonymSource = z.strictObject({
   ignored: commaList,
   weak: commaList,
+  everyday: commaList,
   unstemmed: commaList,
   spellings: z.record(z.string(), commaList),
   same: z.array(commaList),
@@ -15,6 +16,11 @@ export const synonymSource = z.strictObject({
 });
 
 export type SynonymSource = z.infer<typeof synonymSource>;
+
+/** The shape of content/counterparts.yaml: by system, lists of its names and of our commands. */
+export const counterpartSource = z.record(z.string(), z.record(z.string(), commaList));
+
+export type CounterpartSource = z.infer<typeof counterpartSource>;
 
 export const wordingOf = ({ spellings, unstemmed, ignored }: SynonymSource): Wording => ({
   spellings: Object.entries(spellings).flatMap(([standard, others]) =>
