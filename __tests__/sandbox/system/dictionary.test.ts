@@ -43,7 +43,7 @@ const UNREPEATABLE = new RegExp(
     /\b(sudo|ps|df|du|id|groups|whoami|hostname|uname|date|cal|env|printenv|shuf|mktemp|man|sleep|nohup|timeout)\b/,
     /\b(stat|file|chown|chgrp|which|type|hash|help|times?|ulimit|umask|compgen|shopt|set|declare|export|readonly)\b/,
     /(^|[\s=<>'"])(\/\w|\/$|~|\.\.)|\$\{?(RANDOM|[$!]|USER|PATH|SHELL|BASH|HOST|E?UID|PPID|SECONDS)/,
-    /\bls -\w*[li]|\bsort -R|\b(gzip|clear)\b|^sh |^ls \| tee|--version|--help/,
+    /\bls -\w*[li]|\bsort -R|\b(gzip|clear|bind|dd|nproc)\b|\b(bzip2|unxz) -v|^sh |^ls \| tee|--version|--help/,
   ]
     .map(({ source }) => source)
     .join('|'),
@@ -60,10 +60,8 @@ describe("the dictionary's examples", () => {
     ).toEqual([]);
   });
 
-  test('that cannot be compared with bash run without complaint', () => {
-    const complaints = selfContained
-      .filter((code) => UNREPEATABLE.test(code))
-      .map((code) => [code, runFresh(code).stderr]);
+  test('find their files in the fresh home, and run without complaint', () => {
+    const complaints = selfContained.map((code) => [code, runFresh(code).stderr]);
     expect(
       complaints.filter(([, stderr]) => /No such|denied|not permitted|invalid|cannot|usage/i.test(stderr)),
     ).toEqual([]);

@@ -35,6 +35,42 @@ function onTerminal(script, columns = 40) {
   return { rows: wait(0.1), type, wait, tty, session, machine, written: () => written };
 }
 
+describe('more', () => {
+  test('shows a page for Space and a line for Enter, and leaves them on the screen', () => {
+    const { rows, type, tty, session } = onTerminal('seq 100 > n; more n; true');
+    expect(rows).toEqual(['1', '2', '3', '4', '5', '--More--(3%)']);
+    expect(type(' ')).toEqual(['6', '7', '8', '9', '10', '--More--(7%)']);
+    expect(type('\r')[4]).toBe('11');
+    expect(type('q')).toEqual(['7', '8', '9', '10', '11', '']);
+    expect([tty.raw, session.state]).toEqual([false, 'ended']);
+  });
+
+  test('starts at a pattern, with pages as long as asked', () => {
+    const { rows } = onTerminal('seq 100 | more -n 5 +/50');
+    expect(rows).toEqual(['', '...skipping', '48', '49', '50', '--More--']);
+  });
+
+  test('gives the terminal back after Ctrl+C', () => {
+    const { type, tty, session } = onTerminal('yes | more');
+    type('\x03');
+    expect([tty.raw, session.state]).toEqual([false, 'ended']);
+  });
+});
+
+describe('a named pipe with no other end', () => {
+  test.each(['cat p', 'echo x > p', 'cp notes.txt p', 'read line < p'])(
+    'holds %s until Ctrl+C',
+    (command) => {
+      const { type, wait, session, machine } = onTerminal(`mkfifo p; ${command}`);
+      wait(60);
+      expect(session.state).toBe('sleeping');
+      type('\x03');
+      expect(session.status).toBe(130);
+      expect(machine.run('echo fresh > p & cat p').stdout).toBe('fresh\n');
+    },
+  );
+});
+
 describe('less', () => {
   test('pages, scrolls and jumps', () => {
     const { rows, type } = onTerminal('seq 100 > n; less n');

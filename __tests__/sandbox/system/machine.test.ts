@@ -80,8 +80,8 @@ test.each([
   ['timeout 1 sh -c "sleep 9; :"; echo $?; pgrep -c sleep', '124\n0\n'],
   ['TZ=Europe/London date -d 2026-07-01T12:00Z +%R%Z; TZ=Asia/Tokyo date -d @0 +%R', '13:00BST\n09:00\n'],
   [
-    'ls -Z; tar -cJf a docs',
-    "ls: option '-Z' is not available in sandbox\ntar: option '-J' is not available in sandbox\n",
+    'ls -Z; tar -cZf a docs',
+    "ls: option '-Z' is not available in sandbox\ntar: option '-Z' is not available in sandbox\n",
   ],
   [
     'head --help | head -2; man nope',

@@ -19,9 +19,29 @@ describe('endless work can be interrupted', () => {
     'sha256sum /dev/zero',
     'od /dev/zero',
     'cmp /dev/zero /dev/zero',
+    "echo 'while (1) n++' | bc",
+    "echo 'scale=3000; a(1)' | bc -l",
+    'hexdump /dev/zero',
+    'strings /dev/zero',
+    'dd if=/dev/zero of=/dev/null',
+    'xz < /dev/zero',
+    'bzip2 < /dev/zero',
   ])('%s', (script) => {
     expect(run(script, 100_000).ending).toBe('step-limit');
   });
+});
+
+test.each([
+  ['9^9^9', 'numbers of over 5000 digits'],
+  ['scale=99999999; 1/3', 'numbers of over 5000 digits'],
+  ['e(10^30)', 'numbers of over 5000 digits'],
+  ['x=2; while (1) x*=x', 'numbers of over 5000 digits'],
+  ['define f(n) { return f(n) }; f(1)', 'maximum function nesting level'],
+  ['while (1) a[i++]=1', 'cannot allocate memory'],
+  [`${'('.repeat(120)}1`, 'nested more than'],
+])('bc refuses %s and goes on', (program, complaint) => {
+  const { stdout, stderr } = run(`printf '%s\\n' '${program}' 7 | bc -l`);
+  expect([stdout, stderr]).toEqual(['7\n', expect.stringContaining(complaint)]);
 });
 
 describe('endless output stops with its reader', () => {
