@@ -37,6 +37,19 @@ describe('no script makes the shell throw', () => {
     });
   });
 
+  test('builtins with any options', () => {
+    const name = oneOf(
+      'bind complete compgen compopt history fc ulimit hash help suspend wait jobs printf bash',
+    );
+    const argument = oneOf(
+      `-a -c -d -e -f -i -l -n -o -p -r -s -x -A -C -D -F -W -X -- -1 0 9 1-2 '' f a=b '!!' '$(' '"' '"\\C-":a' '"a":"a"' %a 1e9999 0x. nospace`,
+    );
+    fc.assert(fc.property(filled`history -s :; f() { :; }; ${name} ${joined(argument, 5, ' ')}`, survives), {
+      seed,
+      numRuns: 500,
+    });
+  });
+
   test('working scripts with a piece cut out or put in', () => {
     const scripts = fc.constantFrom(...TOPICS.flatMap((topic) => topic.scripts));
     const damage = fc.array(fc.tuple(fc.nat(), fc.nat(4), token), { minLength: 1, maxLength: 3 });
@@ -105,6 +118,31 @@ describe('random input gives what real bash gives', () => {
 
   test('braces', () => {
     compare(filled`printf '<%s>' ${joined(oneOf('{ { } } , , a b {a,b} {1..2} \\, ""'), 8)}`);
+  });
+
+  test('set -e', () => {
+    const { statement } = fc.letrec<{ statement: string; command: string }>((tie) => ({
+      command: fc.oneof(
+        { maxDepth: 4 },
+        fc.constantFrom('true', 'false', 'printf $?', '((0))', 'x=$(false)', ': < nothing'),
+        filled`{ ${tie('statement')}; printf a; }`,
+        filled`( ${tie('statement')}; printf b )`,
+        filled`if ${tie('statement')}; then ${tie('statement')}; fi`,
+        filled`{ f() { ${tie('statement')}; }; f; }`,
+      ),
+      statement: fc.oneof(
+        tie('command'),
+        filled`! ${tie('command')}`,
+        filled`${tie('command')} ${oneOf('&& ||')} ${tie('command')}`,
+      ),
+    }));
+    compare(filled`(set -e; ${statement}; printf end); printf $?`);
+  });
+
+  test('long doubles', () => {
+    const digits = fc.bigInt(0n, 10n ** 22n).map(String);
+    const number = filled`${digits}.${digits}e${fc.integer({ min: -60, max: 40 }).map(String)}`;
+    compare(filled`printf %${fc.constantFrom('', '.0', '.3', '.25')}${oneOf('a e f g')} ${number}`);
   });
 
   test('printf', () => {
