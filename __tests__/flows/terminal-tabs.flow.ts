@@ -127,3 +127,27 @@ test('a damaged copy of the sandbox gives way to the spare', async ({ app, page 
   await terminal.run('cat mine.txt');
   await terminal.shows(/^kept$/m);
 });
+
+test("a tab's scrolling, selection and Ctrl do not follow to the next tab", async ({ app, page }) => {
+  const terminal = terminalOn(page);
+  await app.open('/terminal', { stored: withTabs(2) });
+  await terminal.run('seq 300');
+  await shellTabs(page).last().click();
+  await terminal.run('seq 1000 2000');
+  await terminal.shows(/\n2000\n.*\$$/);
+  await terminal.buffer.hover();
+  await page.mouse.wheel(0, -3000);
+  await expect(app.button('Scroll to the end')).toBeVisible();
+  await terminal.buffer.click({ position: { x: 20, y: 60 }, delay: 700 });
+  await expect(app.button('Copy')).toBeVisible();
+  await app.button(/^(Ctrl|Control)$/).click();
+
+  await shellTabs(page).first().click();
+  await terminal.shows(/\n300\n.*\$$/);
+  await expect(app.button(/^(Copy|Scroll to the end)$/)).toHaveCount(0);
+  await expect(terminal.field).toBeFocused();
+  await page.keyboard.type('cd');
+  await terminal.shows(/\n300\n.*\$ cd$/);
+  await shellTabs(page).last().click();
+  await terminal.shows(/\n2000\n.*\$$/);
+});

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useImperativeHandle, useState, type Ref } from 'react';
+import { memo, useCallback, useEffect, useImperativeHandle, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -9,6 +9,7 @@ import { useBufferGestures } from '@/hooks/terminal/use-buffer-gestures';
 import { useFrame } from '@/hooks/terminal/use-frame';
 import { useRows, type NumberedRow } from '@/hooks/terminal/use-rows';
 import { useScrollback } from '@/hooks/terminal/use-scrollback';
+import { useStateFor } from '@/hooks/use-state-for';
 import type { TerminalInput } from '@/lib/terminal/input/terminal-input';
 import { textOf } from '@/lib/terminal/screen/row';
 import { selectedText, selectWord, type Selection } from '@/lib/terminal/screen/selection';
@@ -35,6 +36,8 @@ type Props = {
 
 const keyOf = (item: NumberedRow) => String(item.number);
 const NO_ANCHOR = { disabled: true };
+/** The list would draw its first rows two at a time, with a layout after each pair. */
+const ALL_AT_ONCE = { initialDrawBatchSize: Infinity };
 
 /** The terminal's rows, with scrolling and selection. */
 export const Buffer = memo(function Buffer({ session, input, isShown, hasFocus, onTap, ref }: Props) {
@@ -51,12 +54,12 @@ export const Buffer = memo(function Buffer({ session, input, isShown, hasFocus, 
 
   // Row numbers change with the width, and the alternate screen has rows of its own.
   const numbering = `${screen.cols} ${screen.isAlternate}`;
-  const [chosen, setChosen] = useState<{ selection: Selection; numbering: string }>();
+  const [chosen, setChosen] = useStateFor<{ selection: Selection; numbering: string }>(screen);
   const selection = chosen?.numbering === numbering ? chosen.selection : undefined;
   const select = (next?: Selection) => setChosen(next && { selection: next, numbering });
 
   useEffect(() => input.typing.add(follow), [input, follow]);
-  useEffect(() => input.typing.add(() => setChosen(undefined)), [input]);
+  useEffect(() => input.typing.add(() => setChosen(undefined)), [input, setChosen]);
 
   function copy() {
     if (!selection) return;
@@ -110,6 +113,7 @@ export const Buffer = memo(function Buffer({ session, input, isShown, hasFocus, 
           renderItem={renderItem}
           keyExtractor={keyOf}
           drawDistance={listHeight}
+          overrideProps={ALL_AT_ONCE}
           scrollEnabled={false}
           maintainVisibleContentPosition={NO_ANCHOR}
         />

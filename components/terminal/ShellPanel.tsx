@@ -42,9 +42,8 @@ const ROOM = { assist: 200, notes: 260, context: 300 };
 export type PanelHandle = { startDrill: (id: DrillId) => void };
 
 type Props = {
-  /** Give the pane a new `key` with a new terminal. */
   terminal: Terminal;
-  /** The pane takes the keyboard whenever this turns true. */
+  /** The pane takes the keyboard whenever this turns true, and with each new terminal. */
   wantsFocus?: boolean;
   /** Puts the machine back as it was, after `rm -rf /`. */
   onReset: () => void;
@@ -85,7 +84,7 @@ export function ShellPanel({ terminal, wantsFocus = false, onReset, onDrills, re
     if (!isShown || !wantsFocus) return field.current?.blur();
     const timer = refocus();
     return () => clearTimeout(timer);
-  }, [isShown, wantsFocus, refocus]);
+  }, [terminal, isShown, wantsFocus, refocus]);
 
   function closeSheet() {
     setSheet(undefined);

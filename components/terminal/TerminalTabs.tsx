@@ -42,7 +42,6 @@ export function TerminalTabs() {
       )}
       {tab && terminal && (
         <ShellPanel
-          key={tab.id}
           ref={pane}
           terminal={terminal}
           wantsFocus={sheet === undefined}

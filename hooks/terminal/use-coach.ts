@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { findSummary } from '@/lib/dictionary/catalog';
 import { advanceDrill, isFinished, type DrillId, type DrillRun } from '@/lib/terminal/coaching/drills';
@@ -8,24 +8,19 @@ import { haptics } from '@/platform/haptics';
 import { markDrillDone, markNoteSeen, useCoaching } from '@/store/terminal/coaching';
 import type { Terminal } from '@/store/terminal/terminals';
 
+import { useStateFor } from '../use-state-for';
+
 const entryFor = (name: string) => findSummary(name)?.id;
 
 /** The note or the drill that goes with what the learner does in a virtual shell. */
 export function useCoach(terminal: Terminal, shell: VirtualShell | undefined, welcomes: boolean) {
-  const [note, setNote] = useState<Note | undefined>(() =>
+  // What was said about one shell is not true of the next, after a reset, a restart or a change of tab.
+  const [note, setNote] = useStateFor<Note>(shell, () =>
     welcomes && terminal.kind === 'virtual' && !useCoaching.getState().seenNotes.includes('welcome')
       ? WELCOME_NOTE
       : undefined,
   );
-  const [drill, setDrill] = useState<DrillRun>();
-
-  // What was said about one shell is not true of the next, after a reset or a restart.
-  const [coachedShell, setCoachedShell] = useState(shell);
-  if (shell !== coachedShell) {
-    setCoachedShell(shell);
-    setNote(undefined);
-    setDrill(undefined);
-  }
+  const [drill, setDrill] = useStateFor<DrillRun>(shell);
 
   useEffect(() => {
     if (terminal.kind !== 'virtual') return undefined;
@@ -35,7 +30,7 @@ export function useCoach(terminal: Terminal, shell: VirtualShell | undefined, we
       setNote((last) => (last?.isWarning ? last : (next ?? (event.type === 'started' ? undefined : last))));
       setDrill((run) => run && advanceDrill(run, event));
     });
-  }, [terminal]);
+  }, [terminal, setNote, setDrill]);
 
   const once = drill ? undefined : note?.once;
   useEffect(() => once && markNoteSeen(once), [once]);

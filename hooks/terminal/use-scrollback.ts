@@ -1,7 +1,9 @@
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
 
 import type { Screen } from '@/lib/terminal/screen/screen';
+
+import { useStateFor } from '../use-state-for';
 
 /** Offsets are rounded to the device's pixels, so the end is never met exactly. */
 const AT_END_DP = 3;
@@ -17,7 +19,7 @@ type Held = { origin: number; offset: number; liveTop: number; cols: number };
 export function useScrollback(screen: Screen, rowHeight: number, hiddenRows: number) {
   const scroller = useRef<ScrollView>(null);
   const lastOffset = useRef(0);
-  const [remembered, setHeld] = useState<Held>();
+  const [remembered, setHeld] = useStateFor<Held>(screen);
   const liveTop = screen.endRow - screen.rows;
   const stillApplies = remembered?.cols === screen.cols && remembered.liveTop > screen.firstRow;
   const held = stillApplies && !screen.isAlternate ? remembered : undefined;
@@ -33,7 +35,7 @@ export function useScrollback(screen: Screen, rowHeight: number, hiddenRows: num
     // When the content shrinks the offset drops, which must not read as the user scrolling up.
     lastOffset.current = Math.min(lastOffset.current, range);
     scroller.current?.scrollToEnd({ animated: false });
-  }, [isFollowing, range]);
+  }, [screen, isFollowing, range]);
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const offset = nativeEvent.contentOffset.y;
@@ -54,7 +56,7 @@ export function useScrollback(screen: Screen, rowHeight: number, hiddenRows: num
       ? Math.max(screen.firstRow, Math.min(liveTop, origin + held.offset / rowHeight))
       : Math.min(liveTop + hiddenRows, screen.cursor.row),
     isFollowing,
-    follow: useCallback(() => setHeld(undefined), []),
+    follow: useCallback(() => setHeld(undefined), [setHeld]),
     keepAtEnd,
     onScroll,
   };

@@ -1,7 +1,9 @@
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, useEffect } from 'react';
 
 import type { ShellStatus } from '@/lib/terminal/virtual-shell';
 import { virtualShellOf, type Terminal } from '@/store/terminal/terminals';
+
+import { useStateFor } from '../use-state-for';
 
 /** Lets the echo of a key be drawn first, and hides commands that end at once. */
 const SETTLE_MS = 40;
@@ -12,7 +14,7 @@ const statusOf = (terminal: Terminal) => virtualShellOf(terminal)?.status();
 
 /** What a virtual shell is doing. Undefined for a real shell, or one that has ended. */
 export function useShellStatus(terminal: Terminal): ShellStatus | undefined {
-  const [status, setStatus] = useState(() => statusOf(terminal));
+  const [status, setStatus] = useStateFor(terminal, () => statusOf(terminal));
   useEffect(() => {
     let settling: ReturnType<typeof setTimeout> | undefined;
     let jobCheck: typeof settling;
@@ -34,6 +36,6 @@ export function useShellStatus(terminal: Terminal): ShellStatus | undefined {
       clearTimeout(settling);
       clearTimeout(jobCheck);
     };
-  }, [terminal]);
+  }, [terminal, setStatus]);
   return status;
 }
