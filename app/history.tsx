@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { ActivityCalendar } from '@/components/progress/ActivityCalendar';
 import { Figures } from '@/components/progress/Figures';
@@ -12,11 +12,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { useLearner } from '@/hooks/use-learner';
 import { commandIndex } from '@/lib/dictionary/catalog';
 import { personalBests } from '@/lib/progress/bests';
 import { endedSessions, totalXp, xpByDate } from '@/lib/progress/ledger';
 import { masteryByCategory } from '@/lib/progress/paths';
-import { useLearner } from '@/store/progress';
 import { useToday } from '@/store/today';
 
 export { ScreenError as ErrorBoundary } from '@/components/frame/ScreenError';
@@ -26,6 +26,8 @@ export default function HistoryScreen() {
   const today = useToday();
   const days = useMemo(() => xpByDate(learner), [learner]);
   const sessions = endedSessions(learner);
+  // On a phone the lists start below the fold, so they follow the first paint.
+  const hasLists = useDeferredValue(true, false);
 
   if (totalXp(learner) === 0 && sessions.length === 0) {
     return (
@@ -60,14 +62,16 @@ export default function HistoryScreen() {
             </>
           }
           second={
-            <>
-              <Section title="Past sessions">
-                <SessionList sessions={sessions} />
-              </Section>
-              <Section title="Mastery by category">
-                <MasteryList rows={masteryByCategory(commandIndex(), learner.progress.cards)} />
-              </Section>
-            </>
+            hasLists && (
+              <>
+                <Section title="Past sessions">
+                  <SessionList sessions={sessions} />
+                </Section>
+                <Section title="Mastery by category">
+                  <MasteryList rows={masteryByCategory(commandIndex(), learner.progress.cards)} />
+                </Section>
+              </>
+            )
           }
         />
       </Page>

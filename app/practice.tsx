@@ -4,6 +4,7 @@ import { Row, RowGroup } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useLearner } from '@/hooks/use-learner';
 import { commandIndex } from '@/lib/dictionary/catalog';
 import { totalXp } from '@/lib/progress/ledger';
 import { levelFor } from '@/lib/progress/levels';
@@ -12,7 +13,6 @@ import { masteryByCategory } from '@/lib/progress/paths';
 import { XP } from '@/lib/progress/xp';
 import { levelToPractise } from '@/lib/quiz/practice';
 import { counted } from '@/lib/wording';
-import { useLearner } from '@/store/progress';
 import { useBookmarkIds } from '@/store/shelf';
 
 export { ScreenError as ErrorBoundary } from '@/components/frame/ScreenError';

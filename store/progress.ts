@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { type DateKey, dateKeyOf } from '@/lib/calendar/date-key';
 import { BADGES, newBadgeIds } from '@/lib/progress/badges';
 import { withDeed, withWeeklyMarks, withWeeklySubmission } from '@/lib/progress/events';
@@ -25,14 +23,10 @@ export const currentLearner = (): Learner => ({
   history: useHistory.getState(),
 });
 
-export function useLearner(): Learner {
-  const progress = useProgress();
-  const history = useHistory();
-  return useMemo(() => ({ progress, history }), [progress, history]);
-}
-
 export function useEndedSession(id: string): EndedSession | undefined {
-  return endedSessions(useLearner()).find((session) => session.id === id);
+  return endedSessions({ progress: useProgress(), history: useHistory() }).find(
+    (session) => session.id === id,
+  );
 }
 
 type Rule = (learner: Learner, today: DateKey) => Progress;

@@ -10,13 +10,13 @@ import { Panel } from '@/components/ui/Panel';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { useLearner } from '@/hooks/use-learner';
 import { BADGES } from '@/lib/progress/badges';
 import { totalXp } from '@/lib/progress/ledger';
 import { masteredCount } from '@/lib/progress/mastery';
 import { streakOn } from '@/lib/progress/streak';
 import { tallyOf } from '@/lib/progress/tallies';
 import { counted, withCommas } from '@/lib/wording';
-import { useLearner } from '@/store/progress';
 import { useToday } from '@/store/today';
 
 export { ScreenError as ErrorBoundary } from '@/components/frame/ScreenError';

@@ -7,9 +7,9 @@ import { Panel } from '@/components/ui/Panel';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useLearner } from '@/hooks/use-learner';
 import { describePace } from '@/lib/progress/charts';
 import { totalXp, xpByDate } from '@/lib/progress/ledger';
-import { useLearner } from '@/store/progress';
 import { useToday } from '@/store/today';
 
 export { ScreenError as ErrorBoundary } from '@/components/frame/ScreenError';

@@ -1,6 +1,7 @@
 import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { useFirstFew } from '@/hooks/use-first-few';
 import { categories } from '@/lib/dictionary/categories';
 import type { Filter, ListRow } from '@/lib/dictionary/listing';
 
@@ -9,15 +10,18 @@ const FILTERS: { id: Filter; name: string }[] = [
   { id: 'bookmarks', name: 'Bookmarks' },
   ...categories,
 ];
+const CHIPS_IN_SIGHT = 4;
 
 type Props = { groups: Map<Filter, ListRow[]>; value: Filter; onChange: (filter: Filter) => void };
 
 export function FilterChips({ groups, value, onChange }: Props) {
+  const filters = FILTERS.filter(({ id }) => groups.has(id) || id === value);
+  const shown = useFirstFew(filters, CHIPS_IN_SIGHT);
   return (
     <View>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
         <View role="radiogroup" aria-label="Show" className="flex-row gap-2 px-4">
-          {FILTERS.filter(({ id }) => groups.has(id) || id === value).map(({ id, name }) => (
+          {shown.map(({ id, name }) => (
             <Chip
               key={id}
               label={name}

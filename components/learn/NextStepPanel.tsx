@@ -5,6 +5,7 @@ import { openQuiz } from '@/components/quiz/links';
 import { Button } from '@/components/ui/Button';
 import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
+import { useLearner } from '@/hooks/use-learner';
 import { useOpenWeeklyTask } from '@/hooks/weekly/use-open-weekly-task';
 import type { DateKey } from '@/lib/calendar/date-key';
 import { reviewQueue, RIGHT_IN_A_ROW_TO_MASTER } from '@/lib/progress/mastery';
@@ -13,7 +14,6 @@ import type { Learner } from '@/lib/progress/records';
 import { levelToPractise } from '@/lib/quiz/practice';
 import { titleOf } from '@/lib/quiz/session';
 import { counted } from '@/lib/wording';
-import { useLearner } from '@/store/progress';
 import { useToday } from '@/store/today';
 
 type Advice = { text: string; label: string; act: () => void };

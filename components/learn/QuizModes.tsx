@@ -4,11 +4,11 @@ import { beginQuiz } from '@/components/quiz/begin';
 import { openPastSession, openQuiz } from '@/components/quiz/links';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { StateTag } from '@/components/ui/StateTag';
+import { useLearner } from '@/hooks/use-learner';
 import { reviewQueue } from '@/lib/progress/mastery';
 import { SOURCE_TITLES, XP } from '@/lib/progress/xp';
 import { DAILY_LENGTH, dailyStatus } from '@/lib/quiz/daily-status';
 import { CLASSIC_LENGTH } from '@/lib/quiz/plans';
-import { useLearner } from '@/store/progress';
 import { useToday } from '@/store/today';
 
 function DailyRow() {

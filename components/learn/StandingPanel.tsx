@@ -10,11 +10,11 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useBreakpoints } from '@/hooks/use-breakpoints';
+import { useLearner } from '@/hooks/use-learner';
 import { DAILY_GOALS } from '@/lib/appearance/settings';
 import { sum, totalXp, xpOn } from '@/lib/progress/ledger';
 import { streakOn } from '@/lib/progress/streak';
 import { counted } from '@/lib/wording';
-import { useLearner } from '@/store/progress';
 import { changeSettings, useSettings } from '@/store/settings';
 import { useToday } from '@/store/today';
 

@@ -5,10 +5,11 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
 import { useBreakpoints } from '@/hooks/use-breakpoints';
+import { useFirstFew } from '@/hooks/use-first-few';
+import { useLearner } from '@/hooks/use-learner';
 import { formatDate } from '@/lib/calendar/wording';
 import { type Badge, type Measure, measureOf } from '@/lib/progress/badges';
 import { withCommas } from '@/lib/wording';
-import { useLearner } from '@/store/progress';
 
 const ICONS: Partial<Record<Measure, IconName>> = {
   quizzes: 'school',
@@ -28,17 +29,20 @@ const ICONS: Partial<Record<Measure, IconName>> = {
   weeklySolved: 'build',
 };
 
+const BADGES_IN_SIGHT = 6;
+
 export function BadgeGrid({ badges }: { badges: Badge[] }) {
   const learner = useLearner();
   const { tile } = useBreakpoints();
+  const shown = useFirstFew(badges, BADGES_IN_SIGHT);
   return (
     <View className="flex-row flex-wrap gap-2">
-      {badges.map(({ id, title, rule, measure, goal }) => {
+      {shown.map(({ id, title, rule, measure, goal }) => {
         const date = learner.progress.badgeDates[id];
         const soFar =
           goal > 1 ? ` · ${withCommas(Math.min(goal, measureOf(learner, measure)))}/${withCommas(goal)}` : '';
         return (
-          <Panel key={id} accessible style={tile} className={cn('gap-1', date && 'border-accent')}>
+          <Panel key={id} accessible style={tile} className={cn('min-w-36 gap-1', date && 'border-accent')}>
             <Icon
               name={date ? (ICONS[measure] ?? 'military-tech') : 'lock-outline'}
               tone={date ? 'accent' : 'muted'}
