@@ -9,7 +9,7 @@ Windows:
   choco, chocolatey, scoop, winget, add or remove programs: apt, dnf
   cls: clear
   cmd, cmd.exe, command prompt, powershell, wsl: bash
-  ctrl alt del, ctrl+alt+del, task manager, taskmgr: top, htop, kill
+  ctrl alt del, ctrl alt delete, ctrl+alt+del, task manager, taskmgr: top, htop, kill
   defender, windows defender: clamscan
   defrag: fstrim, e2fsck
   del, remove-item: rm

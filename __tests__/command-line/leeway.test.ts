@@ -26,6 +26,7 @@ test.each([
   ['cp', 'cp -rv a b', 'cp -av a b'],
   ['sed', 'sed s/a/b/ f', 'sed s/a/b/g f'],
   ['rm', 'rm a b', 'rm b a'],
+  ['lspci', 'lspci | grep VGA', 'lspci | grep -i vga'],
   ['chmod', 'chmod 644 a b', 'chmod 644 b a'],
   ['wc', 'wc -l f', 'cat f | wc -l'],
   ['grep', 'grep -c a f', 'grep a f | wc -l'],
@@ -45,6 +46,8 @@ test.each([
 
 test.each([
   ['wc', 'wc -l < f', 'wc -l f'],
+  ['lspci', 'lspci | grep VGA', 'lspci | grep vga'],
+  ['grep', 'grep ERROR f', 'grep -i ERROR f'],
   ['find', 'find . -print0 | xargs -0 wc', 'find . | xargs wc'],
   ['find', 'find . -type d -delete', 'find . -type d -exec rm {} +'],
   ['ls', 'ls | wc -l', 'ls -l | wc -l'],

@@ -89,6 +89,11 @@ ls "$PWD" ## ls $(pwd)
 sort names.txt ## sort -k1 names.txt
 cut -f1 scores.tsv ## cut -d$'\t' -f1 scores.tsv
 split -l 5 names.txt ## split -5 names.txt
+grep '^port' config.ini ## grep -E ^port config.ini
+grep -E 'WARN|ERROR' app.log ## grep -E '(ERROR|WARN)' app.log
+grep Linux notes.txt ## grep -F Linux notes.txt
+tr , '\t' < data.csv ## tr , $'\t' < data.csv
+cp -p old.txt a ## cp --preserve=mode,ownership,timestamps old.txt a
 od -c todo.txt ## od -t c todo.txt
 `);
 
@@ -245,6 +250,9 @@ awk '{if ($1) print $2; print $3}' f ## awk '$1 {print $2; print $3}' f
 awk '{a += $1; b += $2} END {print a}' f ## awk '{a += $1; b += $2} END {print b}' f
 awk -v OFS=: '{print $1, $2}' f ## awk -v OFS=: '{print $1 " " $2}' f
 grep TODO f ## grep todo f
+grep a.b f ## grep -F a.b f
+grep 'a|b' f ## grep -E 'a|b' f ## grep 'b|a' f
+grep -Eo 'a|ab' f ## grep -Eo '^(a|ab)' f
 grep -i '\w' f ## grep -i '\W' f
 cp a dir/b ## cp a dir
 cp dir/a dir/a ## cp dir/a dir

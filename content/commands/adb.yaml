@@ -39,6 +39,8 @@ examples:
     explain: Install app.apk on the Android device
   - code: adb pull /sdcard/photo.jpg
     explain: Copy /sdcard/photo.jpg from the Android device
+    also:
+      - adb pull /sdcard/photo.jpg .
   - code: adb shell
     explain: Open a command line on the Android device
 tips:

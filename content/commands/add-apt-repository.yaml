@@ -24,6 +24,8 @@ examples:
     destructive: true
   - code: sudo add-apt-repository contrib
     explain: Enable the repository component contrib
+    also:
+      - sudo add-apt-repository -c contrib
 tips:
   - PPAs are built for Ubuntu and can break Debian. Their packages also install as root, so add only
     those you trust.

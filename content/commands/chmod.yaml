@@ -8,7 +8,7 @@ keywords: [permissions, make executable, mode, '755', read only, permission deni
   let everyone read, set permissions recursively, octal or symbolic mode, setuid and sticky bit,
   permission denied running a script, make a file read-only, unprotected private key file,
   cannot save a read-only file, cannot run my script, let everyone read a file, make a file private,
-  run an AppImage or a downloaded program]
+  run an AppImage or a downloaded program, permissions are too open]
 syntax: chmod [OPTION]... MODE FILE...
 description: >-
   Sets the rights of a file's owner (u), its group (g) and others (o). Adjust them with letters, as

@@ -33,6 +33,7 @@ examples:
     explain: Compile util.cpp to an object file without linking
     also:
       - gcc -c util.cpp
+      - g++ -c util.cpp -o util.o
 tips:
   - 'A flood of undefined references to std:: usually means that you linked with gcc by mistake.'
 related: [make, cmake, gdb, gcc, clang]

@@ -5,7 +5,7 @@ tier: 1
 summary: List disks and their partitions as a tree
 keywords: [drives, block devices, find usb stick, storage, disk names, ssd or hdd,
   information about storage devices, filesystems on each device, disk topology, choose columns,
-  list my drives, name of my USB stick]
+  list my drives, name of my USB stick, disks that are plugged in]
 syntax: lsblk [OPTION]... [DEVICE]...
 description: >-
   Shows each drive with its partitions, sizes and mount points. It needs no special rights and

@@ -36,6 +36,8 @@ examples:
   explain: Check that example.com answers over IPv6
 - code: ping -c 1 -W 2 192.0.2.1
   explain: Send 1 echo request to 192.0.2.1 and wait at most 2 seconds for the reply
+  also:
+    - ping -c 1 -w 2 192.0.2.1
 tips:
 - If an address answers but a name does not, the fault is in DNS. Silence alone proves little, as many firewalls drop these packets.
 related: [traceroute, mtr, fping, dig]

@@ -45,6 +45,7 @@ examples:
   explain: Print data.csv without its first line
   also:
   - tail -n +2 data.csv
+  - sed -n '2,$p' data.csv
 - code: sed 's/^/> /' todo.txt
   explain: Print todo.txt with > and a space at the start of each line
 - code: sed -i.bak '/^#/d' config.ini

@@ -4,7 +4,7 @@ level: Beginner
 tier: 1
 summary: Pause for a set length of time
 keywords: [wait seconds, delay, do nothing, timer, countdown, 'delay for seconds, minutes or hours',
-  wait before running a command, hold off, wait a few seconds]
+  wait before running a command, hold off, wait a few seconds, pause a script]
 syntax: sleep NUMBER[s|m|h|d]...
 description: >-
   Does nothing for the time given, in seconds unless you add m, h or d. It spaces out the turns of a

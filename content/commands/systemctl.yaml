@@ -120,6 +120,7 @@ examples:
     also:
       - systemctl list-units --failed
       - systemctl --state=failed
+      - systemctl list-units --state=failed
   - code: systemctl list-units --type=service
     explain: List the loaded units of type service
     also:

@@ -4,7 +4,7 @@ level: Novice
 tier: 2
 summary: Set the time zone and turn clock synchronisation on or off
 keywords: [timezone, wrong time, ntp, set clock, utc, list time zones, enable NTP synchronisation,
-  check the system time, clock is wrong]
+  check the system time, clock is wrong, time is off by an hour]
 syntax: timedatectl [SUBCOMMAND] [ARG]
 description: >-
   Shows local, universal and hardware time together, and changes the zone or the automatic setting

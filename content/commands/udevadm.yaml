@@ -29,6 +29,8 @@ subcommands:
 examples:
   - code: udevadm info /dev/sdb
     explain: Show the device manager's properties for /dev/sdb
+    also:
+      - udevadm info --query=property --name=/dev/sdb
   - code: udevadm monitor
     explain: Print device events live as things are plugged in
   - code: sudo udevadm control --reload

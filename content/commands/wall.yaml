@@ -24,6 +24,8 @@ examples:
     explain: Broadcast the message Rebooting at noon
   - code: sudo wall -g developers 'Deploy done'
     explain: Broadcast Deploy done to the group developers
+    also:
+      - echo 'Deploy done' | sudo wall -g developers
   - code: sudo wall -n 'Back soon'
     explain: Broadcast Back soon without the banner
 tips:

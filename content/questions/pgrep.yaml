@@ -7,6 +7,8 @@
 - type: task
   explain: Count the processes that belong to www-data
   code: pgrep -c -u www-data
+  also:
+    - pgrep -u www-data | wc -l
 - type: task
   explain: List the ID and full command line of each process whose command line contains worker
   code: pgrep -af worker

@@ -69,6 +69,8 @@
 - type: task
   explain: Unpack app.tar, dropping the first directory from each path
   code: tar -xf app.tar --strip-components=1
+  also:
+    - tar -xf app.tar --strip 1
 - type: task
   explain: Print the file docs/report.txt from docs.tar without unpacking it to disk
   code: tar -xOf docs.tar docs/report.txt

@@ -38,6 +38,7 @@ const SAME_AS = byName({
   mariadb: 'mysql',
   netcat: 'nc',
   ping6: 'ping -6',
+  'nmap -sP': 'nmap -sn',
   pip3: 'pip',
   python3: 'python',
   ...prefixed('python -m', '', 'pip pytest'),

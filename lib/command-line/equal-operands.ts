@@ -170,11 +170,15 @@ function withAwkEvened(typed: Call, words: Word[]): Call {
   return withOperands(call, [withKey(program, key), ...files]);
 }
 
-/** With -i, the case of a plain pattern says nothing. */
-function withPatternFolded(call: Call, [pattern, ...files]: Word[]): Call {
-  const folds =
-    pattern && hasFlag(call, ['-i']) && patternOperands(call) && /^[\w |.^$-]+$/.test(pattern.key);
-  return folds ? withOperands(call, [withKey(pattern, pattern.key.toLowerCase()), ...files]) : call;
+/** What a pattern does not use says nothing: its case under -i, -E or -F with no special sign, the order of its alternatives. */
+function withPatternEvened(call: Call, [pattern, ...files]: Word[]): Call {
+  if (!pattern || !patternOperands(call)) return call;
+  const folds = hasFlag(call, ['-i']) && /^[\w |.^$-]+$/.test(pattern.key);
+  const text = folds ? pattern.key.toLowerCase() : pattern.key;
+  const choices = hasFlag(call, ['-E']) && /^(?:\(([\w |]+)\)|([\w |]+))$/.exec(text);
+  const key = choices ? (choices[1] ?? choices[2]!).split('|').sort().join('|') : text;
+  const idle = /^[\w @:=,/-]+$/.test(key) ? ['-E', '-F'] : /^[\w .^$-]+$/.test(key) ? ['-E'] : [];
+  return withOperands(withFlags(call, findFlags(call, idle)), [withKey(pattern, key), ...files]);
 }
 
 const SPECIAL_CASES = byName<(call: Call, operands: Word[]) => Call>({
@@ -186,7 +190,7 @@ const SPECIAL_CASES = byName<(call: Call, operands: Word[]) => Call>({
     const isAssumed = !folder || pathKey(folder.key) === lastPart(source.key).replace(/\.git$/, '');
     return withOperands(call, isAssumed ? [source] : [source, folder]);
   },
-  grep: withPatternFolded,
+  grep: withPatternEvened,
   kubectl: withResourceApart,
   ip: withoutIpFillers,
   ps: withPsLettersJoined,

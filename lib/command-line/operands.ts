@@ -71,6 +71,7 @@ export function operandKey(command: string, key: string, position: number, isLas
   if (/^lv/.test(command)) return key.replace(/^\/dev\/(?=[\w-]+\/\w)(?!mapper)/, '');
   if (command === 'shutdown' && position === 0) return key.replace(/^\+?0$/, 'now');
   if (command === 'sqlite3' && position === 1) return sqlKey(key);
+  if (command === 'tr') return key.replace(/\t/g, '\\t').replace(/\n/g, '\\n');
   if (command === 'rclone') return remoteKey(key, false);
   if (command === 'scp' || command === 'rsync') return remoteKey(key, command === 'rsync' && !isLast);
   if (command === 'sleep' || command === 'timeout') return durationKey(key);

@@ -55,7 +55,7 @@ const HABITS: Habit[] = [
 
 /** These add or trim detail. That is harmless on the screen, but would get in the way of a pipe or a file. */
 const DETAILS: Habit[] = [
-  ['ldconfig nc nmap ping rename scp sftp ssh', '-v', SAYS_ONLY],
+  ['dhclient iptables ldconfig nc nmap ping rename scp sftp ssh', '-v', SAYS_ONLY],
   ['adb', '-l'],
   ['chronyc', '-v'],
   ['df', '-T'],
@@ -65,8 +65,10 @@ const DETAILS: Habit[] = [
   ['iostat', '-d -x -h', /CPU/],
   ['journalctl', '-x -e'],
   ['ls', '-l -1', /just|only|names|a line|per line|commas/],
+  ['lsb_release', '-s'],
   ['mtr', '-w'],
   ['openssl', '-showcerts'],
+  ['ps', '-f', /columns/],
   ['pstree', '-p'],
   ['rpm', '-v -h'],
   ['strace', '-f'],
@@ -91,7 +93,7 @@ const READS_FILES = nameSet('cat du find grep head less ls tail');
 
 function mayRunAsRoot({ commandId, prompt }: Task): boolean {
   if (PERSONAL.has(commandId) || /\byour\b/.test(prompt)) return false;
-  if (READS_FILES.has(commandId)) return / \/(?:var|etc|home| |$)/.test(prompt);
+  if (READS_FILES.has(commandId)) return / \/(?:var|etc|home|\W)/.test(prompt);
   return (
     OFTEN_NEEDS_ROOT.has(commandId) ||
     prompt.includes('PostgreSQL') ||

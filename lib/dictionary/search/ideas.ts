@@ -19,7 +19,8 @@ const MOST_IDEAS = 16;
 const MOST_COMPLETIONS = 6;
 const MOST_CORRECTIONS = 2;
 const SHORTEST_COMPLETED = 2;
-/** Shorter words are one slip away from too many others. */
+/** Shorter words are one slip away from too many others, so only a swap is undone in those of four letters. */
+const SHORTEST_UNSCRAMBLED = 4;
 const SHORTEST_CORRECTED = 5;
 const SHORTEST_TWICE_CORRECTED = 6;
 /** What a correction earns, or any completion but the likeliest. */
@@ -28,6 +29,8 @@ const GUESS_SHARE = 0.8;
 const LONGER_WORD_SHARE = 0.4;
 /** "dire" happens to be a term, but a short word is taken as the start of one this many times commoner. */
 const FRAGMENT = { longest: 4, odds: 10 };
+
+const lettersOf = (word: string) => [...word].sort().join('');
 
 export function createIdeaReader(index: SearchIndex): (tokens: string[]) => Idea[] {
   const { wordsOf, termOf } = createReader(index.wording);
@@ -56,8 +59,11 @@ export function createIdeaReader(index: SearchIndex): (tokens: string[]) => Idea
       return [[exact, 1], ...longer.map((term): Guess => [term, share])];
     }
     if (longer.length > 0) return longer.map((term, place) => [term, place === 0 ? 1 : GUESS_SHARE]);
-    if (word.length < SHORTEST_CORRECTED || /\d/.test(word)) return [];
-    const corrections = commonest(word[0]!, MOST_CORRECTIONS, (other) => slipsBetween(word, other, 1) <= 1);
+    if (word.length < SHORTEST_UNSCRAMBLED || /\d/.test(word)) return [];
+    const isNear = (other: string) =>
+      slipsBetween(word, other, 1) <= 1 &&
+      (word.length >= SHORTEST_CORRECTED || lettersOf(other) === lettersOf(word));
+    const corrections = commonest(word[0]!, MOST_CORRECTIONS, isNear);
     if (corrections.length === 0 && word.length >= SHORTEST_TWICE_CORRECTED) {
       // The first two letters are taken on trust, which keeps the search short.
       corrections.push(...commonest(word.slice(0, 2), 1, (other) => slipsBetween(word, other, 2) <= 2));
@@ -96,7 +102,11 @@ export function createIdeaReader(index: SearchIndex): (tokens: string[]) => Idea
       (token, at) => !isFlag(token) && !(at === tokens.length - 1 && /^[a-z]$/i.test(token)),
     );
     const words = [
-      ...new Set([...wordsOf(withoutFileNames(prose.join(' '))), ...tokens.filter(isFlag).flatMap(flagsIn)]),
+      ...new Set([
+        ...wordsOf(withoutFileNames(prose.join(' '))),
+        ...tokens.filter(isFlag).flatMap(flagsIn),
+        ...tokens.filter(isSymbol),
+      ]),
     ];
     // Alone, "for" is the start of "format".
     if (words.length === 0 && tokens.length === 1 && !/^\w$/.test(last)) words.push(last.toLowerCase());
