@@ -11,7 +11,12 @@ import { testAgainstBash } from '../oracle';
 
 import { homeFiles } from './home';
 
-const runFresh = (script) => new Simulation(freshDisk).run(encode(script), { stepLimit: 200_000 });
+const results = new Map();
+function runFresh(script) {
+  if (!results.has(script))
+    results.set(script, new Simulation(freshDisk).run(encode(script), { stepLimit: 200_000 }));
+  return results.get(script);
+}
 
 test.each([
   ['ls -l | sort > out', true],
