@@ -22,12 +22,12 @@ type Props = { scenario: Scenario; children: ReactNode };
 function WithTerminal({ scenario, children }: Props) {
   const { hasTwoPanes, isShort, isSideways } = useBreakpoints();
   const isKeyboardUp = useKeyboardState(({ isVisible }) => isVisible);
-  const { terminal, reset, history } = useScenarioTerminal(scenario.id);
   const [pane, setPane] = useState<Pane>('Task');
   const [sheet, setSheet] = useState<'pick' | 'reset'>();
   // On a phone's side, half the width would fold the keys into two lines and leave the terminal two rows.
   const showsBoth = hasTwoPanes && !isShort;
   const showsTerminal = showsBoth || pane === 'Terminal';
+  const { terminal, reset, history } = useScenarioTerminal(scenario.id, showsTerminal);
   const hasPaneBar = !showsBoth && !isSideways;
   const closeSheet = () => setSheet(undefined);
 

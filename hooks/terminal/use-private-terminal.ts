@@ -5,15 +5,18 @@ import { savedHistoryOver } from '@/lib/terminal/saved-history';
 import { openVirtualTerminal, type VirtualTerminal } from '@/store/terminal/terminals';
 
 /**
- * A terminal on a machine of its own, outside the tabs, for as long as the component is mounted.
+ * A terminal on a machine of its own, outside the tabs, from when it is first shown until the component goes.
  * `makeMachine` must keep its identity between renders. `reset` starts a new shell on a new machine, and
  * the history stays.
  */
-export function usePrivateTerminal(makeMachine: () => Machine) {
+export function usePrivateTerminal(makeMachine: () => Machine, isShown: boolean) {
   const [opened, setOpened] = useState<{ terminal: VirtualTerminal; reset: () => void }>();
   const [history, setHistory] = useState<string[]>([]);
+  const [wasShown, setWasShown] = useState(false);
+  if (isShown && !wasShown) setWasShown(true);
 
   useEffect(() => {
+    if (!wasShown) return undefined;
     let machine = makeMachine();
     let lines: string[] = [];
     const keep = (next: string[]) => setHistory((lines = next));
@@ -31,7 +34,7 @@ export function usePrivateTerminal(makeMachine: () => Machine) {
       terminal.session.close();
       machine.shutDown();
     };
-  }, [makeMachine]);
+  }, [makeMachine, wasShown]);
 
   return { terminal: opened?.terminal, reset: () => opened?.reset(), history };
 }
