@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
+import { TextScale } from '@/components/ui/TextScale';
 import { listPackages } from '@/lib/packages/catalogue';
 import { packageSource } from '@/platform/package-host';
 import { loadInstalledPackages, refreshCatalogue, useCatalogue, usePackages } from '@/store/packages';
@@ -32,8 +33,10 @@ export default function PackagesScreen() {
       actions={<IconButton icon="refresh" label="Refresh the list" onPress={refreshCatalogue} />}
     >
       {notice !== null && (
-        <View className="w-full max-w-3xl self-center px-4 pt-3">
-          <Notice kind="warning" text={notice} />
+        <View className="w-full max-w-3xl self-center border-b border-border px-4 py-2">
+          <TextScale place="bar">
+            <Notice kind="warning" text={notice} />
+          </TextScale>
         </View>
       )}
       <Page className="gap-3">

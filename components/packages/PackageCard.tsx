@@ -47,11 +47,11 @@ export function PackageCard({ id, summary, entry }: Listing) {
           {activity.reason}
         </Text>
       )}
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           label={action}
           aria-label={`${action} ${name}`}
-          className="flex-1"
+          className="grow"
           disabled={isInstalled || activity?.state === 'downloading'}
           onPress={() => installPackage(id)}
         />
@@ -60,7 +60,7 @@ export function PackageCard({ id, summary, entry }: Listing) {
             kind="danger"
             label="Remove"
             aria-label={`Remove ${name}`}
-            className="flex-1"
+            className="grow"
             onPress={() => (openTabs > 0 ? setIsAsking(true) : removePackage(id))}
           />
         )}

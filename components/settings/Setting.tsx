@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 export function Setting({ label, value, children }: { label: string; value?: string; children: ReactNode }) {
   return (
     <View className="gap-2 p-3">
-      <View className="flex-row justify-between gap-3">
+      <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text weight="medium" className="shrink">
           {label}
         </Text>

@@ -1,5 +1,5 @@
-import { createContext, type ReactNode, type RefObject, use, useCallback, useEffect, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { createContext, type ReactNode, type RefObject, use, useEffect, useMemo, useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
 import { useBreakpoints } from '@/hooks/use-breakpoints';
 
@@ -10,34 +10,36 @@ const MARGIN = 8;
 
 type Part = RefObject<View | null>;
 
-/** Brings a part of the page into view, and keeps it there until the function that it returns is called. */
-const Keep = createContext<(part: Part) => () => void>(() => () => {});
+/** `parts` want to be in view, and `reveal` scrolls to the last of them. */
+const Keeper = createContext({ parts: new Set<Part>(), reveal() {} });
 
 /** A screen's scrolling content, held to a readable width. */
 export function Page({ className, children }: { className?: string; children: ReactNode }) {
   const { isShort } = useBreakpoints();
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const view = useRef({ top: 0, height: 0 });
-  const kept = useRef<Part>(undefined);
+  const view = useRef({ top: 0, width: 0, height: 0 });
 
-  const reveal = useCallback(() => {
-    kept.current?.current?.measureLayout(content.current!, (_x, y, _width, partHeight) => {
+  const keeper = useMemo(() => {
+    const parts = new Set<Part>();
+    function scrollTo(_x: number, y: number, _width: number, partHeight: number) {
       const { top, height } = view.current;
-      if (height === 0) return;
       // As little as shows all of it. If it is too tall for that, its start.
       const to = Math.min(y - MARGIN, Math.max(top, y + partHeight + MARGIN - height));
-      if (to !== top) scroller.current?.scrollTo({ y: Math.max(0, to), animated: false });
-    });
+      if (height > 0 && to !== top) scroller.current?.scrollTo({ y: Math.max(0, to), animated: false });
+    }
+    return { parts, reveal: () => [...parts].at(-1)?.current?.measureLayout(content.current!, scrollTo) };
   }, []);
-  const keep = useCallback(
-    (part: Part) => {
-      kept.current = part;
-      reveal();
-      return () => void (kept.current === part && (kept.current = undefined));
+
+  function onLayout({
+    nativeEvent: {
+      layout: { width, height },
     },
-    [reveal],
-  );
+  }: LayoutChangeEvent) {
+    const hasLostRoom = width !== view.current.width || height < view.current.height;
+    Object.assign(view.current, { width, height });
+    if (hasLostRoom) keeper.reveal();
+  }
 
   return (
     <ScrollView
@@ -46,11 +48,7 @@ export function Page({ className, children }: { className?: string; children: Re
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => (view.current.top = nativeEvent.contentOffset.y)}
-      onLayout={({ nativeEvent }) => {
-        view.current.height = nativeEvent.layout.height;
-        reveal();
-      }}
-      onContentSizeChange={reveal}
+      onLayout={onLayout}
       className="flex-1"
     >
       <View
@@ -58,7 +56,7 @@ export function Page({ className, children }: { className?: string; children: Re
         collapsable={false}
         className={cn('w-full max-w-3xl gap-5 self-center p-4', isShort && 'py-3', className)}
       >
-        <Keep value={keep}>{children}</Keep>
+        <Keeper value={keeper}>{children}</Keeper>
       </View>
     </ScrollView>
   );
@@ -71,13 +69,18 @@ type Props = {
   children: ReactNode;
 };
 
-/** A part of a `Page` that stays in sight as the keyboard opens or the phone turns. */
+/** A part of a `Page` that stays in sight as it grows, as the keyboard opens and as the phone turns. */
 export function KeepInView({ when, className, children }: Props) {
-  const keep = use(Keep);
+  const { parts, reveal } = use(Keeper);
   const part = useRef<View>(null);
-  useEffect(() => (when ? keep(part) : undefined), [when, keep]);
+  useEffect(() => {
+    if (!when) return undefined;
+    parts.add(part);
+    reveal();
+    return () => void parts.delete(part);
+  }, [when, parts, reveal]);
   return (
-    <View ref={part} collapsable={false} className={className}>
+    <View ref={part} collapsable={false} className={className} onLayout={() => when && reveal()}>
       {children}
     </View>
   );

@@ -44,7 +44,7 @@ function Header({ title, actions, isTab }: Pick<Props, 'title' | 'actions'> & { 
         role="heading"
         variant={isTab ? 'title' : 'heading'}
         numberOfLines={isShort ? 1 : 2}
-        className="flex-1"
+        className="flex-1 pr-2"
       >
         {title}
       </Text>

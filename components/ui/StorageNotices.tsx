@@ -24,7 +24,7 @@ export function StorageNotices() {
     if (names.length === 0) return null;
     const dismiss = () => useStorageProblems.setState(Object.fromEntries(names.map((name) => [name, null])));
     return (
-      <View key={problem} className="px-4 pt-2">
+      <View key={problem} className="border-b border-border px-4 py-2">
         <Notice
           kind={problem === 'recovered' ? 'warning' : 'failure'}
           text={MESSAGES[problem](names.join(', '))}
