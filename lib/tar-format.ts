@@ -61,8 +61,11 @@ export const isTarHeader = (bytes: string): boolean =>
 
 const untilNul = (text: string) => text.split('\0', 1)[0] ?? '';
 
+/** A byte string, or anything that can be cut like one. */
+export type ArchiveBytes = { length: number; slice(from: number, to: number): string };
+
 /** Gives each member in turn, and 'foreign' or 'truncated' where the archive stops making sense. */
-export function* unpackMembers(archive: string): Generator<Member | 'foreign' | 'truncated'> {
+export function* unpackMembers(archive: ArchiveBytes): Generator<Member | 'foreign' | 'truncated'> {
   let longName: string | undefined;
   let longTarget: string | undefined;
   for (let at = 0; at < archive.length;) {

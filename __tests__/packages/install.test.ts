@@ -10,6 +10,7 @@ import { unpack } from '@/lib/packages/archive';
 import { listPackages, shellsAmong } from '@/lib/packages/catalogue';
 import { PackageFailure } from '@/lib/packages/failure';
 import { findInstalled, install, uninstall } from '@/lib/packages/install';
+import { seededRandom } from '@/lib/random';
 import { packMember } from '@/lib/tar-format';
 
 const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'packages-'));
@@ -133,3 +134,17 @@ test('the list names the packages before any contact, and keeps one that is inst
   expect(listPackages([{ id: 'jq' }], ['fish']).map(({ id }) => id)).toEqual(['jq', 'fish']);
   expect(shellsAmong(['jq', 'fish'])).toEqual(['fish']);
 });
+
+test('files come out whole wherever the pieces of the download end', () =>
+  fc.assert(
+    fc.asyncProperty(fc.array(fc.nat(40_000), { minLength: 1, maxLength: 6 }), async (sizes) => {
+      // Noise does not shrink, so that the archive has many pieces.
+      const random = seededRandom(sizes.join());
+      const noise = (length) => Buffer.from(Array.from({ length }, () => random() * 256)).toString('latin1');
+      const members = sizes.map((size, at) => ({ name: `file-${at}`, content: noise(size) }));
+      expect(await unpack(archiveOf(...members), pause)).toEqual(
+        members.map(({ name, content }) => ({ path: [name], content })),
+      );
+    }),
+    { seed: 1, numRuns: 25 },
+  ));

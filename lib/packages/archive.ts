@@ -1,7 +1,8 @@
 import { Gunzip } from 'fflate';
 
 import { decode, fromByteArray } from '@/lib/sandbox/bytes';
-import { unpackMembers } from '@/lib/tar-format';
+import { firstFrom } from '@/lib/sorted';
+import { type ArchiveBytes, unpackMembers } from '@/lib/tar-format';
 
 import { MOST_PACKAGE_BYTES } from './catalogue';
 import { PackageFailure } from './failure';
@@ -14,11 +15,12 @@ export type PackageFile = { path: string[]; content: string | null };
 
 const damaged = () => new PackageFailure('Its archive is damaged.');
 
-async function gunzip(archive: Uint8Array, pause: () => Promise<void>): Promise<string> {
+async function gunzip(archive: Uint8Array, pause: () => Promise<void>): Promise<ArchiveBytes> {
   const pieces: string[] = [];
+  const ends: number[] = [];
   let size = 0;
   const stream = new Gunzip((piece) => {
-    size += piece.length;
+    ends.push((size += piece.length));
     pieces.push(fromByteArray(piece));
   });
   for (let at = 0; at < archive.length; at += PIECE_BYTES) {
@@ -30,7 +32,16 @@ async function gunzip(archive: Uint8Array, pause: () => Promise<void>): Promise<
     if (size > MOST_PACKAGE_BYTES) throw new PackageFailure('It is over 100 MB when unpacked.');
     await pause();
   }
-  return pieces.join('');
+  // Joining all the pieces at once would hold up the screen, and double the memory.
+  function slice(from: number, to: number): string {
+    const first = firstFrom(ends, from + 1);
+    const start = ends[first - 1] ?? 0;
+    return pieces
+      .slice(first, firstFrom(ends, to) + 1)
+      .join('')
+      .slice(from - start, to - start);
+  }
+  return { length: size, slice };
 }
 
 /** Checks the whole archive before anything is written. `pause` lets the screen draw between pieces. */
