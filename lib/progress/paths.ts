@@ -10,10 +10,11 @@ export const masteredAmong = (commands: CommandSummary[], cards: Progress['cards
   commands.filter(({ id }) => isMastered(cards, id)).length;
 
 /** Categories with none of the commands are left out. */
-export const masteryByCategory = (pool: CommandSummary[], cards: Progress['cards']): CategoryMastery[] =>
-  categories
-    .map((category) => {
-      const commands = pool.filter((command) => command.categoryId === category.id);
-      return { category, commands, mastered: masteredAmong(commands, cards) };
-    })
-    .filter(({ commands }) => commands.length > 0);
+export function masteryByCategory(pool: CommandSummary[], cards: Progress['cards']): CategoryMastery[] {
+  const groups = new Map(categories.map(({ id }) => [id, [] as CommandSummary[]]));
+  for (const command of pool) groups.get(command.categoryId)!.push(command);
+  return categories.flatMap((category) => {
+    const commands = groups.get(category.id)!;
+    return commands.length > 0 ? { category, commands, mastered: masteredAmong(commands, cards) } : [];
+  });
+}
