@@ -33,7 +33,7 @@ export default function PackagesScreen() {
       actions={<IconButton icon="refresh" label="Refresh the list" onPress={refreshCatalogue} />}
     >
       {notice !== null && (
-        <View className="w-full max-w-3xl self-center border-b border-border px-4 py-2">
+        <View className="w-full max-w-3xl self-center px-4 py-2">
           <TextScale place="bar">
             <Notice kind="warning" text={notice} />
           </TextScale>

@@ -57,7 +57,7 @@ export default function PracticeScreen() {
             onPress={mistakes.length > 0 ? () => beginQuiz({ kind: 'mistakes' }) : undefined}
           />
         </RowGroup>
-        <Section title="A category" aside="Mastered">
+        <Section title="By category" aside="Mastered">
           <RowGroup>
             {masteryByCategory(commandIndex(), cards).map(({ category, commands, mastered }) => (
               <Row

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { StandInCheckout } from '@/components/settings/StandInCheckout';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { Page } from '@/components/ui/Page';
+import { KeepInView, Page } from '@/components/ui/Page';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { StateTag } from '@/components/ui/StateTag';
@@ -42,7 +42,11 @@ export default function ProScreen() {
         <Notice text="This build charges nothing: a local stand-in takes the place of the app store's billing." />
         {!isPro && <Button kind="primary" label="Get Pro" onPress={purchase} />}
         <Button kind="quiet" label="Restore purchase" onPress={restore} />
-        {message && <Text role="alert">{message}</Text>}
+        {message && (
+          <KeepInView when={message}>
+            <Text role="alert">{message}</Text>
+          </KeepInView>
+        )}
       </Page>
       {checkout && (
         <StandInCheckout

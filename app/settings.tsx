@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 
 import { BackgroundSettings } from '@/components/settings/BackgroundSettings';
 import { ReminderSettings } from '@/components/settings/ReminderSettings';
@@ -7,7 +7,7 @@ import { TerminalSettings } from '@/components/settings/TerminalSettings';
 import { ThemeSettings } from '@/components/settings/ThemeSettings';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
-import { Page } from '@/components/ui/Page';
+import { KeepInView, Page } from '@/components/ui/Page';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -17,6 +17,7 @@ import { useSettings } from '@/store/settings';
 export { ScreenError as ErrorBoundary } from '@/components/frame/ScreenError';
 
 export default function SettingsScreen() {
+  const { part } = useLocalSearchParams();
   const isPro = useSettings((settings) => settings.proUnlocked);
   return (
     <Screen title="Settings">
@@ -29,9 +30,11 @@ export default function SettingsScreen() {
             </Section>
           }
           second={
-            <Section title="Terminal and commands">
-              <TerminalSettings />
-            </Section>
+            <KeepInView when={part === 'terminal'}>
+              <Section title="Terminal and commands">
+                <TerminalSettings />
+              </Section>
+            </KeepInView>
           }
         />
         <Button

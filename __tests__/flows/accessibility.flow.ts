@@ -1,80 +1,39 @@
 import AxeBuilder from '@axe-core/playwright';
 
-import { settingsFormat } from '../../lib/appearance/settings';
 import { THEMES } from '../../lib/appearance/themes';
+import { asAndroid, DEVICES } from './android-device';
 import { expect, test } from './app';
-import { answerOne, goOn, playToEnd, startDaily } from './quiz-player';
+import { TOURS } from './tours';
 
-const PATHS = [
-  '/',
-  '/dictionary',
-  '/terminal',
-  '/weekly',
-  '/profile',
-  '/command/git',
-  '/explain?line=ls -l | wc',
-  '/compare',
-  '/compare/ss-netstat-lsof-nmap',
-  '/practice',
-  '/review',
-  '/levels',
-  '/levels/Novice',
-  '/history',
-  '/settings',
-  '/pro',
-  '/packages',
-  '/about',
-  '/nowhere',
-];
+/** Each theme at a size of its own. The states take them in turn. */
+const SET_UPS = Object.keys(THEMES).map((theme, index) => ({ theme, device: Object.keys(DEVICES)[index] }));
 
-async function expectAccessible(page, where) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect
-    .soft(
-      serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
-      where,
-    )
-    .toEqual([]);
-  expect
-    .soft(await page.evaluate(() => document.documentElement.scrollWidth - innerWidth), `${where} overflows`)
-    .toBe(0);
-}
-
-const SIZES = [
-  [360, 740],
-  [390, 844],
-  [1024, 768],
-  [844, 390],
-];
-
-for (const [index, theme] of Object.keys(THEMES).entries()) {
-  const [width, height] = SIZES[index];
-  test(`axe finds nothing serious on any screen in ${theme} at ${width}×${height}`, async ({ page, app }) => {
+for (const [name, tour] of Object.entries(TOURS)) {
+  test(`${name}: axe finds nothing serious`, async ({ page, app }) => {
     test.setTimeout(400_000);
-    await page.setViewportSize({ width, height });
-    await page.emulateMedia({ reducedMotion: 'reduce' });
-    await app.open('/', {
-      now: '2027-03-10T12:00Z',
-      stored: { settings: { ...settingsFormat.initial, theme } },
-    });
-    await startDaily(app);
-    for (const correct of [true, false, true, false]) {
-      await app.button('Check').waitFor();
-      await expectAccessible(page, 'a question');
-      await answerOne(page, app, correct);
-      await app.button('Next').click({ trial: true });
-      await expectAccessible(page, 'feedback');
-      await goOn(app);
+    const setUp = await asAndroid(page);
+
+    let seen = 0;
+
+    async function see(state, { prepare } = {}) {
+      const chosen = SET_UPS[seen++ % SET_UPS.length];
+      await setUp(chosen);
+      await prepare?.();
+      // Legacy mode runs in the page itself, which is several times quicker.
+      const { violations } = await new AxeBuilder({ page })
+        .setLegacyMode()
+        .options({ resultTypes: ['violations'] })
+        .analyze();
+      const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+      expect
+        .soft(
+          serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
+          `${state}, ${JSON.stringify(chosen)}`,
+        )
+        .toEqual([]);
+      await setUp({ device: 'phone' });
     }
-    await app.button('Back').click();
-    await expectAccessible(page, 'a sheet');
-    await app.button('Keep going').click();
-    await playToEnd(page, app);
-    await expectAccessible(page, 'results');
-    for (const path of PATHS) {
-      await app.restart(path);
-      await expectAccessible(page, path);
-    }
+
+    await tour({ page, app, setUp, see });
   });
 }

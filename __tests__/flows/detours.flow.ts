@@ -179,3 +179,10 @@ test('a line with a percent sign reaches Explain unchanged', async ({ page, app 
   await app.button('Explain this line').click();
   await expect(page.getByLabel('Command line')).toHaveValue("printf '%10s' a | wc -c");
 });
+
+test("the terminal's menu opens Settings at the terminal's part", async ({ app }) => {
+  await app.open('/terminal');
+  await app.button('Terminal menu').click();
+  await app.button('Font and colours').click();
+  await expect(app.text('Font size')).toBeInViewport();
+});

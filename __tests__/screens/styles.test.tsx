@@ -2,9 +2,10 @@
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import fs from 'node:fs';
-import { ScrollView } from 'react-native';
+import { Dimensions, ScrollView } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonBar } from '@/components/ui/ButtonBar';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
@@ -81,4 +82,21 @@ test('inside a sheet, classes and inline styles both apply', () => {
   });
   expect(screen.getByLabelText('Go')).toHaveStyle({ backgroundColor: colours().accent });
   expect(screen.UNSAFE_getByType(ScrollView).props.contentContainerStyle).toMatchObject({ padding: 16 });
+});
+
+test('with large system text, a bar holds its line height as well as its letters', () => {
+  const window = Dimensions.get('window');
+  Dimensions.set({ window: { ...window, width: 360, height: 740, fontScale: 2 } });
+  show(
+    <>
+      <Text>Content</Text>
+      <ButtonBar>
+        <Button label="Go" />
+      </ButtonBar>
+    </>,
+  );
+  expect(screen.getByText('Content')).toHaveProp('allowFontScaling', true);
+  expect(screen.getByText('Go')).toHaveProp('allowFontScaling', false);
+  expect(screen.getByText('Go')).toHaveStyle({ fontSize: 14 * 1.3, lineHeight: 22 * 1.3 });
+  act(() => Dimensions.set({ window }));
 });

@@ -31,29 +31,11 @@ export default function ProfileScreen() {
   return (
     <Screen title="Profile" actions={<IconButton icon="settings" label="Settings" onPress={openSettings} />}>
       <Page className="max-w-5xl">
+        <Panel>
+          <LevelBar xp={totalXp(learner)} />
+        </Panel>
         <Columns
           first={
-            <>
-              <Panel>
-                <LevelBar xp={totalXp(learner)} />
-              </Panel>
-              <RowGroup>
-                <Row
-                  icon="bar-chart"
-                  title="History"
-                  detail="XP, activity and past quizzes"
-                  onPress={() => router.navigate('/history')}
-                />
-                <Row
-                  icon="trending-up"
-                  title="Levels"
-                  detail="The ladder and its paths"
-                  onPress={() => router.navigate('/levels')}
-                />
-              </RowGroup>
-            </>
-          }
-          second={
             <Figures
               figures={[
                 ['Streak', counted(streakOn(progress.streak, today).days, 'day')],
@@ -62,6 +44,22 @@ export default function ProfileScreen() {
                 ['Quizzes finished', withCommas(tallyOf(progress, 'quizzes'))],
               ]}
             />
+          }
+          second={
+            <RowGroup>
+              <Row
+                icon="bar-chart"
+                title="History"
+                detail="XP, activity and past quizzes"
+                onPress={() => router.navigate('/history')}
+              />
+              <Row
+                icon="trending-up"
+                title="Levels"
+                detail="The ladder and its paths"
+                onPress={() => router.navigate('/levels')}
+              />
+            </RowGroup>
           }
         />
         <Section title="Badges" aside={`${earned.length} of ${BADGES.length}`}>

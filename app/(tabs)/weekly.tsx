@@ -33,8 +33,7 @@ function Scenarios({ week }: { week: Week }) {
   const unseen = useUnseenResults().find((id) => weekOfScenario(id) === week.id);
   const next = unanswered ?? unseen;
   return (
-    <Section title="Scenarios">
-      <ScenarioList scenarios={week.scenarios} />
+    <>
       {next && (
         <Button
           kind="primary"
@@ -42,7 +41,10 @@ function Scenarios({ week }: { week: Week }) {
           onPress={() => openScenario(next)}
         />
       )}
-    </Section>
+      <Section title="Scenarios">
+        <ScenarioList scenarios={week.scenarios} />
+      </Section>
+    </>
   );
 }
 

@@ -3,27 +3,31 @@ import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { cn } from '@/components/ui/cn';
 import { Text } from '@/components/ui/Text';
+import { useBreakpoints } from '@/hooks/use-breakpoints';
 import { useShelf } from '@/store/shelf';
 
 import { openExplanation } from './links';
 
 /** What heads the whole list: the two tools, and the entries last opened. */
 export function Shortcuts({ onOpen }: { onOpen: (id: string) => void }) {
+  // Without their icons, the two buttons share one line of a narrow pane.
+  const { isShort } = useBreakpoints();
   const recentIds = useShelf((shelf) => shelf.recentIds);
   return (
-    <View className="gap-3 border-b border-border py-3">
+    <View className={cn('border-b border-border', isShort ? 'gap-1.5 py-1.5' : 'gap-3 py-3')}>
       <View className="flex-row flex-wrap gap-2 px-4">
         <Button
           kind="quiet"
-          icon="manage-search"
+          icon={isShort ? undefined : 'manage-search'}
           label="Explain a line"
           className="grow px-2"
           onPress={() => openExplanation()}
         />
         <Button
           kind="quiet"
-          icon="compare-arrows"
+          icon={isShort ? undefined : 'compare-arrows'}
           label="Compare"
           className="grow px-2"
           onPress={() => router.navigate('/compare')}

@@ -1,18 +1,11 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
 import { Screen } from '@/components/ui/Screen';
 
-export function NotFound({
-  title = 'There is no such page',
-  children,
-}: {
-  title?: string;
-  children?: ReactNode;
-}) {
+export function NotFound({ title = 'There is no such page' }: { title?: string }) {
   return (
     <Screen title="Not found">
       <Page>
@@ -21,7 +14,6 @@ export function NotFound({
           title={title}
           detail="The link may be mistyped, or meant for another version of the app."
         >
-          {children}
           <Button
             kind="primary"
             label="Search the dictionary"

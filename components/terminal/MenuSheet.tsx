@@ -48,7 +48,7 @@ export function MenuSheet({ tab, onDrill, onEdit, onReset, onClose }: Props) {
         <Row
           icon="palette"
           title="Font and colours"
-          onPress={closeThen(() => router.navigate('/settings'))}
+          onPress={closeThen(() => router.navigate('/settings?part=terminal'))}
         />
         <Row icon="restart-alt" title="Reset the sandbox" onPress={onReset} />
       </RowGroup>

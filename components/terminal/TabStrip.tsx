@@ -34,6 +34,7 @@ export function TabStrip({ activeId, onEdit, onNew, onTools }: Props) {
     <View className="flex-row items-center border-b border-border bg-ground">
       <ScrollView
         ref={strip}
+        onLayout={() => reveal(activeId)}
         horizontal
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}

@@ -10,11 +10,13 @@ const KINDS = {
   quiet: { classes: 'border-border bg-panel', tone: 'text' },
   danger: { classes: 'border-bad bg-panel', tone: 'bad' },
 } as const;
+/** Still easy to read, since its label may say why: "Submitted". */
+const DISABLED = { classes: 'border-border bg-well', tone: 'muted' } as const;
 
 type Props = Omit<PressableProps, 'children'> & { label: string; icon?: IconName; kind?: keyof typeof KINDS };
 
 export function Button({ label, icon, kind = 'outline', className, ...rest }: Props) {
-  const { classes, tone } = KINDS[kind];
+  const { classes, tone } = rest.disabled ? DISABLED : KINDS[kind];
   return (
     <Pressable
       role="button"
@@ -22,7 +24,7 @@ export function Button({ label, icon, kind = 'outline', className, ...rest }: Pr
       className={cn(
         'min-h-11 max-w-full flex-row items-center justify-center gap-2 rounded border px-4 py-2 active:opacity-70',
         classes,
-        rest.disabled && 'opacity-40',
+
         className,
       )}
       {...rest}

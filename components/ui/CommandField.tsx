@@ -62,7 +62,7 @@ export function CommandField({ value, onChangeText, ...rest }: Props) {
         {...rest}
       />
       <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false}>
-        <View className="flex-row gap-1">
+        <View className="flex-row gap-1.5">
           <TextScale place="keys">
             {SYMBOLS.map((symbol) => (
               <Pressable

@@ -20,7 +20,7 @@ export function EmptyState(props: { icon: IconName; title: string; detail: strin
       <Text role="heading" variant="heading" className="text-center">
         {props.title}
       </Text>
-      <Text tone="muted" className="text-center">
+      <Text tone="muted" className="mb-1 text-center">
         {props.detail}
       </Text>
       {props.children}

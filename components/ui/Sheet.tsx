@@ -61,7 +61,7 @@ export function Sheet({ title, onClose, scrolls = true, footer, children }: Prop
             <View
               className={cn(
                 'w-full max-w-xl shrink self-center overflow-hidden rounded-t-md border border-border',
-                isWide && 'rounded-md',
+                isWide && 'rounded-md border-muted',
               )}
               style={{
                 backgroundColor,

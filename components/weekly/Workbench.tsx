@@ -40,7 +40,8 @@ function WithTerminal({ scenario, children }: Props) {
     </TextScale>
   );
   const actions = (
-    <View className="flex-row items-center gap-1">
+    // Reversed, the tabs keep their place when the terminal's buttons appear.
+    <View className={cn('items-center gap-1', isSideways ? 'flex-row-reverse' : 'flex-row')}>
       {!hasPaneBar && controls}
       {showsTerminal && (
         <IconButton icon="restart-alt" label="Reset the machine" onPress={() => setSheet('reset')} />
