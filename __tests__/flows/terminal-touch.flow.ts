@@ -56,3 +56,12 @@ test('swipes scroll the buffer and turn the key pages, and press nothing', async
   await expect(app.button('More keys, page 2 of 4')).toBeVisible();
   await terminal.shows(/\n500\n.*\$$/);
 });
+
+test('turning the phone brings back the first page of keys, and its dot', async ({ app, page }) => {
+  await app.open('/terminal');
+  await app.button('More keys, page 1 of 4').tap();
+  await expect(app.button('Paste')).toBeInViewport();
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(app.button('Esc')).toBeInViewport();
+  await expect(app.button('More keys, page 1 of 4')).toBeVisible();
+});

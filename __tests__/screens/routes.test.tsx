@@ -2,7 +2,7 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import fs from 'node:fs';
-import { AccessibilityInfo, DeviceEventEmitter, Linking, Modal } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Dimensions, Linking, Modal } from 'react-native';
 
 import { comparisons } from '@/lib/dictionary/catalog';
 import { getQuestion } from '@/lib/quiz/bank';
@@ -109,6 +109,17 @@ test('a link carries a command line whole', async () => {
   const line = 'date +%F && echo #1';
   await launchBy(`linuxlearn://explain?line=${encodeURIComponent(line)}`);
   expect(screen.getByDisplayValue(line)).toBeTruthy();
+});
+
+test('on its side, a phone has a rail of tabs with no labels', async () => {
+  const window = Dimensions.get('window');
+  Dimensions.set({ window: { ...window, width: 800, height: 360 } });
+  await open('/');
+  expect(screen.queryByText('Profile')).toBeNull();
+  fireEvent.press(screen.getByLabelText('Profile'));
+  expect(await screen.findByText('Badges')).toBeTruthy();
+  screen.unmount();
+  Dimensions.set({ window });
 });
 
 const pressBack = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));

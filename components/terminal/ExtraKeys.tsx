@@ -22,7 +22,11 @@ export const ExtraKeys = memo(function ExtraKeys(props: { input: TerminalInput; 
   const width = Math.floor(barWidth - DOTS_WIDTH);
   const isOneLine = barWidth >= ONE_LINE_FROM;
   const pages = [isOneLine ? FIRST_PAGE_IN_ONE_LINE : FIRST_PAGE_IN_TWO_LINES, ...FURTHER_PAGES];
-  useEffect(() => pager.current?.scrollTo({ x: 0, animated: false }), [width]);
+  // A new width starts from the first page. The dots are set too, since that may cause no scroll event.
+  useEffect(() => {
+    pager.current?.scrollTo({ x: 0, animated: false });
+    setPage(0);
+  }, [width]);
 
   function turnPage() {
     haptics.tap();
