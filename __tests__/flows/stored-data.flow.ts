@@ -1,10 +1,11 @@
-// What release 1.0.0 stored must open, whole, in every later one.
+// What a release stored must open, whole, in every later one.
 import fs from 'node:fs';
 
 import { terminalOn } from '../../scripts/terminal/page-terminal';
 import { expect, test } from './app';
 
-const stored = JSON.parse(fs.readFileSync('__tests__/fixtures/stored-1.0.0.json', 'utf8'));
+const storedBy = (release) =>
+  JSON.parse(fs.readFileSync(`__tests__/fixtures/stored-${release}.json`, 'utf8'));
 
 /** Each record keeps a good spare, and its first copy is cut short. */
 const damaged = (entries) =>
@@ -32,6 +33,7 @@ for (const isDamaged of [false, true]) {
     page,
     app,
   }) => {
+    const stored = storedBy('1.0.0');
     const prepare = isDamaged ? damaged : (entries) => entries;
     await page.addInitScript(plantFiles, prepare(stored.files));
     await app.open('/', { now: '2027-01-11T18:00Z', stored: prepare(stored.asyncStorage) });
@@ -67,3 +69,17 @@ for (const isDamaged of [false, true]) {
     await terminal.shows(/^kept café\n600\nls: cannot access[^]*\n2\n/);
   });
 }
+
+test('what 1.1.0 stored opens whole: an interrupted streak and a named pipe', async ({ page, app }) => {
+  const stored = storedBy('1.1.0');
+  await page.addInitScript(plantFiles, stored.files);
+  await app.open('/', { now: '2027-01-13T12:00Z', stored: stored.asyncStorage });
+  await expect(app.text('210 XP')).toBeVisible();
+  await expect(app.text('2 days')).toBeVisible();
+
+  await app.restart('/terminal');
+  const terminal = terminalOn(page);
+  await terminal.idle();
+  await terminal.run('clear; stat -c %A pipe; xzcat kept.xz');
+  await terminal.shows(/^prw-------\nkept\n/);
+});
