@@ -71,5 +71,5 @@ function queueOf(cards: Cards, today: DateKey): ReviewQueue {
     if (dueDate <= today || daysAway > intervalDays + TRAVEL_DAYS) dueIds.push(id);
     else if (nextDate === null || dueDate < nextDate) nextDate = dueDate;
   }
-  return { today, dueIds: [...byDate.keys()].sort().flatMap((date) => byDate.get(date)!.dueIds), nextDate };
+  return { dueIds: [...byDate.keys()].sort().flatMap((date) => byDate.get(date)!.dueIds), nextDate };
 }
