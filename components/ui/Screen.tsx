@@ -59,7 +59,9 @@ export function Screen({ title, actions, footer, children }: Props) {
   const { isSideways } = useBreakpoints();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   // The tab bar covers the inset of its own edge. An open keyboard covers the bottom one.
-  const { top, right, bottom, left } = { ...insets, ...(isTab && { [isSideways ? 'left' : 'bottom']: 0 }) };
+  const { top, right } = insets;
+  const left = isTab && isSideways ? 0 : insets.left;
+  const bottom = isTab && !isSideways ? 0 : insets.bottom;
   const isCramped = useIsCramped();
   return (
     <View className="flex-1 bg-ground">

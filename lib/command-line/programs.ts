@@ -17,7 +17,7 @@ export const programKey = (program: string): string =>
 
 /** A variable that the program itself changes may have any name. */
 function withVariablesNumbered(program: string): string {
-  const changed = program.match(/\b[a-z]\w*(?=(?:\[[^\]]*\])?(?:\+\+|\+?=(?!=)))/g) ?? [];
+  const changed: string[] = program.match(/\b[a-z]\w*(?=(?:\[[^\]]*\])?(?:\+\+|\+?=(?!=)))/g) ?? [];
   return program.replace(new RegExp(`${STRING_OR_REGEX}|\\b[a-z]\\w*`, 'g'), (text) =>
     changed.includes(text) && !AWK_WORDS.test(text) ? `#${changed.indexOf(text)}` : text,
   );
