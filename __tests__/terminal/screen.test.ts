@@ -80,6 +80,14 @@ describe('the screen', () => {
     expect([screen.firstRow, textOf(screen.rowAt(screen.firstRow))]).toEqual([3996, 'line 3996']);
   });
 
+  test('gives the same old rows in whatever order they are read', () => {
+    const screen = open(6, 5, 3000);
+    screen.write(numbered(2000));
+    const rows = allRows(screen);
+    const readsAlike = (index) => textOf(screen.rowAt(screen.firstRow + index)) === rows[index];
+    fc.assert(fc.property(fc.nat(rows.length - 1), readsAlike), { seed: 1, numRuns: 500 });
+  });
+
   test.each(['\x1b[H\x1b[2J\x1b[3J', '\x1bc'])('%j clears the scrollback', (clear) => {
     const screen = open();
     screen.write(numbered(300) + clear + numbered(100));

@@ -2,6 +2,7 @@ import { memo, useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { cn } from '@/components/ui/cn';
+import { useFirstFew } from '@/hooks/use-first-few';
 import type { TerminalInput } from '@/lib/terminal/input/terminal-input';
 import { haptics } from '@/platform/haptics';
 
@@ -22,6 +23,7 @@ export const ExtraKeys = memo(function ExtraKeys(props: { input: TerminalInput; 
   const width = Math.floor(barWidth - DOTS_WIDTH);
   const isOneLine = barWidth >= ONE_LINE_FROM;
   const pages = [isOneLine ? FIRST_PAGE_IN_ONE_LINE : FIRST_PAGE_IN_TWO_LINES, ...FURTHER_PAGES];
+  const drawnPages = useFirstFew(pages, 1);
   // A new width starts from the first page. The dots are set too, since that may cause no scroll event.
   useEffect(() => {
     pager.current?.scrollTo({ x: 0, animated: false });
@@ -49,7 +51,7 @@ export const ExtraKeys = memo(function ExtraKeys(props: { input: TerminalInput; 
         style={{ flexGrow: 0, width: Math.max(0, width) }}
       >
         {width > 0 &&
-          pages.map((keys, index) => (
+          drawnPages.map((keys, index) => (
             <View key={index} className="gap-1 pb-1 pl-1" style={{ width }}>
               {(isOneLine ? [keys] : [keys.slice(0, keys.length / 2), keys.slice(keys.length / 2)]).map(
                 (line) => (

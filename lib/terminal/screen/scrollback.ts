@@ -42,6 +42,9 @@ class Page {
   }
 }
 
+/** A stored line: its page's index, its own in that page, and the number of its first row. */
+type Place = { index: number; line: number; start: number };
+
 /** Rows are numbered from the start of the session, so a number names the same row as old ones go. */
 export class Scrollback {
   /** The oldest row kept, and one past the newest. */
@@ -53,7 +56,7 @@ export class Scrollback {
   private readonly packer = new CellPacker();
   /** Cells left over in the newest row, which say whether a wrap there would happen again. */
   private room = Infinity;
-  private unpacked?: { page: Page; line: number; rows: Run[][] };
+  private unpacked?: Place & { rows: Run[][] };
 
   constructor(
     private cols: number,
@@ -84,16 +87,12 @@ export class Scrollback {
 
   /** `continuedAfterEnd` says whether the first row that xterm still holds carries on our last line. */
   rowAt(number: number, continuedAfterEnd: boolean): Row {
-    let offset = number - this.base;
-    let index = 0;
-    while (offset >= this.pages[index]!.rowCount) offset -= this.pages[index++]!.rowCount;
+    const { index, line, start } = this.placeOf(number);
     const page = this.pages[index]!;
-    let line = 0;
-    while (offset >= page.heights[line]!) offset -= page.heights[line++]!;
-
-    if (this.unpacked?.page !== page || this.unpacked.line !== line) {
+    const offset = number - start;
+    if (this.unpacked?.start !== start) {
       const rows = unpackRows(page.bytes, page.offsets[line]!, page.offsets[line + 1]!, this.cols);
-      this.unpacked = { page, line, rows };
+      this.unpacked = { index, line, start, rows };
     }
     const nextFlags = line + 1 < page.lineCount ? page.flags[line + 1] : this.pages[index + 1]?.flags[0];
     const continued = nextFlags === undefined ? continuedAfterEnd : (nextFlags & CONTINUES) !== 0;
@@ -119,6 +118,7 @@ export class Scrollback {
 
   setLimit(limit: number): void {
     this.limit = limit;
+    this.unpacked = undefined;
     this.trim();
   }
 
@@ -126,6 +126,25 @@ export class Scrollback {
     this.pages = [];
     this.base = this.first = this.end;
     this.room = Infinity;
+  }
+
+  /** Walks on from the line last read, since rows are mostly read in order. */
+  private placeOf(number: number): Place {
+    const { unpacked, pages, base } = this;
+    let { index, line, start } =
+      unpacked && unpacked.start <= number ? unpacked : { index: 0, line: 0, start: base };
+    for (;;) {
+      const { rowCount, heights, lineCount } = pages[index]!;
+      if (line === 0 && number >= start + rowCount) {
+        start += rowCount;
+        index++;
+        continue;
+      }
+      while (line < lineCount && number >= start + heights[line]!) start += heights[line++]!;
+      if (line < lineCount) return { index, line, start };
+      index++;
+      line = 0;
+    }
   }
 
   private startLine(last: Page | undefined, continues: boolean): Page {
