@@ -13,7 +13,7 @@ test('a second browser tab takes over, and neither loses what the other saved', 
 
   await app.button('Use it here').click();
   await app.button('Bookmark').click();
-  await expect(second.getByText('Open in another browser tab')).toBeVisible();
+  await expect(second.getByText('In use in another browser tab')).toBeVisible();
   const bookmarked = async () => (await app.stored('shelf')).bookmarks.map(({ commandId }) => commandId);
   await expect.poll(bookmarked).toEqual(['tar', 'ls']);
 });

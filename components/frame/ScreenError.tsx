@@ -18,7 +18,7 @@ export function ScreenError({ error, retry }: ErrorBoundaryProps) {
         >
           <Button kind="primary" label="Try again" onPress={retry} />
           <Button kind="quiet" label="Go to Learn" onPress={() => router.dismissTo('/')} />
-          <Text variant="small" tone="muted" selectable>
+          <Text variant="small" tone="muted" className="text-center" selectable>
             {error.message}
           </Text>
         </EmptyState>

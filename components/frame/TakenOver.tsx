@@ -8,7 +8,7 @@ import { useIsTakenOver } from '@/store/persisted';
 export function TakenOver() {
   if (!useIsTakenOver()) return null;
   return (
-    <Sheet title="Open in another browser tab" onClose={takeBack}>
+    <Sheet title="In use in another browser tab" onClose={takeBack}>
       <Text>The app runs in one tab at a time, so that none of your progress is overwritten.</Text>
       <Button kind="primary" label="Use it here" onPress={takeBack} />
     </Sheet>
