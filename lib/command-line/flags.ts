@@ -36,7 +36,7 @@ export function spelledInFull(word: Word, table: FlagTable, entry: Vocabulary | 
 }
 
 /** How many words a flag needs: "NAME VALUE" is two, and an optional "[WHEN]" none. */
-export function valueCount(flag: Flag | undefined): number {
+function valueCount(flag: Flag | undefined): number {
   return (flag?.value ?? '').split(' ').filter((word) => word && !word.startsWith('[')).length;
 }
 

@@ -13,7 +13,7 @@ import { flagPairQuestions, readingQuestions } from './reading';
 import { typedQuestions } from './typed';
 import { isGivenAway } from './wording';
 
-export const LEAST_QUESTIONS = 4;
+const LEAST_QUESTIONS = 4;
 
 /** How many of each sort, by tier, besides those always kept. Classic draws evenly from the bank, so the most used commands get the most. */
 const MOST = {
