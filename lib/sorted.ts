@@ -1,5 +1,5 @@
 /** The place of the first item that does not sort before `wanted`. */
-export function firstFrom<T extends string | number>(sorted: T[], wanted: T): number {
+export function firstFrom<T extends string | number | bigint>(sorted: T[], wanted: T): number {
   let [low, high] = [0, sorted.length];
   while (low < high) {
     const middle = (low + high) >> 1;
